@@ -1,0 +1,43 @@
+import { SegmentedMessage } from 'sms-segments-calculator';
+import parseTweet from 'twitter-text/dist/parseTweet.js';
+
+export const CHANNELS = ['x', 'facebook', 'instagram', 'linkedin', 'sms'];
+export const MAX_SMS_SEGMENTS = 3;
+export const MAX_INSTAGRAM_HASHTAGS = 5;
+
+const SMS_ENCODINGS = {
+  'GSM-7': { unitBits: 7, concatenatedSegmentUnits: 153 },
+  'UCS-2': { unitBits: 16, concatenatedSegmentUnits: 67 },
+};
+
+export const CHANNEL_LIMITS = {
+  x: 280,
+  facebook: 5000,
+  instagram: 2200,
+  linkedin: 3000,
+  sms: MAX_SMS_SEGMENTS * SMS_ENCODINGS['GSM-7'].concatenatedSegmentUnits,
+};
+
+function measureSms(text) {
+  const message = new SegmentedMessage(text);
+  const { unitBits, concatenatedSegmentUnits } = SMS_ENCODINGS[message.encodingName];
+  return {
+    length: message.messageSize / unitBits,
+    limit: MAX_SMS_SEGMENTS * concatenatedSegmentUnits,
+    // Not length > limit: a two-unit character that does not fit moves whole to the next segment.
+    isOverLimit: message.segmentsCount > MAX_SMS_SEGMENTS,
+    segmentCount: text === '' ? 0 : message.segmentsCount,
+    encoding: message.encodingName,
+  };
+}
+
+/** Measures `text` as `channel` counts it. SMS results add `segmentCount` and `encoding`. */
+export function measureChannelText(channel, text) {
+  if (!CHANNELS.includes(channel)) {
+    throw new RangeError(`channel must be one of ${CHANNELS.join(', ')}, got ${channel}`);
+  }
+  if (channel === 'sms') return measureSms(text);
+  const length = channel === 'x' ? parseTweet(text).weightedLength : [...text].length;
+  const limit = CHANNEL_LIMITS[channel];
+  return { length, limit, isOverLimit: length > limit };
+}

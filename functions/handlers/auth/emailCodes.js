@@ -1,0 +1,62 @@
+// One-time codes that prove control of an email address. Only keyed hashes are stored, and
+// `purpose` keeps a code issued for one action from authorising another.
+
+import { randomInt } from 'node:crypto';
+import { CODE_LENGTH, CODE_LIFETIME_MS, MAX_CODE_ATTEMPTS } from '../../domain/auth/signInCode.js';
+import { AppError } from '../../domain/errors.js';
+import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
+import { computeKeyedHash, isSameSecret } from '../../server/keyedHash.js';
+import { enforceRateLimit } from '../../server/rateLimit.js';
+
+export const ADDRESS_RATE_LIMITS = [
+  { maxCount: 5, windowMs: 10 * MINUTE_MS },
+  { maxCount: 20, windowMs: DAY_MS },
+];
+
+function getCodeReference({ firestore, config }, purpose, email) {
+  return firestore.collection('sign_in_codes').doc(computeKeyedHash(config, purpose, email));
+}
+
+/** Emails a new code, which replaces any earlier one. `composeMessage(code)` supplies the text. */
+export async function sendEmailCode(context, { purpose, email, composeMessage }) {
+  for (const rateLimit of ADDRESS_RATE_LIMITS) {
+    await enforceRateLimit(context, { name: purpose, subject: email, ...rateLimit });
+  }
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  await getCodeReference(context, purpose, email).set({
+    code_hash: computeKeyedHash(context.config, purpose, email, code),
+    attempt_count: 0,
+    expires_at: new Date(context.clock.now().getTime() + CODE_LIFETIME_MS),
+  });
+  try {
+    await context.mailer.sendMail({ to: email, ...composeMessage(code) });
+  } catch (error) {
+    context.logger.error('Code email failed', { code: error.code, status: error.responseCode });
+    throw new AppError('mail_failed', `SMTP delivery failed with ${error.code}`);
+  }
+}
+
+/** Deletes the stored code when `code` matches; otherwise counts the attempt and throws. */
+export async function consumeEmailCode(context, { purpose, email, code }) {
+  const reference = getCodeReference(context, purpose, email);
+  // The error is returned, not thrown: throwing would roll back the attempt count.
+  const error = await context.firestore.runTransaction(async (transaction) => {
+    const stored = (await transaction.get(reference)).data();
+    if (!stored || stored.expires_at.toDate() <= context.clock.now()) {
+      return new AppError('code_expired', 'No unexpired code exists for this email');
+    }
+    if (stored.attempt_count >= MAX_CODE_ATTEMPTS) {
+      return new AppError('code_locked', `The code failed ${MAX_CODE_ATTEMPTS} attempts`);
+    }
+    if (isSameSecret(computeKeyedHash(context.config, purpose, email, code), stored.code_hash)) {
+      transaction.delete(reference);
+      return null;
+    }
+    const attemptCount = stored.attempt_count + 1;
+    transaction.update(reference, { attempt_count: attemptCount });
+    return new AppError('code_incorrect', 'code does not match', {
+      remaining_attempts: MAX_CODE_ATTEMPTS - attemptCount,
+    });
+  });
+  if (error) throw error;
+}

@@ -1,0 +1,23 @@
+import { AppError } from '../../domain/errors.js';
+import { PROFILE } from '../../domain/profile/collections.js';
+import { getNextResetDate } from '../../domain/profile/credits.js';
+import { buildCreateData, getProfileReference, readProfile } from '../../server/records.js';
+
+/** Idempotent: a second call returns the existing profile with its role and credits unchanged. */
+export async function createProfile({ firestore, auth, clock }, { input, uid }) {
+  const [user] = (await auth.getUsers([{ uid }])).users;
+  if (!user?.emailVerified || user.disabled) {
+    throw new AppError('unauthenticated', 'uid is not an enabled user with a verified email');
+  }
+  const now = clock.now();
+  const reference = getProfileReference(firestore, uid);
+  const values = { ...input, user_id: uid, credits_reset_at: getNextResetDate(now) };
+  await firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).exists) return;
+    transaction.create(
+      reference,
+      buildCreateData(PROFILE, { id: uid, profileId: uid, now }, values),
+    );
+  });
+  return { profile: await readProfile(firestore, uid) };
+}
