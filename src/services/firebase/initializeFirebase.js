@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { initializeApp } from 'firebase/app';
+// ESLint resolves the package's browser build; Metro resolves the React Native build.
+
+import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+export function initializeFirebase(options, persistence = getReactNativePersistence(AsyncStorage)) {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}

@@ -1,0 +1,80 @@
+// Calls that cost credits. Each is on disk before it is sent and keeps its request_id until its
+// outcome is known, so a retry is never charged twice and a paid result survives a restart.
+
+import { AppError } from '../../functions/domain/errors.js';
+import { MINUTE_MS } from '../../functions/domain/time.js';
+import { PAID_REQUESTS } from './deviceCollections.js';
+
+const PAID_CALL_TIMEOUT_MS = 2 * MINUTE_MS;
+const UNKNOWN_OUTCOME_CODES = ['server_unreachable', 'offline', 'unauthenticated'];
+
+/** A workspace module. `targetKey` names what a request is for; a target has one at a time. */
+export function createPaidRequests(workspace) {
+  const store = workspace.getStore(PAID_REQUESTS);
+  const inFlightIds = new Set();
+
+  const findRequest = (targetKey) =>
+    store.getRecords().find((request) => request.target_key === targetKey) ?? null;
+
+  async function sendRequest({ id, function_name, input }) {
+    if (inFlightIds.has(id)) return;
+    inFlightIds.add(id);
+    store.updateRecord(id, { status: 'running', error: null });
+    try {
+      await workspace.loadStore(PAID_REQUESTS);
+      await store.persist();
+      const options = { timeoutMs: PAID_CALL_TIMEOUT_MS };
+      const result = await workspace.callFunction(
+        function_name,
+        { ...input, request_id: id },
+        options,
+      );
+      store.updateRecord(id, { status: 'succeeded', result });
+    } catch (error) {
+      if (!(error instanceof AppError)) workspace.services.crashReporter.reportError(error);
+      store.updateRecord(id, {
+        status: UNKNOWN_OUTCOME_CODES.includes(error.code) ? 'interrupted' : 'failed',
+        error: { code: error.code ?? 'unexpected', details: error.details ?? {} },
+      });
+    } finally {
+      inFlightIds.delete(id);
+    }
+  }
+
+  function resumeRequests() {
+    if (!workspace.status.getState().isOnline) return;
+    const isUnfinished = ({ status }) => status === 'running' || status === 'interrupted';
+    store.getRecords().filter(isUnfinished).forEach(sendRequest);
+  }
+
+  store.state.subscribe((state, previous) => state.status !== previous.status && resumeRequests());
+  workspace.status.subscribe(
+    (state, previous) => state.isOnline !== previous.isOnline && resumeRequests(),
+  );
+
+  function dismissRequest(targetKey) {
+    const request = findRequest(targetKey);
+    if (request) store.deleteRecords([request.id]);
+  }
+
+  return {
+    findRequest,
+    dismissRequest,
+
+    /**
+     * Resolves when the request's record holds its outcome. While an earlier request for the
+     * target has an unknown outcome, that one is resumed instead, since it may have been charged.
+     *
+     * @param context Values that the caller needs when it applies the result.
+     */
+    startRequest({ targetKey, functionName, input, context = {} }) {
+      const earlierRequest = findRequest(targetKey);
+      if (['running', 'interrupted'].includes(earlierRequest?.status)) {
+        return sendRequest(earlierRequest);
+      }
+      dismissRequest(targetKey);
+      const values = { function_name: functionName, target_key: targetKey, input, context };
+      return sendRequest(store.createRecord(values));
+    },
+  };
+}

@@ -1,0 +1,128 @@
+// Decides whose workspace is open: the signed-in account's, the trial's, or none.
+
+import { createStore } from 'zustand/vanilla';
+import { removeProfileKeys, SESSION_KEY } from '../services/storage/storageKeys.js';
+import { createWorkspace } from './createWorkspace.js';
+
+export const SANDBOX_PROFILE_ID = 'sandbox';
+
+export function createSession(services) {
+  const { storage, backend, network, appLifecycle, crashReporter } = services;
+  /** `status` is 'starting', 'signed_out', 'open' or 'failed'. */
+  const state = createStore(() => ({ status: 'starting', workspace: null, expiredEmail: null }));
+  let currentUser = null;
+  let isOnline = true;
+  let transitionQueue = Promise.resolve();
+
+  /** Transitions run one at a time, so two workspaces never hold the same keys. */
+  function enqueueTransition(runTransition) {
+    transitionQueue = transitionQueue.then(runTransition).catch((error) => {
+      crashReporter.reportError(error);
+      state.setState({ status: 'failed', workspace: null });
+    });
+    return transitionQueue;
+  }
+
+  async function readLastSession() {
+    const json = await storage.getItem(SESSION_KEY);
+    try {
+      return JSON.parse(json);
+    } catch (error) {
+      // The value only selects the first screen, so a corrupt one must not block the start.
+      crashReporter.reportError(error);
+      return null;
+    }
+  }
+
+  async function closeWorkspace() {
+    const { workspace } = state.getState();
+    if (workspace === null) return;
+    state.setState({ status: 'starting', workspace: null });
+    await workspace.close();
+  }
+
+  async function openWorkspace({ profileId, email = null, prepareWorkspace }) {
+    await closeWorkspace();
+    const isSandbox = profileId === SANDBOX_PROFILE_ID;
+    const deviceId = await services.getDeviceId();
+    const workspace = createWorkspace({ services, profileId, email, deviceId, isSandbox });
+    await workspace.open();
+    await prepareWorkspace?.(workspace);
+    const session = { profile_id: profileId, email, is_sandbox: isSandbox };
+    await storage.setItem(SESSION_KEY, JSON.stringify(session));
+    workspace.setOnline(isOnline);
+    state.setState({ status: 'open', workspace, expiredEmail: null });
+  }
+
+  async function eraseProfile(profileId) {
+    await removeProfileKeys(storage, profileId);
+    await services.files.deleteProfileFiles(profileId);
+  }
+
+  async function applyUser() {
+    if (currentUser !== null) {
+      if (state.getState().workspace?.profileId === currentUser.uid) return;
+      await openWorkspace({ profileId: currentUser.uid, email: currentUser.email });
+      await eraseProfile(SANDBOX_PROFILE_ID);
+      return;
+    }
+    const lastSession = await readLastSession();
+    if (lastSession?.is_sandbox) return openWorkspace({ profileId: SANDBOX_PROFILE_ID });
+    // A session without a user has expired. Its records stay on disk for the next sign-in.
+    await closeWorkspace();
+    state.setState({ status: 'signed_out', expiredEmail: lastSession?.email ?? null });
+  }
+
+  return {
+    state,
+
+    /** Returns a function that stops the session. */
+    start() {
+      const stopFunctions = [
+        network.subscribe((isOnlineNow) => {
+          isOnline = isOnlineNow;
+          state.getState().workspace?.setOnline(isOnline);
+        }),
+        appLifecycle.subscribe((isActive) => {
+          if (!isActive) state.getState().workspace?.persist().catch(crashReporter.reportError);
+        }),
+        backend.subscribeToUser((user) => {
+          currentUser = user;
+          enqueueTransition(applyUser);
+        }),
+      ];
+      return () => {
+        stopFunctions.forEach((stop) => stop());
+        enqueueTransition(closeWorkspace);
+      };
+    },
+
+    retryStart: () => enqueueTransition(applyUser),
+
+    requestCode: (email) => backend.callFunction('requestCode', { email }),
+
+    async verifyCode(email, code) {
+      const { token } = await backend.callFunction('verifyCode', { email, code });
+      await backend.signIn(token);
+    },
+
+    /** Opens the trial, after `seedWorkspace(workspace)` has filled it. */
+    startTrial: (seedWorkspace) =>
+      enqueueTransition(async () => {
+        await eraseProfile(SANDBOX_PROFILE_ID);
+        await openWorkspace({ profileId: SANDBOX_PROFILE_ID, prepareWorkspace: seedWorkspace });
+      }),
+
+    /** Leaves the account or the trial and erases its data from this device. */
+    signOut: () =>
+      enqueueTransition(async () => {
+        const profileId = state.getState().workspace?.profileId;
+        if (profileId === undefined) return;
+        await closeWorkspace();
+        await storage.removeItem(SESSION_KEY);
+        await eraseProfile(profileId);
+        await backend.signOut();
+        state.setState({ status: 'signed_out', expiredEmail: null });
+      }),
+  };
+}

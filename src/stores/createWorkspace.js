@@ -1,0 +1,165 @@
+// One profile's data on this device: its collection stores, opened on demand, and the sync
+// engine that serves them. The trial is a workspace without a sync engine.
+
+import { sumBy } from 'es-toolkit/math';
+import { shallow } from 'zustand/shallow';
+import { createStore } from 'zustand/vanilla';
+import { COLLECTIONS } from '../../functions/domain/collections.js';
+import { AppError } from '../../functions/domain/errors.js';
+import { PROFILE } from '../../functions/domain/profile/collections.js';
+import { createCollectionStorage } from '../services/storage/createCollectionStorage.js';
+import { createSyncEngine } from '../services/sync/createSyncEngine.js';
+import { SYNC_STRATEGIES } from '../services/sync/strategies/index.js';
+import { createCollectionStore } from './createCollectionStore.js';
+import { DEVICE_VALUES } from './deviceCollections.js';
+
+export function createWorkspace({ services, profileId, email, deviceId, isSandbox = false }) {
+  const stores = new Map();
+  const loadPromises = new Map();
+  const modules = new Map();
+  const status = createStore(() => ({
+    isOnline: false,
+    pendingCount: 0,
+    rejectedCount: 0,
+    corruptCount: 0,
+    storageError: null,
+    syncError: null,
+  }));
+
+  function updateStatus(changes) {
+    const current = status.getState();
+    if (!shallow(current, { ...current, ...changes })) status.setState(changes);
+  }
+
+  function summarizeStores() {
+    const states = Array.from(stores.values(), (store) => store.state.getState());
+    updateStatus({
+      pendingCount: sumBy(states, (state) => state.pendingCount),
+      rejectedCount: sumBy(states, (state) => state.rejectedCount),
+      corruptCount: sumBy(states, (state) => state.corruptCount),
+      storageError: states.find((state) => state.storageError)?.storageError ?? null,
+    });
+  }
+
+  function handleSyncFailureChange(syncError) {
+    if (syncError && !(syncError instanceof AppError))
+      services.crashReporter.reportError(syncError);
+    updateStatus({ syncError });
+  }
+
+  const remote = isSandbox ? null : services.backend.createRemoteStore(profileId);
+  const syncEngine =
+    remote &&
+    createSyncEngine({
+      remote,
+      deviceId,
+      createId: services.createId,
+      // The rules accept writes only under an existing profile.
+      canPush: () => workspace.getProfile() !== null,
+      onFailureChange: handleSyncFailureChange,
+    });
+
+  async function openStore(store) {
+    await store.load();
+    if (store.state.getState().status !== 'ready') return;
+    if (store.strategy === SYNC_STRATEGIES.none) store.state.setState({ isPulled: true });
+    else syncEngine.attachStore(store);
+  }
+
+  /** Returns the store at once; it loads and starts to sync in the background. */
+  function getStore(collection) {
+    if (!stores.has(collection)) {
+      const strategy = SYNC_STRATEGIES[isSandbox ? 'none' : collection.syncStrategy];
+      const onEdit = () => strategy.push && syncEngine.schedulePush();
+      const store = createCollectionStore({ collection, strategy, profileId, services, onEdit });
+      stores.set(collection, store);
+      loadPromises.set(store, openStore(store));
+      store.state.subscribe(summarizeStores);
+    }
+    return stores.get(collection);
+  }
+
+  async function loadStore(collection) {
+    const store = getStore(collection);
+    await loadPromises.get(store);
+    const { status: loadStatus, storageError } = store.state.getState();
+    if (loadStatus === 'error') throw storageError;
+    return store;
+  }
+
+  async function openIfPending(collection) {
+    const location = { storage: services.storage, profileId, collectionName: collection.name };
+    if (await createCollectionStorage(location).hasPendingEntries()) await loadStore(collection);
+  }
+
+  const persist = () => Promise.all(Array.from(stores.values(), (store) => store.persist()));
+
+  async function flush() {
+    if (isSandbox) throw new AppError('sign_up_required', 'The sandbox has no server');
+    await Promise.all(loadPromises.values());
+    await syncEngine.flush();
+  }
+
+  const workspace = {
+    services,
+    profileId,
+    email,
+    isSandbox,
+    status,
+    remote,
+    getStore,
+    loadStore,
+    persist,
+    flush,
+    getProfile: () => getStore(PROFILE).getRecord(profileId),
+
+    /** Returns this workspace's one instance of `createModule(workspace)`, which may have `close`. */
+    getModule(createModule) {
+      if (!modules.has(createModule)) modules.set(createModule, createModule(workspace));
+      return modules.get(createModule);
+    },
+
+    /** Flushes the outbox first, so the function reads what the user sees. */
+    async callFunction(name, input, options) {
+      await flush();
+      return services.backend.callFunction(name, input, options);
+    },
+
+    /** Loads what every screen needs, and each collection that has unpushed changes. */
+    async open() {
+      await Promise.all([
+        loadStore(PROFILE),
+        loadStore(DEVICE_VALUES),
+        ...COLLECTIONS.map(openIfPending),
+      ]);
+      // Changes made during onboarding are pushed once the profile arrives.
+      getStore(PROFILE).state.subscribe(() => syncEngine?.schedulePush());
+    },
+
+    setOnline(isOnline) {
+      if (isOnline === status.getState().isOnline) return;
+      syncEngine?.setOnline(isOnline);
+      updateStatus({ isOnline });
+    },
+
+    /** Tries failed loads, failed saves and rejected pushes again. Failures show in `status`. */
+    retryFailures() {
+      for (const store of stores.values()) {
+        if (store.state.getState().status === 'error') loadPromises.set(store, openStore(store));
+        store.state.setState({ corruptCount: 0 });
+        store.outbox.clearRejections();
+        store.persist();
+      }
+      syncEngine?.flush();
+    },
+
+    /** Stops syncing and saves what it can. A failed save has already been shown in `status`. */
+    async close() {
+      workspace.setOnline(false);
+      modules.forEach((module) => module.close?.());
+      await Promise.allSettled(Array.from(stores.values(), (store) => store.persist()));
+      await Promise.all(Array.from(stores.values(), (store) => store.close()));
+    },
+  };
+  return workspace;
+}
