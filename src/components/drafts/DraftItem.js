@@ -1,0 +1,33 @@
+import { getDraftTitle } from '../../../functions/domain/drafts/draftTitle.js';
+import { KIND_ICONS } from '../../data/draftIcons.js';
+import IconButton from '../../design/IconButton.js';
+import ListItem from '../../design/ListItem.js';
+import { formatElapsedTime } from '../../i18n/formatElapsedTime.js';
+import { strings } from '../../i18n/strings.js';
+
+export default function DraftItem({ draft, now, onPress, onOpenMenu }) {
+  const title = getDraftTitle(draft) || strings.drafts.untitled;
+  const channelNames = draft.variants
+    .map(({ channel }) => strings.drafts.channels[channel])
+    .join(', ');
+  const elapsedTime = formatElapsedTime(draft.published_at ?? draft.updated_at, now);
+  return (
+    <ListItem
+      icon={KIND_ICONS[draft.kind]}
+      title={title}
+      subtitle={`${channelNames || strings.drafts.kinds[draft.kind]} · ${elapsedTime}`}
+      numberOfLines={2}
+      onPress={() => onPress(draft)}
+      accessory={
+        onOpenMenu && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            color="textSecondary"
+            label={strings.common.moreActions(title)}
+            onPress={() => onOpenMenu(draft)}
+          />
+        )
+      }
+    />
+  );
+}

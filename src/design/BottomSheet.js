@@ -1,0 +1,66 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { strings } from '../i18n/strings.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+import Row from './Row.js';
+import Snackbar from './Snackbar.js';
+import { RADII, SPACING } from './tokens.js';
+import { useColors } from './useColors.js';
+
+/**
+ * A modal panel that Android's back button, the backdrop and the close button dismiss.
+ * iOS presents one modal from a parent at a time, so render a second sheet inside the first.
+ */
+export default function BottomSheet({ title, isOpen = true, onClose, footer, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={[styles.backdrop, { minHeight: insets.top + SPACING.xl }]}
+        />
+        <View
+          style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+        >
+          <Row style={styles.header}>
+            <AppText variant="title" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={strings.common.close} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+        </View>
+        <Snackbar />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.md },
+  title: { flex: 1, fontSize: 22, lineHeight: 28 },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md },
+  footer: { gap: SPACING.sm },
+});

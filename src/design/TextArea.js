@@ -1,0 +1,88 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { strings } from '../i18n/strings.js';
+import AppText from './AppText.js';
+import { useSnackbar } from './SnackbarProvider.js';
+import { TONES, TYPOGRAPHY } from './tokens.js';
+import { useColors } from './useColors.js';
+
+const NO_HIGHLIGHTS = [];
+
+function renderHighlights({ text, highlights, variant, colors }) {
+  const nodes = [];
+  let offset = 0;
+  for (const { start, end, tone } of highlights) {
+    if (start < offset) continue;
+    const style = [styles.hiddenText, { backgroundColor: colors[TONES[tone].background] }];
+    nodes.push(
+      text.slice(offset, start),
+      <AppText key={start} variant={variant} style={style}>
+        {text.slice(start, end)}
+      </AppText>,
+    );
+    offset = end;
+  }
+  // The final space gives a trailing empty line its height.
+  return [...nodes, `${text.slice(offset)} `];
+}
+
+/**
+ * A borderless multi-line input that grows with its text. An invisible copy of the text behind the
+ * input sets the height and draws `highlights`: `[{ start, end, tone }]` in ascending order.
+ * A change past `maxLength` is refused with a message, where TextInput would cut it silently.
+ */
+export default function TextArea({
+  label,
+  value,
+  onChangeText,
+  maxLength = Infinity,
+  highlights = NO_HIGHLIGHTS,
+  variant = 'body',
+  minLines = 3,
+  ...inputProps
+}) {
+  const colors = useColors();
+  const showSnackbar = useSnackbar();
+
+  function handleChangeText(text) {
+    if (text.length <= maxLength || text.length < value.length) onChangeText(text);
+    else showSnackbar({ message: strings.common.textTooLong(maxLength) });
+  }
+
+  return (
+    <View style={{ minHeight: minLines * TYPOGRAPHY[variant].lineHeight }}>
+      <AppText aria-hidden variant={variant} textBreakStrategy="simple" style={styles.hiddenText}>
+        {renderHighlights({
+          text: value || (inputProps.placeholder ?? ''),
+          highlights,
+          variant,
+          colors,
+        })}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        multiline
+        scrollEnabled={false}
+        textBreakStrategy="simple"
+        maxFontSizeMultiplier={2}
+        value={value}
+        onChangeText={handleChangeText}
+        placeholderTextColor={colors.textPlaceholder}
+        cursorColor={colors.primary}
+        style={[TYPOGRAPHY[variant], StyleSheet.absoluteFill, styles.input, { color: colors.text }]}
+        {...inputProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hiddenText: { color: 'transparent' },
+  input: {
+    padding: 0,
+    paddingTop: 0,
+    textAlignVertical: 'top',
+    overflow: 'hidden',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,23 @@
+import { useCallback, useMemo } from 'react';
+import { DRAFTS } from '../../functions/domain/drafts/collections.js';
+import { useCollectionStore, useRecord } from './useRecords.js';
+import { useScope } from './useScope.js';
+
+/**
+ * Returns `[draft, updateDraft]`. `updateDraft` takes changes, or a function from the current draft
+ * to changes, and stores a draft that does not exist yet.
+ */
+export function useDraftEditor(draftId) {
+  const store = useCollectionStore(DRAFTS);
+  const { scope } = useScope();
+  const blankDraft = useMemo(() => ({ ...DRAFTS.defaults, id: draftId, scope }), [draftId, scope]);
+  const updateDraft = useCallback(
+    (changes) => {
+      const current = store.getRecord(draftId) ?? blankDraft;
+      const values = typeof changes === 'function' ? changes(current) : changes;
+      store.saveRecords([{ id: draftId, scope: current.scope, ...values }]);
+    },
+    [store, draftId, blankDraft],
+  );
+  return [useRecord(DRAFTS, draftId) ?? blankDraft, updateDraft];
+}

@@ -1,0 +1,18 @@
+import { useStore } from 'zustand';
+import { useSession } from '../contexts/SessionContext.js';
+import WelcomeScreen from '../screens/auth/WelcomeScreen.js';
+import StackNavigator from './StackNavigator.js';
+import ThemedNavigationContainer from './ThemedNavigationContainer.js';
+import { routes as authRoutes } from './routes/auth.js';
+
+const ROUTES = { Welcome: WelcomeScreen, ...authRoutes };
+const EXPIRED_SESSION_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+export default function SignedOutNavigator() {
+  const isExpired = useStore(useSession().state, (state) => state.expiredEmail !== null);
+  return (
+    <ThemedNavigationContainer initialState={isExpired ? EXPIRED_SESSION_STATE : undefined}>
+      <StackNavigator routes={ROUTES} />
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+import HomeScreen from '../../screens/home/HomeScreen.js';
+
+export const tabs = { Home: HomeScreen };
+export const routes = {};
