@@ -1,0 +1,17 @@
+// Jest runs the tests that render the app, once under each platform's preset.
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/src/__tests__/**/*.test.js', '<rootDir>/test/acceptance/**/*.test.js'],
+  resolver: '<rootDir>/test/jest/resolver.cjs',
+  transform: { '\\.mjs$': 'babel-jest' },
+  // Many dependencies ship only ES modules, so only the large CommonJS ones are left untransformed.
+  transformIgnorePatterns: [
+    '/node_modules/(@babel|@firebase|@grpc|@protobufjs|firebase|protobufjs|core-js|react|react-test-renderer|undici)/',
+    '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+});
+
+export default { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000 };

@@ -1,0 +1,33 @@
+// The mocks that these libraries document for Jest. The app's own modules are never mocked.
+
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup.js';
+import { Agent, fetch, Headers, Response } from 'undici';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Without layout, FlashList would measure zero pixels and render no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+}));
+
+// Expo's fetch needs its native module. Without keep-alive, no socket outlives a test.
+const dispatcher = new Agent({ pipelining: 0 });
+Object.assign(globalThis, {
+  Headers,
+  Response,
+  fetch: (url, options) => fetch(url, { ...options, dispatcher }),
+});
+
+configure({ asyncUtilTimeout: 40_000 });
+
+// The whole app runs on real timers and sockets, so React schedules updates as it does on a phone.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
