@@ -3,11 +3,14 @@ import { createCampaignAdapters } from './campaignAdapters.js';
 import { createFeedClient } from './feedClient.js';
 import { createLanguageModel } from './languageModel.js';
 import { createMailer } from './mailer.js';
+import { createPushChannel } from './pushChannel.js';
 import { createTaskQueue } from './taskQueue.js';
 
-export function createProductionAdapters({ settings, firebaseApp }) {
+export function createProductionAdapters({ settings, firebaseApp, firestore }) {
+  const clock = { now: () => new Date() };
   return {
-    clock: { now: () => new Date() },
+    clock,
+    pushChannel: createPushChannel({ firestore, clock }),
     mailer: createMailer({
       smtpUrl: requireSetting(settings, 'SMTP_URL'),
       fromAddress: requireSetting(settings, 'MAIL_FROM_ADDRESS'),

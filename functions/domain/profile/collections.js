@@ -35,5 +35,8 @@ export const PROFILE = defineCollection({
     ai_credits_by_type: {},
     ai_credits_limit: MONTHLY_CREDIT_LIMIT,
     credits_reset_at: null,
+    daily_email_limit: 5000,
+    daily_sms_limit: 1000,
+    sms_sender_number: null,
   },
 });
