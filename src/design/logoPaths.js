@@ -1,16 +1,13 @@
-// The logo, a lectern with a microphone. The app draws it, and scripts/buildIcons.js exports it.
+// The logo, a speaker at a lectern. The app draws it, and scripts/buildIcons.js exports it.
 
 export const LOGO_SIZE = 100;
 
 export const LOGO_PATHS = [
+  { fill: '#F5C477', d: 'M50 14a8.5 8.5 0 1 1 0 17 8.5 8.5 0 0 1 0-17z' },
+  { fill: '#F5C477', d: 'M33 45c0-7 5.5-11.5 12-11.5h10c6.5 0 12 4.5 12 11.5z' },
   {
     fill: '#FFFFFF',
-    d: 'M24 41h52a3 3 0 0 1 2.8 4l-2.4 6.5a3 3 0 0 1-2.8 2H26.4a3 3 0 0 1-2.8-2L21.2 45a3 3 0 0 1 2.8-4z',
+    d: 'M25 48h50a2 2 0 0 1 2 2.5l-1.5 5a2 2 0 0 1-2 1.5h-47a2 2 0 0 1-2-1.5l-1.5-5a2 2 0 0 1 2-2.5z',
   },
-  { fill: '#FFFFFF', d: 'M34 57h32l-4.5 20H66a3 3 0 0 1 0 6H34a3 3 0 0 1 0-6h4.5z' },
-  { fill: '#FFFFFF', d: 'M43 42v-5c0-6 3.5-10.5 9.5-13l1.5 3.6c-4.6 2-7 5-7 9.4v5z' },
-  {
-    fill: '#F5C477',
-    d: 'M53.5 20.3l5.5-2.4a5.2 5.2 0 0 1 4.2 9.5l-5.5 2.4a5.2 5.2 0 0 1-4.2-9.5z',
-  },
+  { fill: '#FFFFFF', d: 'M33 60h34l-3.5 20H67a3 3 0 0 1 0 6H33a3 3 0 0 1 0-6h3.5z' },
 ];
