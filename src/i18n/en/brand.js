@@ -1,1 +1,52 @@
-export const brand = {};
+import { formatNumber } from '../format.js';
+
+export const brand = {
+  title: 'Brand kit',
+  intro: 'Your page, emails and designs all use this kit. Text stays readable on any colors.',
+  previewLabel: 'Preview of your brand kit',
+  colors: 'Your colors',
+  colorNames: ['Main color', 'Accent color', 'Third color', 'Fourth color'],
+  addColor: 'Add a color',
+  removeColor: (name) => `Remove ${name.toLowerCase()}`,
+  colorRemoved: 'Color removed',
+  palettes: 'Ready-made palettes',
+  paletteApplied: 'Colors changed',
+  paletteNames: {
+    navy_gold: 'Navy and gold',
+    blue_red: 'Blue and red',
+    crimson: 'Crimson and cream',
+    royal_blue: 'Royal blue',
+    forest: 'Forest green',
+    plum: 'Plum and peach',
+    orange: 'Charcoal and orange',
+    teal: 'Teal and yellow',
+  },
+  picker: {
+    hex: 'Hex code',
+    hexError: 'Use 3 or 6 digits from 0–9 and A–F, like 1D3461.',
+    channels: { h: 'Hue', s: 'Intensity', l: 'Lightness' },
+    confirm: 'Use this color',
+  },
+  font: 'Font',
+  fontMoods: {
+    nunito: 'Friendly and rounded',
+    montserrat: 'Bold and modern',
+    'libre-franklin': 'Plain and confident',
+    oswald: 'Tall, like a yard sign',
+    lora: 'Classic and formal',
+  },
+  logo: 'Logo',
+  logoLabel: 'Your logo',
+  logoHint: 'Optional. A PNG with a transparent background works best.',
+  addLogo: 'Add a logo',
+  changeLogo: 'Change logo',
+  removeLogo: 'Remove logo',
+  logoRemoved: 'Logo removed',
+  errors: {
+    image_missing: 'That image is no longer available. Choose it again.',
+    image_unreadable: 'That image couldn’t be opened. Try a JPEG or PNG.',
+    image_too_large: ({ max_bytes }) =>
+      `That image is over ${formatNumber(max_bytes / 1000)} KB even after resizing. Try another.`,
+    photo_permission_denied: 'Rostrum isn’t allowed to save to your photos. You can still share.',
+  },
+};

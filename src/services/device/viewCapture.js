@@ -1,1 +1,20 @@
-export const viewCapture = {};
+import { PixelRatio } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { ensurePngSize } from './imageEncoder.js';
+
+export const viewCapture = {
+  /** Returns the layout units per output pixel at which a view must be laid out for capture. */
+  getLayoutScale: () => 1 / PixelRatio.get(),
+
+  /**
+   * Resolves to the URI of a PNG of exactly `size` pixels. view-shot's own `width` and `height` are
+   * points on iOS and pixels on Android, so the view's layout sets the size instead. Rounding at a
+   * fractional pixel ratio can add a pixel, which ensurePngSize removes.
+   */
+  async capturePng(view, size) {
+    // Without useRenderInContext, iOS returns a blank image for a large or off-screen view.
+    const path = await captureRef(view, { format: 'png', useRenderInContext: true });
+    // iOS returns a bare path, and Android a file URI.
+    return ensurePngSize(path.startsWith('/') ? `file://${path}` : path, size);
+  },
+};

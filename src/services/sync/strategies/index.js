@@ -8,6 +8,7 @@
 //
 // `syncContext` is `{ collection, remote, deviceId, createId }`.
 
+import { assetStrategy } from './assetStrategy.js';
 import { fieldsStrategy } from './fieldsStrategy.js';
 import { mergeStrategy } from './mergeStrategy.js';
 import { revisionStrategy } from './revisionStrategy.js';
@@ -16,5 +17,6 @@ export const SYNC_STRATEGIES = {
   fields: fieldsStrategy,
   revision: revisionStrategy,
   merge: mergeStrategy,
+  asset: assetStrategy,
   none: { trackChange: (entry, record) => ({ record, pending: null }) },
 };
