@@ -1,0 +1,105 @@
+// Fictional outlets and stories. `{name}` stands for the sample profile's name.
+
+export const SAMPLE_OUTLETS = {
+  courier: { name: 'Riverton Courier', url: 'https://courier.example.org/feed', section: 'local' },
+  radio: { name: 'Valley Radio', url: 'https://radio.example.org/feed', section: 'regional' },
+  ledger: { name: 'State Ledger', url: 'https://ledger.example.org/feed', section: 'regional' },
+  wire: { name: 'National Wire', url: 'https://wire.example.org/feed', section: 'national' },
+};
+
+export const SAMPLE_STORIES = [
+  {
+    slug: 'night-bus',
+    outlet: 'courier',
+    ageHours: 2,
+    title: 'Route 12 night buses face cuts in spring budget',
+    text: 'Riverton Transit would end Route 12 bus service at 9 p.m. under a draft budget released this week. The late runs carry about 340 riders a night, many of them hospital and restaurant workers. The agency says the cut would save $410,000 a year.\nRiders told the transit committee that a taxi home costs more than they earn in an hour. The city council will hold a public hearing before it votes on the budget.',
+  },
+  {
+    slug: 'night-bus-radio',
+    outlet: 'radio',
+    ageHours: 3,
+    title: 'Spring budget would cut Route 12 night buses',
+    text: 'Night buses on Route 12 would stop at 9 p.m. under Riverton Transit’s draft budget. Nurses at Riverton General say they have no other way home after a late shift.',
+  },
+  {
+    slug: 'night-bus-ledger',
+    outlet: 'ledger',
+    ageHours: 6,
+    title: 'Riverton weighs cuts to Route 12 night buses',
+    text: 'Riverton is the third city in the state this year to consider ending late bus service, as fare revenue trails costs.',
+  },
+  {
+    slug: 'elm-street',
+    outlet: 'radio',
+    ageHours: 5,
+    title: 'Parents ask for a crossing on Elm Street',
+    text: 'About 60 parents walked their children to Elm Street Elementary to ask for a signaled crossing. {name} joined the walk and called the junction “an accident waiting to happen.” City records show 11 collisions there in three years.\nRiverton’s traffic engineer estimates that a crossing would cost $180,000 and could be built over the summer.',
+    summary:
+      'About 60 parents walked to Elm Street Elementary to ask for a signaled crossing.\nCity records show 11 collisions at the junction in three years.\nA crossing would cost about $180,000 and could be built over the summer.',
+    why_relevant: 'You are quoted, and these parents will want to know what you do next.',
+  },
+  {
+    slug: 'elm-street-courier',
+    outlet: 'courier',
+    ageHours: 9,
+    isOpened: true,
+    title: 'Elm Street parents march for a school crossing',
+    text: 'Families filled the sidewalk outside Elm Street Elementary to press Riverton for a safer crossing.',
+  },
+  {
+    slug: 'rents',
+    outlet: 'courier',
+    ageHours: 22,
+    isOpened: true,
+    title: 'Ward 3 rents rise for a fourth year',
+    text: 'The median rent for a two-bedroom apartment in Riverton’s Ward 3 reached $1,340, up 7 percent in a year. The county housing office says that only 90 new homes were finished in the ward last year. Tenant groups want faster permits and a repair hotline.',
+  },
+  {
+    slug: 'school-start',
+    outlet: 'ledger',
+    ageHours: 27,
+    isOpened: true,
+    title: 'School board weighs later start times',
+    text: 'High school students in Riverton would start at 8:30 a.m. under a plan before the school board. Teachers largely support the change, while some parents worry about after-school jobs and child care.',
+  },
+  {
+    slug: 'library',
+    outlet: 'courier',
+    ageHours: 31,
+    title: 'Eastside Library will open on Sundays again',
+    text: 'Riverton’s Eastside Library will open from noon to 5 p.m. on Sundays starting next month. “A library that is closed on your only day off is not really open,” said {name}, who spoke for the change. Visits to the branch rose 18 percent last year.',
+  },
+  {
+    slug: 'bridge',
+    outlet: 'radio',
+    ageHours: 40,
+    isOpened: true,
+    title: 'Mill Road bridge repairs to close one lane for six weeks',
+    text: 'Road crews will resurface the Mill Road bridge in Riverton and replace its railings. Drivers should expect traffic delays of up to 15 minutes at rush hour.',
+  },
+  {
+    slug: 'jobs',
+    outlet: 'ledger',
+    ageHours: 46,
+    isOpened: true,
+    title: 'Bicycle maker to bring 120 jobs to the old cannery',
+    text: 'A bicycle manufacturer has signed a lease on Riverton’s former cannery and plans to hire 120 workers. The community college will run a welding course for applicants.',
+  },
+  {
+    slug: 'riverfront',
+    outlet: 'courier',
+    ageHours: 70,
+    isOpened: true,
+    title: 'Volunteers pull two tons of trash from the riverfront',
+    text: 'More than 200 volunteers cleaned Riverton’s Riverside Park and its trails on Saturday. {name} hauled tires with a scout troop and asked for more recycling bins along the water.',
+  },
+  {
+    slug: 'housing-grants',
+    outlet: 'wire',
+    ageHours: 52,
+    isOpened: true,
+    title: 'Small cities can apply for new housing grants',
+    text: 'Cities of fewer than 100,000 people can apply for grants to turn empty offices into affordable apartments. Applications close in June.',
+  },
+];
