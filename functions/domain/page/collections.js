@@ -38,7 +38,15 @@ export const PUBLIC_PAGE = defineCollection({
     /** Text that lost a merge: { id, field, item_id, item_field, text }. */
     conflicts: field.items(2000),
   },
-  serverFields: { status: 'draft', published_at: null },
+  serverFields: {
+    status: 'draft',
+    published_at: null,
+    published_url: null,
+    /** Changes whenever the published snapshot does. */
+    published_version_id: null,
+    published_event_ids: [],
+    is_taken_down: false,
+  },
 });
 
 export const collections = [PUBLIC_PAGE];
