@@ -1,0 +1,62 @@
+// Emoji, hashtags and exclamation marks beyond the count that their policy allows.
+
+import { EMOJI_PATTERN, findRanges, HASHTAG_PATTERN } from '../tokenize.js';
+import { getTextAfter, getTextBefore, overlapsAny } from './protectedRanges.js';
+
+const ALLOWED_COUNTS = { any: Infinity, one: 1, never: 0 };
+const MAX_HASHTAG_RUN_LENGTH = 1000;
+// Unicode lists these as emoji, but they are legal marks in ordinary text.
+const TEXT_SYMBOLS = ['©', '®', '™'];
+
+/** Removes a range with one adjacent space, and keeps the words on its two sides apart. */
+function buildRemoval(text, { start, end }) {
+  const before = getTextBefore(text, start);
+  const after = getTextAfter(text, end);
+  if (/^[\p{L}\p{N}#@]/u.test(after)) {
+    return { start, end, text: /[a-z\d.,!?]$/i.test(before) ? ' ' : '' };
+  }
+  if (before.endsWith(' ')) return { start: start - 1, end, text: '' };
+  const isLineStart = /(?:^|\n)$/.test(before.replace(EMOJI_PATTERN, ''));
+  return { start, end: isLineStart && after.startsWith(' ') ? end + 1 : end, text: '' };
+}
+
+/** A hashtag that is a word of its sentence loses only its "#". */
+function buildHashtagRepair(text, { start, end }) {
+  const removeMarks = (part) => part.replace(HASHTAG_PATTERN, '').replace(EMOJI_PATTERN, '');
+  const before = removeMarks(text.slice(Math.max(0, start - MAX_HASHTAG_RUN_LENGTH), start));
+  const after = removeMarks(text.slice(end, end + MAX_HASHTAG_RUN_LENGTH));
+  const isInSentence = /[\p{L}\p{N},] $/u.test(before) || /^ *(?!http)[^\s]/u.test(after);
+  return isInSentence ? { start, end: start + 1, text: '' } : buildRemoval(text, { start, end });
+}
+
+function buildExclamationRepair(text, { start, end }) {
+  const marks = text.slice(start, end);
+  if (marks.includes('?')) return { start, end, text: '?' };
+  return { start, end, text: marks.includes('！') ? '。' : '.' };
+}
+
+export const MARKS = {
+  emoji: { pattern: EMOJI_PATTERN, buildRepair: buildRemoval },
+  hashtag: { pattern: HASHTAG_PATTERN, buildRepair: buildHashtagRepair },
+  exclamation: {
+    pattern: /\??[!！][!！?]*/g,
+    // Spanish pairs "!" with an earlier "¡", which one replacement cannot repair.
+    buildRepair: (text, range) => (text.includes('¡') ? null : buildExclamationRepair(text, range)),
+  },
+};
+
+export function findMarkRanges(text, type) {
+  return findRanges(text, MARKS[type].pattern).filter(
+    ({ start, end }) => !TEXT_SYMBOLS.includes(text.slice(start, end)),
+  );
+}
+
+export function findMarkViolations(text, settings, protectedRanges) {
+  return Object.entries(MARKS).flatMap(([type, { buildRepair }]) => {
+    const policy = settings[`${type}_policy`];
+    return findMarkRanges(text, type)
+      .filter((range) => !overlapsAny(range, protectedRanges))
+      .slice(ALLOWED_COUNTS[policy])
+      .map((range) => ({ type, policy, ...range, repair: buildRepair(text, range) }));
+  });
+}

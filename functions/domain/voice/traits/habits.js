@@ -1,0 +1,70 @@
+// Traits that a text has or lacks. `testText(measurement)` returns true, false, or null when the
+// text gives no evidence. A trait is claimed when at least `minCount` samples have it, and at
+// least `minShare` of the samples that give evidence.
+
+import { mean } from 'es-toolkit/math';
+
+const MAX_SHORT_SENTENCE_WORDS = 12;
+const MIN_LONG_SENTENCE_WORDS = 21;
+const MIN_RHYTHM_SENTENCES = 3;
+const MIN_VARIED_LENGTH_RATIO = 3;
+const MAX_EVEN_LENGTH_RATIO = 1.7;
+
+const USUAL = { minCount: 3, minShare: 0.7 };
+const FREQUENT = { minCount: 3, minShare: 0.4 };
+// An absence needs more samples than a presence does.
+const ABSENT = { minCount: 5, minShare: 0.95, isAbsence: true };
+
+const compareCounts = (count, otherCount) => (count === otherCount ? null : count > otherCount);
+const createPatternTest = (pattern) => (measurement) => pattern.test(measurement.prose);
+const hasExclamation = createPatternTest(/[!！]/);
+
+function createRhythmTest(testRatio) {
+  return ({ sentenceLengths }) =>
+    sentenceLengths.length < MIN_RHYTHM_SENTENCES
+      ? null
+      : testRatio(Math.max(...sentenceLengths) / Math.min(...sentenceLengths));
+}
+
+function createEnglishTest(name, otherName) {
+  return ({ englishCounts }) => compareCounts(englishCounts[name], englishCounts[otherName]);
+}
+
+export const HABITS = {
+  short_sentences: {
+    ...USUAL,
+    testText: ({ sentenceLengths }) => mean(sentenceLengths) <= MAX_SHORT_SENTENCE_WORDS,
+  },
+  long_sentences: {
+    ...USUAL,
+    testText: ({ sentenceLengths }) => mean(sentenceLengths) >= MIN_LONG_SENTENCE_WORDS,
+  },
+  varied_rhythm: {
+    ...USUAL,
+    testText: createRhythmTest((ratio) => ratio >= MIN_VARIED_LENGTH_RATIO),
+  },
+  even_rhythm: { ...USUAL, testText: createRhythmTest((ratio) => ratio <= MAX_EVEN_LENGTH_RATIO) },
+  first_person_plural: {
+    ...USUAL,
+    testText: ({ pluralCount, singularCount }) => compareCounts(pluralCount, singularCount),
+  },
+  first_person_singular: {
+    ...USUAL,
+    testText: ({ pluralCount, singularCount }) => compareCounts(singularCount, pluralCount),
+  },
+  contractions: { ...USUAL, testText: createEnglishTest('contraction', 'expansion') },
+  no_contractions: { ...USUAL, testText: createEnglishTest('expansion', 'contraction') },
+  questions: { ...FREQUENT, testText: createPatternTest(/[?？؟]/) },
+  exclamations: { ...FREQUENT, testText: hasExclamation },
+  dashes: { ...FREQUENT, testText: createPatternTest(/\S ?— ?\S|\S (?:–|--?) \S/) },
+  ellipses: { ...FREQUENT, testText: createPatternTest(/…|\.\.\./) },
+  semicolons: { ...FREQUENT, testText: createPatternTest(/[a-zà-ÿа-я];|[；؛]/) },
+  ampersands: { ...FREQUENT, testText: createPatternTest(/ & /) },
+  emoji: { ...FREQUENT, testText: ({ emoji }) => emoji.length > 0 },
+  hashtags: { ...FREQUENT, testText: ({ hashtags }) => hashtags.length > 0 },
+  no_emoji: { ...ABSENT, testText: ({ emoji }) => emoji.length === 0 },
+  no_hashtags: { ...ABSENT, testText: ({ hashtags }) => hashtags.length === 0 },
+  no_exclamations: { ...ABSENT, testText: (measurement) => !hasExclamation(measurement) },
+  american_spelling: { ...USUAL, testText: createEnglishTest('american', 'british') },
+  british_spelling: { ...USUAL, testText: createEnglishTest('british', 'american') },
+};

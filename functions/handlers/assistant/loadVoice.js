@@ -1,0 +1,28 @@
+import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
+import { buildVoice } from '../../domain/voice/buildVoice.js';
+import {
+  MAX_RULE_COUNT,
+  MAX_SAMPLE_COUNT,
+  STYLE_RULES,
+  STYLE_SAMPLES,
+  VOICE_SETTINGS,
+} from '../../domain/voice/collections.js';
+import { getCollectionReference, queryRecords, readRecord } from '../../server/records.js';
+
+/** Derives the voice from the current records, so a deleted sample or rule leaves no trace. */
+export async function loadVoice({ firestore }, profile) {
+  // Tombstones have no created_at, so the ordering excludes them.
+  const queryNewest = (collection, limit) =>
+    queryRecords(
+      collection,
+      getCollectionReference(firestore, profile.id, collection)
+        .orderBy('created_at', 'desc')
+        .limit(limit),
+    );
+  const [samples, rules, settings] = await Promise.all([
+    queryNewest(STYLE_SAMPLES, MAX_SAMPLE_COUNT),
+    queryNewest(STYLE_RULES, MAX_RULE_COUNT),
+    readRecord(firestore, profile.id, VOICE_SETTINGS, SINGLETON_ID),
+  ]);
+  return buildVoice({ samples, rules, settings, profile });
+}
