@@ -7,6 +7,7 @@ export const DRAFT_KINDS = ['post', 'speech', 'press_release', 'reply'];
 export const DRAFT_STEPS = ['idea', 'text', 'adapt', 'publish'];
 export const MAX_IDEA_LENGTH = 5000;
 export const MAX_BODY_LENGTH = 50000;
+export const MAX_SOURCE_LENGTH = 20000;
 
 export const DRAFTS = defineCollection({
   name: 'drafts',
@@ -26,6 +27,8 @@ export const DRAFTS = defineCollection({
     variants: field.list(CHANNELS.length),
     purpose: field.id(),
     source_article_id: field.id(),
+    /** The article that the draft is about, or the text that a reply answers. */
+    source_text: field.text(MAX_SOURCE_LENGTH),
     event_id: field.id(),
     published_at: field.instant(),
   },
