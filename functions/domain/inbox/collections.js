@@ -2,7 +2,12 @@ import { defineCollection } from '../records/defineCollection.js';
 import { field } from '../records/fields.js';
 
 export const MAX_MESSAGE_LENGTH = 5000;
+export const MAX_SENDER_NAME_LENGTH = 120;
+/** Keeps a message with replies of MAX_MESSAGE_LENGTH under Firestore's document size limit. */
+export const MAX_REPLY_COUNT = 50;
+export const MAX_DAILY_REPLY_COUNT = 300;
 export const MESSAGE_STATUSES = ['open', 'waiting', 'replied', 'closed'];
+export const ENTERED_SOURCES = ['phone', 'door', 'other'];
 
 /** A message's content is `received ?? entered`: `{ source, name, email, phone, text }`. */
 export const INBOX_MESSAGES = defineCollection({
@@ -12,14 +17,22 @@ export const INBOX_MESSAGES = defineCollection({
     status: field.oneOf(MESSAGE_STATUSES),
     follow_up_date: field.date(),
     notes: field.text(MAX_MESSAGE_LENGTH),
-    /** Typed in by the owner; `source` is 'phone', 'door' or 'other'. */
+    reply_draft: field.text(MAX_MESSAGE_LENGTH),
+    /** Typed in by the owner; `source` is one of ENTERED_SOURCES. */
     entered: field.map(5, null),
   },
   serverFields: {
     /** `source` is 'page', 'volunteer' or 'sms'. */
     received: null,
+    /** { id, text, to, sent_at, status: 'sent' | 'unconfirmed' } */
     replies: [],
   },
 });
 
-export const collections = [INBOX_MESSAGES];
+/** One record for each blocked email address or phone number; its id is getBlockId(address). */
+export const BLOCKED_SENDERS = defineCollection({
+  name: 'blocked_senders',
+  fields: { address: field.text(254) },
+});
+
+export const collections = [INBOX_MESSAGES, BLOCKED_SENDERS];
