@@ -1,4 +1,7 @@
-const MAX_SCORE = 100;
+import { mean } from 'es-toolkit/math';
+import { mapValues } from 'es-toolkit/object';
+
+export const MAX_SCORE = 100;
 
 /** Each dimension's input, and the value of that input that scores 100. */
 export const HEALTH_DIMENSIONS = {
@@ -10,11 +13,13 @@ export const HEALTH_DIMENSIONS = {
   awareness: { input: 'openedArticleCount', target: 10 },
 };
 
+export function computeHealthTotal(scores) {
+  return Math.round(mean(Object.keys(HEALTH_DIMENSIONS).map((name) => scores[name] ?? 0)));
+}
+
 export function computeHealthScores(inputs) {
-  const entries = Object.entries(HEALTH_DIMENSIONS).map(([dimension, { input, target }]) => [
-    dimension,
+  const scores = mapValues(HEALTH_DIMENSIONS, ({ input, target }) =>
     Math.min(MAX_SCORE, Math.round((Number(inputs[input] ?? 0) * MAX_SCORE) / target)),
-  ]);
-  const scoreSum = entries.reduce((sum, [, score]) => sum + score, 0);
-  return { scores: Object.fromEntries(entries), total: Math.round(scoreSum / entries.length) };
+  );
+  return { scores, total: computeHealthTotal(scores) };
 }
