@@ -1,3 +1,3 @@
-export default function HtmlView() {
-  return null;
+export default function HtmlView({ html, label }) {
+  return <iframe title={label} srcDoc={html} sandbox="" style={{ flex: 1, border: 0 }} />;
 }

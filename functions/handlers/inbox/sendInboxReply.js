@@ -1,0 +1,96 @@
+import { isValidEmail, normalizeEmail } from '../../domain/email.js';
+import { AppError } from '../../domain/errors.js';
+import { computeContentHash } from '../../domain/hash.js';
+import { INBOX_MESSAGES, MAX_REPLY_COUNT } from '../../domain/inbox/collections.js';
+import { getMessageContent } from '../../domain/inbox/messageContent.js';
+import { buildReplyEmail } from '../../domain/inbox/replyEmail.js';
+import { getStatusAfterReply } from '../../domain/inbox/statusChanges.js';
+import { PUBLIC_PAGE } from '../../domain/page/collections.js';
+import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
+import {
+  buildUpdateData,
+  getCollectionReference,
+  parseRecord,
+  readRecord,
+} from '../../server/records.js';
+
+/** Nodemailer's codes for failures that precede the transfer of the message. */
+const SETUP_ERROR_CODES = ['EDNS', 'ETLS', 'EAUTH', 'EENVELOPE'];
+
+function isCertainlyUnsent({ responseCode, syscall, code }) {
+  return Boolean(responseCode) || syscall === 'connect' || SETUP_ERROR_CODES.includes(code);
+}
+
+function createReply(message, { id, text, now }) {
+  const to = normalizeEmail(getMessageContent(message).email);
+  if (!isValidEmail(to)) {
+    throw new AppError('reply_address_missing', `Message ${message.id} has no valid email`);
+  }
+  if (message.replies.length >= MAX_REPLY_COUNT) {
+    throw new AppError('reply_limit_reached', `A message holds ${MAX_REPLY_COUNT} replies`, {
+      max_count: MAX_REPLY_COUNT,
+    });
+  }
+  return { id, text, to, sent_at: now.toISOString(), status: 'unconfirmed' };
+}
+
+/** Stores the reply as 'unconfirmed'. Its id derives from `text`, so only one call claims it. */
+function claimReply({ firestore, clock }, reference, text) {
+  const id = computeContentHash(text);
+  return firestore.runTransaction(async (transaction) => {
+    const message = parseRecord(INBOX_MESSAGES, await transaction.get(reference));
+    if (message === null) {
+      throw new AppError('message_missing', `Message ${reference.id} does not exist`);
+    }
+    const earlierReply = message.replies.find((reply) => reply.id === id);
+    if (earlierReply) return { message, reply: earlierReply, isRepeat: true };
+
+    const now = clock.now();
+    const reply = createReply(message, { id, text, now });
+    transaction.update(reference, buildUpdateData(now, { replies: [...message.replies, reply] }));
+    return { message, reply, isRepeat: false };
+  });
+}
+
+/** Applies `getChanges(message)`, unless the owner has deleted the message in the meantime. */
+function updateMessage({ firestore, clock }, reference, getChanges) {
+  return firestore.runTransaction(async (transaction) => {
+    const message = parseRecord(INBOX_MESSAGES, await transaction.get(reference));
+    if (message) transaction.update(reference, buildUpdateData(clock.now(), getChanges(message)));
+  });
+}
+
+function releaseClaim(context, reference, replyId) {
+  return updateMessage(context, reference, ({ replies }) => ({
+    replies: replies.filter(({ id }) => id !== replyId),
+  }));
+}
+
+function confirmReply(context, reference, replyId) {
+  return updateMessage(context, reference, ({ replies, status }) => ({
+    replies: replies.map((reply) => (reply.id === replyId ? { ...reply, status: 'sent' } : reply)),
+    status: getStatusAfterReply(status),
+  }));
+}
+
+/** Emails `input.text` to a message's sender at most once. Resolves to `{ status, is_repeat }`. */
+export async function sendInboxReply(context, { input, profile, email: accountEmail }) {
+  const { firestore, mailer, logger } = context;
+  const { message_id: messageId, text } = input;
+  const reference = getCollectionReference(firestore, profile.id, INBOX_MESSAGES).doc(messageId);
+  const page = await readRecord(firestore, profile.id, PUBLIC_PAGE, SINGLETON_ID);
+  const { message, reply, isRepeat } = await claimReply(context, reference, text);
+  if (isRepeat) return { status: reply.status, is_repeat: true };
+
+  const email = buildReplyEmail({ profile, page, scope: message.scope, accountEmail, text });
+  try {
+    await mailer.sendMail({ ...email, to: reply.to });
+  } catch (error) {
+    logger.error('Inbox reply failed', { code: error.code, responseCode: error.responseCode });
+    if (!isCertainlyUnsent(error)) return { status: 'unconfirmed', is_repeat: false };
+    await releaseClaim(context, reference, reply.id);
+    throw new AppError('reply_failed', `The SMTP transaction failed with code ${error.code}`);
+  }
+  await confirmReply(context, reference, reply.id);
+  return { status: 'sent', is_repeat: false };
+}
