@@ -1,0 +1,28 @@
+const DATE_FORMATS = {
+  date: { year: 'numeric', month: 'long', day: 'numeric' },
+  weekday: { weekday: 'long', month: 'long', day: 'numeric' },
+  weekdayWithYear: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  month: { month: 'short' },
+  time: { timeStyle: 'short' },
+};
+
+// Constructing an Intl.DateTimeFormat costs far more than using one.
+const formatters = new Map();
+
+/** Formats an ISO instant in `timeZone`, or a calendar date when `timeZone` is omitted. */
+export function formatPageDate(value, { locale, format, timeZone = 'UTC' }) {
+  const key = `${locale} ${format} ${timeZone}`;
+  if (!formatters.has(key)) {
+    formatters.set(key, new Intl.DateTimeFormat(locale, { ...DATE_FORMATS[format], timeZone }));
+  }
+  return formatters.get(key).format(new Date(value));
+}
+
+/** Formats a calendar date with its weekday, and with its year unless that is the current one. */
+export function formatUpcomingDate(calendarDate, { locale, now }) {
+  const isCurrentYear = calendarDate.startsWith(String(now.getUTCFullYear()));
+  return formatPageDate(calendarDate, {
+    locale,
+    format: isCurrentYear ? 'weekday' : 'weekdayWithYear',
+  });
+}

@@ -1,0 +1,72 @@
+import { html } from 'hono/html';
+import { BANNER_STYLES } from '../styles/banner.js';
+import { CIVIC_STYLES } from '../styles/civic.js';
+import { EDITORIAL_STYLES } from '../styles/editorial.js';
+import { renderFooter } from './footer.js';
+import {
+  renderCallsToAction,
+  renderHeadline,
+  renderIdentity,
+  renderLogo,
+  renderNavigation,
+  renderPhoto,
+  renderVoteRequest,
+} from './header.js';
+import { listContentSections, renderFormSections, renderSection } from './sections.js';
+
+function renderMain(view, sections) {
+  return html`<main>${sections.map(renderSection)}${renderFormSections(view)}</main>`;
+}
+
+function renderBannerBody(view) {
+  const sections = listContentSections(view);
+  const logo = renderLogo(view);
+  const navigation = renderNavigation(view, sections);
+  return html`<header>
+      ${(logo || navigation) && html`<div class="top-bar">${logo}${navigation}</div>`}
+      <div class="hero">
+        ${renderPhoto(view)}
+        <div class="hero-text">
+          ${renderVoteRequest(view)} ${renderIdentity(view)} ${renderHeadline(view)}
+          ${renderCallsToAction(view)}
+        </div>
+      </div>
+    </header>
+    ${renderMain(view, sections)} ${renderFooter(view)}`;
+}
+
+function renderCivicBody(view) {
+  const sections = listContentSections(view);
+  return html`<header>
+      ${renderLogo(view)}
+      <div class="hero">${renderPhoto(view)}${renderIdentity(view)}</div>
+      ${renderHeadline(view)} ${renderVoteRequest(view)} ${renderCallsToAction(view)}
+      ${renderNavigation(view, sections)}
+    </header>
+    ${renderMain(view, sections)} ${renderFooter(view)}`;
+}
+
+function renderEditorialBody(view) {
+  const sections = listContentSections(view);
+  return html`<header>
+      <div class="masthead">${renderLogo(view)}${renderIdentity(view)}</div>
+      ${renderNavigation(view, sections)}
+      <div class="hero">
+        ${renderPhoto(view)}
+        <div class="hero-text">
+          ${renderVoteRequest(view)} ${renderHeadline(view)} ${renderCallsToAction(view)}
+        </div>
+      </div>
+    </header>
+    ${renderMain(view, sections)} ${renderFooter(view)}`;
+}
+
+const LAYOUTS = new Map([
+  ['banner', { styles: BANNER_STYLES, renderBody: renderBannerBody }],
+  ['civic', { styles: CIVIC_STYLES, renderBody: renderCivicBody }],
+  ['editorial', { styles: EDITORIAL_STYLES, renderBody: renderEditorialBody }],
+]);
+
+export function getLayout(layoutName) {
+  return LAYOUTS.get(layoutName) ?? LAYOUTS.get('banner');
+}

@@ -1,0 +1,52 @@
+import { html } from 'hono/html';
+import { isBlank } from '../../text.js';
+import { renderActionDate } from './actions.js';
+import { renderItemTitle } from './lists.js';
+import { renderParagraphs } from './paragraphs.js';
+
+/** Bounds the page's size: every position may name every action. */
+const MAX_BACKING_ACTION_COUNT = 5;
+
+function renderProgress(positions, strings) {
+  const totalCount = positions.filter(({ status }) => status !== null).length;
+  if (totalCount === 0) return null;
+  const deliveredCount = positions.filter(({ status }) => status === 'delivered').length;
+  return html`<label class="progress">
+    ${strings.commitments.progress(deliveredCount, totalCount)}
+    <progress value="${deliveredCount}" max="${totalCount}"></progress>
+  </label>`;
+}
+
+function renderBackingActions(position, { actionsById, locale, strings }) {
+  const items = position.action_ids
+    .map((id) => actionsById.get(id))
+    .filter((action) => !isBlank(action?.title))
+    .slice(-MAX_BACKING_ACTION_COUNT)
+    .map((action) => html`<li>${action.title} ${renderActionDate(action, locale)}</li>`);
+  if (items.length === 0) return null;
+  return html`<ul class="evidence" aria-label="${strings.commitments.evidence}">
+    ${items}
+  </ul>`;
+}
+
+function renderPosition(position, view) {
+  const { status, title, text } = position;
+  const label = view.page.is_progress_shown && view.strings.commitments.statuses[status];
+  const badge = label && html`<span class="status ${status}">${label}</span>`;
+  return html`<li>
+    <div class="position-title">${renderItemTitle(title)}${badge}</div>
+    ${renderParagraphs(text)}${badge && renderBackingActions(position, view)}
+  </li>`;
+}
+
+export function renderPositions({ page, locale, strings }) {
+  if (page.positions.length === 0) return null;
+  const actionsById = new Map(page.actions.map((action) => [action.id, action]));
+  const items = page.positions.map((position) =>
+    renderPosition(position, { page, locale, strings, actionsById }),
+  );
+  return html`${page.is_progress_shown && renderProgress(page.positions, strings)}
+    <ul class="positions">
+      ${items}
+    </ul>`;
+}
