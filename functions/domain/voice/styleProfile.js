@@ -10,3 +10,8 @@ export function scoreStyleMatch(styleProfile, text) {
   const measurement = measureText(text);
   return sumBy(styleProfile.traits, (trait) => Number(testTrait(trait, measurement)));
 }
+
+export function getMatchLevel(styleProfile, text) {
+  const share = scoreStyleMatch(styleProfile, text) / styleProfile.traits.length;
+  return ['low', 'medium', 'high'][Math.round(2 * share) || 0];
+}

@@ -11,7 +11,7 @@ const UNSPACED_CHARACTER = `[${CJK_RANGES}${SOUTHEAST_ASIAN_RANGES}]`;
 export const WORD_CHARACTER = `(?:(?!${UNSPACED_CHARACTER})[\\p{L}\\p{M}\\p{N}])`;
 
 // A script without spaces is cut into runs of its typical word length.
-const WORD_PATTERN = new RegExp(
+export const WORD_PATTERN = new RegExp(
   `[${CJK_RANGES}]{1,2}|[${SOUTHEAST_ASIAN_RANGES}]{1,5}|` +
     `(?=[\\p{L}\\p{N}])${WORD_CHARACTER}+(?:['’-]${WORD_CHARACTER}+)*`,
   'gu',
@@ -65,4 +65,11 @@ export function findRanges(text, pattern) {
     start: match.index,
     end: match.index + match[0].length,
   }));
+}
+
+/** Returns every slice of `items`, an array or a string, whose length is in `sizes`. */
+export function listNgrams(items, sizes) {
+  return sizes.flatMap((size) =>
+    Array.from({ length: items.length - size + 1 }, (_, index) => items.slice(index, index + size)),
+  );
 }

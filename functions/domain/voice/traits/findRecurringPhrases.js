@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit/array';
-import { extractWords, normalizePhrase } from '../tokenize.js';
+import { extractWords, listNgrams, normalizePhrase } from '../tokenize.js';
 import { countValues } from './countValues.js';
 
 const MAX_PHRASE_COUNT = 3;
@@ -13,12 +13,6 @@ const INCOMPLETE_ENDING_PATTERN = / (?:the|a|an|of|and|to|in|on|at|for|is|that|o
 // Figures and names are facts, so a phrase never spans one.
 const CLAUSE_BOUNDARY_PATTERN = /[^\p{L}\p{M}'’ -]+|(?<=[\p{L},] )\p{Lu}\p{L}+/u;
 const CJK_RUN_PATTERN = /[\u3040-\u30ff\u3400-\u9fff]+/g;
-
-function listNgrams(items, sizes) {
-  return sizes.flatMap((size) =>
-    Array.from({ length: items.length - size + 1 }, (_, index) => items.slice(index, index + size)),
-  );
-}
 
 function listClausePhrases(clause) {
   const cjkRuns = clause.match(CJK_RUN_PATTERN);

@@ -5,7 +5,7 @@ import { mapValues } from 'es-toolkit/object';
 
 const MIN_MARKER_SHARE = 0.1;
 
-const parseWordList = (words) => new Set(words.split(' '));
+export const parseWordList = (words) => new Set(words.split(' '));
 
 /** `markers` are frequent words that identify the language. */
 const WORD_LISTS = {
@@ -55,6 +55,10 @@ const LEXICONS = Object.entries(WORD_LISTS).map(([language, lists]) => ({
   language,
   ...mapValues(lists, parseWordList),
 }));
+
+export const FUNCTION_WORDS = parseWordList(
+  Object.values(WORD_LISTS).flatMap(Object.values).join(' '),
+);
 
 /** Each pattern applies to lowercase English words joined by spaces. */
 export const ENGLISH_PATTERNS = {

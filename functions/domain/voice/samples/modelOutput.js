@@ -1,0 +1,36 @@
+// Recognises model output, so that the assistant never learns from itself.
+
+import { extractWords, listNgrams, normalizePhrase } from '../tokenize.js';
+
+// Reached by changing about every fifth word, or by writing half of the text anew.
+const MIN_ORIGINAL_SHARE = 0.5;
+const NGRAM_SIZE = 3;
+
+function listWordNgrams(text) {
+  const words = extractWords(normalizePhrase(text));
+  return listNgrams(words, [Math.min(NGRAM_SIZE, words.length)]).map((ngram) => ngram.join(' '));
+}
+
+/** Returns the texts in `draft` that the model wrote. */
+export function listModelTexts(draft) {
+  const adaptedTexts = draft.variants
+    .filter((variant) => !variant.is_edited && variant.text !== draft.body)
+    .map(({ text }) => text);
+  return draft.model_body === null ? [] : [draft.model_body, ...adaptedTexts];
+}
+
+/** Returns `isModelOutput(text)`: whether most of the wording of `text` is in `modelTexts`. */
+export function createModelOutputTest(modelTexts) {
+  const modelNgrams = new Set(modelTexts.flatMap(listWordNgrams));
+  return (text) => {
+    if (modelNgrams.size === 0) return false;
+    const ngrams = listWordNgrams(text);
+    const originalCount = ngrams.filter((ngram) => !modelNgrams.has(ngram)).length;
+    return originalCount < MIN_ORIGINAL_SHARE * ngrams.length;
+  };
+}
+
+/** Returns whether the user wrote the body of `draft`, or substantially edited it. */
+export function isWrittenByUser(draft) {
+  return draft.model_body === null || !createModelOutputTest([draft.model_body])(draft.body);
+}
