@@ -1,1 +1,68 @@
-export const page = {};
+import { formatCount, formatNumber } from '../format.js';
+import { editor } from './page/editor.js';
+import { publishing } from './page/publishing.js';
+
+export const page = {
+  ...editor,
+  ...publishing,
+  title: 'Public page',
+  statuses: { published: 'Live', draft: 'Not published' },
+  groups: {
+    bio: 'Photo and bio',
+    priorities: 'Priorities',
+    positions: 'Positions',
+    actions: 'Actions',
+    contacts: 'Contact methods',
+    forms: 'Forms and donations',
+    disclaimer: 'Disclaimer',
+    layout: 'Layout and address',
+  },
+  fields: {
+    photo_path: 'Photo',
+    headline: 'Headline',
+    bio: 'Bio',
+    priorities: 'Priorities',
+    positions: 'Positions',
+    actions: 'Actions',
+    contacts: 'Contact methods',
+    events: 'Events',
+    is_progress_shown: 'Progress on commitments',
+    is_sign_up_enabled: 'Sign-up form',
+    is_message_enabled: '“Write to me” form',
+    donation_url: 'Donation link',
+    disclaimer: 'Disclaimer',
+    layout: 'Layout',
+    locale: 'Page language',
+    scope: 'This page is for',
+    section_order: 'Section order',
+    hidden_sections: 'Hidden sections',
+    brand_kit: 'Colors, font and logo',
+    profile: 'Your details',
+  },
+  groupStates: {
+    added: (count) => `${formatNumber(count)} new`,
+    edited: 'Edited',
+    hidden: 'Hidden',
+    filled: 'Filled in',
+  },
+  unpublishedChanges: (count) =>
+    `${formatCount(count, 'change isn’t', 'changes aren’t')} published yet`,
+  reviewChanges: 'Review',
+  publish: 'Publish',
+  publishChanges: 'Publish changes',
+  openLivePage: 'Open live page',
+  copyLink: 'Copy link',
+  publishFirst: 'Publish your page first, so the link works.',
+  errors: {
+    page_changed: 'Your page changed while you were reviewing it. Check it again, then publish.',
+    page_blocked: 'Your page can’t be published as it is. Open the review to see why.',
+    page_image_missing: 'Your photo or logo hasn’t uploaded. Choose it again, then publish.',
+    page_taken_down: 'Your page was taken down after a report. Contact support to restore it.',
+    page_not_published: 'Your page isn’t published.',
+    page_version_missing: 'That version is no longer kept.',
+    slug_taken: ({ suggestion }) => `Someone has that address. “${suggestion}” is free.`,
+    slug_invalid: 'Use letters, numbers and hyphens in your address.',
+    slug_limit_reached: ({ max_count }) =>
+      `You’ve used ${formatNumber(max_count)} addresses, which is the limit. You can go back to any of them.`,
+  },
+};

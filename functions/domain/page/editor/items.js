@@ -7,6 +7,12 @@ import { getCalendarDate } from '../../time.js';
 export const MAX_ITEM_TITLE_LENGTH = 140;
 export const MAX_ITEM_TEXT_LENGTH = 5000;
 
+export const ITEM_DEFAULTS = {
+  positions: { title: '', text: '' },
+  actions: { title: '', text: '', date: null },
+  contacts: { type: '', value: '' },
+};
+
 /** The end of the first line, or of a sentence whose last word is too long to be an abbreviation. */
 const TITLE_END_PATTERN = /\n|(?<=(?:[^\s.]{4}|\s[\p{Ll}\d]{1,3})\.|[!?])\s/u;
 
@@ -42,6 +48,18 @@ export function removeItem(items, id) {
 /** Sorts newest first, with undated actions last. */
 export function sortActionsByDate(actions) {
   return [...actions].sort((first, second) => (second.date ?? '').localeCompare(first.date ?? ''));
+}
+
+/** Adds or replaces `item` in the list `field`. Actions that were in date order stay in it. */
+export function upsertItem(field, items, item) {
+  const previousItem = items.find(({ id }) => id === item.id);
+  if (!previousItem) {
+    return field === 'actions' ? insertAction(items, item) : insertItem(items, item);
+  }
+  const updatedItems = updateItem(items, item.id, item);
+  if (previousItem.date === item.date) return updatedItems;
+  const wasSorted = sortActionsByDate(items).every((action, index) => action === items[index]);
+  return wasSorted ? sortActionsByDate(updatedItems) : updatedItems;
 }
 
 /** Returns an action's values: the post's first sentence as `title` and the rest as `text`. */
