@@ -1,5 +1,7 @@
 // Batched pushes of the changed fields; the last write of a field wins, and a deletion wins.
 // `pending` is `{ is_new, field_names, set_changes: { [name]: { added, removed } } }`.
+// A collection's `listOverriddenFields(local, server)` names the fields in which the server wins,
+// because the rules would reject the local value.
 
 import { difference, union } from 'es-toolkit/array';
 import { mapValues, pick } from 'es-toolkit/object';
@@ -34,10 +36,15 @@ function trackChange(entry, record, changedNames, collection) {
   return { record, pending };
 }
 
-function applyPull(entry, server) {
-  const { record, pending } = entry;
+function applyPull(entry, server, { collection }) {
+  const { record } = entry;
   if (record.is_deleted) return entry;
-  if (server.is_deleted) return pending.is_new ? entry : { record: server, pending: null };
+  if (server.is_deleted) return entry.pending.is_new ? entry : { record: server, pending: null };
+  const overriddenNames = collection.listOverriddenFields?.(record, server) ?? [];
+  const pending = {
+    ...entry.pending,
+    field_names: difference(entry.pending.field_names, overriddenNames),
+  };
   const pendingValues = {
     ...pick(record, pending.field_names),
     ...mapValues(pending.set_changes, ({ added, removed }, name) =>

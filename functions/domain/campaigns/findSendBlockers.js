@@ -1,0 +1,53 @@
+import { findSolicitations } from '../roles/findSolicitations.js';
+import { ROLE_TABLE, SCOPE_TABLE } from '../roles/roleTable.js';
+import { findUnfilledPlaceholders, hasFirstNameField } from './personalize.js';
+import { findLongestNames, measureLongestSms } from './renderSms.js';
+
+function findAudienceBlocker({ list, recipients, dailyLimit }) {
+  if (list === null) return { code: 'list_missing' };
+  if (list.contact_ids.length === 0) return { code: 'list_empty' };
+  if (recipients.length === 0) return { code: 'no_recipients' };
+  return recipients.length > dailyLimit && { code: 'over_daily_limit', limit: dailyLimit };
+}
+
+function findScopeBlocker({ message: { scope }, role }, text) {
+  if (SCOPE_TABLE[scope].allowsSolicitation) return null;
+  if (!ROLE_TABLE[role].scopes.includes(scope)) return { code: 'office_ended' };
+  const [solicitation] = findSolicitations(text);
+  return (
+    solicitation && { code: 'solicitation', text: text.slice(solicitation.start, solicitation.end) }
+  );
+}
+
+const CHANNEL_CHECKS = {
+  email: ({ message }) => [
+    message.subject === '' && { code: 'subject_missing' },
+    message.postal_address === '' && { code: 'postal_address_missing' },
+    findUnfilledPlaceholders(message.disclaimer).length > 0 && { code: 'disclaimer_incomplete' },
+  ],
+  sms: ({ message, recipients, isSmsAvailable }) => [
+    !isSmsAvailable && { code: 'sms_unconfigured' },
+    measureLongestSms(message, findLongestNames(recipients)).isOverLimit && {
+      code: 'sms_too_long',
+    },
+  ],
+};
+
+/**
+ * Lists whatever blocks sending, as `[{ code, text?, limit? }]`.
+ *
+ * @param review `{ message, list, recipients, role, dailyLimit, isSmsAvailable }`; `list` may be null.
+ */
+export function findSendBlockers(review) {
+  const { message } = review;
+  const text = `${message.subject}\n${message.body}`;
+  const [placeholder] = findUnfilledPlaceholders(text);
+  return [
+    findAudienceBlocker(review),
+    message.body === '' && { code: 'body_missing' },
+    placeholder && { code: 'placeholder', text: placeholder },
+    hasFirstNameField(text) && message.name_fallback === '' && { code: 'fallback_missing' },
+    findScopeBlocker(review, text),
+    ...CHANNEL_CHECKS[message.channel](review),
+  ].filter(Boolean);
+}

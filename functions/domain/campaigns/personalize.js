@@ -1,0 +1,36 @@
+import { convertToSingleLine } from '../contacts/contactText.js';
+import { MAX_FIRST_NAME_LENGTH } from './collections.js';
+
+export const FIRST_NAME_FIELD = '{first_name}';
+
+const FIRST_NAME_PATTERN = /\{\{? ?first[ _]?name ?\}\}?/gi;
+const PLACEHOLDER_PATTERN = /\[[^[\]\n]{1,80}\]|\{[^{}\n]{1,80}\}|\*\|\w{1,40}\|\*/g;
+const EDITORIAL_MARK_PATTERN = /^\[(sic|\d+|…|\.\.\.)\]$/;
+const TITLE_PATTERN = /^(mr|mrs|ms|mx|miss|dr|prof|rev|sir|hon|cllr|sra?|and|&)\.?$/i;
+const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|esq|ph\.?d|m\.?d|rn|cpa|dds|[mo]be)\.?$/i;
+
+/** Returns the given name in `name`, or null when it holds none that suits a greeting. */
+export function getFirstName(name) {
+  const [beforeComma, afterComma] = convertToSingleLine(name).split(/ ?, ?/);
+  const givenNames = afterComma && !SUFFIX_PATTERN.test(afterComma) ? afterComma : beforeComma;
+  const allWords = givenNames.split(' ');
+  const words = allWords.filter((word) => !TITLE_PATTERN.test(word));
+  const isTitleAndSurname = words.length === 1 && allWords.length > 1 && givenNames === beforeComma;
+  const [firstName = ''] = words;
+  const isUsable = /^\p{L}[^@]*$/u.test(firstName) && firstName.length <= MAX_FIRST_NAME_LENGTH;
+  return isUsable && !isTitleAndSurname ? firstName : null;
+}
+
+export function hasFirstNameField(text) {
+  return text.search(FIRST_NAME_PATTERN) !== -1;
+}
+
+export function fillFirstName(text, firstName) {
+  return text.replace(FIRST_NAME_PATTERN, () => firstName);
+}
+
+/** Returns the placeholders, such as "[date]", that no recipient's data fills. */
+export function findUnfilledPlaceholders(text) {
+  const matches = fillFirstName(text, '').match(PLACEHOLDER_PATTERN) ?? [];
+  return matches.filter((match) => !EDITORIAL_MARK_PATTERN.test(match));
+}
