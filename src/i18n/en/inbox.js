@@ -79,6 +79,7 @@ export const inbox = {
   request: {
     add: 'Add a request',
     source: 'How it reached you',
+    scope: 'File it under',
     text: 'What they asked',
     textRequired: 'Write down what they asked.',
     name: 'Name',
@@ -88,6 +89,12 @@ export const inbox = {
     phone: 'Phone (optional)',
     phoneInvalid: 'Enter the whole number, with its area code.',
     saved: 'Request saved',
+    discard: {
+      title: 'Discard what you typed?',
+      message: 'It hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    },
   },
   blockedSenders: {
     title: 'Blocked senders',

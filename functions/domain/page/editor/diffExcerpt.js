@@ -16,7 +16,7 @@ function keepEnd(text, length) {
 }
 
 function shortenPart({ type, text }, index, parts) {
-  if (type !== 'unchanged') {
+  if (type !== 'unchanged' || parts.length === 1) {
     return text.length > MAX_CHANGE_LENGTH ? keepStart(text, MAX_CHANGE_LENGTH) : text;
   }
   if (text.length <= 2 * CONTEXT_LENGTH) return text;

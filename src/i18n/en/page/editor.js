@@ -139,8 +139,7 @@ export const editor = {
     start: 'Set up my page',
     resume: 'Continue setup',
     step: (number, count) => `Step ${number} of ${count}`,
-    skip: 'Skip for now',
-    finish: 'Review',
+    finish: 'Review and publish',
     titles: {
       bio: 'Introduce yourself',
       priorities: 'What matters most?',

@@ -21,7 +21,7 @@ export const publishing = {
     checks: 'Checks',
     sharePreview: 'When shared',
     publishNow: 'Publish now',
-    blocked: 'Fix the check marked in red to publish.',
+    checkingAddress: 'Checking that your address is free…',
     fix: 'Fix',
     fixLabel: (text) => `Fix: ${text}`,
     passed: {
@@ -87,6 +87,7 @@ export const publishing = {
   published: {
     title: 'Your page is live',
     share: 'Share the link',
+    shareImageMissing: 'We couldn’t make the picture for your link. Publish again to add it.',
   },
   unpublish: {
     label: 'Unpublish',

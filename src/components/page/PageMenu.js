@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import ListGroup from '../../design/ListGroup.js';
+import ListItem from '../../design/ListItem.js';
+import { strings } from '../../i18n/strings.js';
+import UnpublishSheet from './UnpublishSheet.js';
+
+export default function PageMenu({ isPublished }) {
+  const navigation = useNavigation();
+  const [isUnpublishing, setIsUnpublishing] = useState(false);
+  return (
+    <>
+      <ListGroup>
+        <ListItem
+          icon="time-outline"
+          title={strings.page.versions.title}
+          onPress={() => navigation.navigate('PageVersions')}
+        />
+        {isPublished && (
+          <ListItem
+            icon="eye-off-outline"
+            tone="error"
+            title={strings.page.unpublish.label}
+            trailing={null}
+            onPress={() => setIsUnpublishing(true)}
+          />
+        )}
+      </ListGroup>
+      {isUnpublishing && <UnpublishSheet onClose={() => setIsUnpublishing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import LoadingView from '../../design/LoadingView.js';
+import StatusView from '../../design/StatusView.js';
+import { describeError } from '../../i18n/describeError.js';
+import { strings } from '../../i18n/strings.js';
+
+/** The loading, offline or failed state of a useServerResult query. */
+export default function QueryStatus({ query: { error, reloadResult } }) {
+  if (!error) return <LoadingView />;
+  return (
+    <StatusView
+      icon="cloud-offline-outline"
+      tone="warning"
+      title={strings.common.loadFailedTitle}
+      message={describeError(error)}
+      actionLabel={strings.common.tryAgain}
+      onAction={reloadResult}
+    />
+  );
+}
