@@ -2,6 +2,7 @@
 
 import { orderBy, xor } from 'es-toolkit/array';
 import { COMMITMENT_STATUSES } from '../page/collections.js';
+import { insertAction } from '../page/editor/items.js';
 import { isBlank } from '../text.js';
 
 /** Returns the positions that are not blank. */
@@ -45,7 +46,7 @@ export function toggleBackingAction(position, actionId) {
 /** Returns the page changes that add `action` and, with a `positionId`, make it back that position. */
 export function buildActionChanges(page, action, positionId) {
   return {
-    actions: [action, ...page.actions],
+    actions: insertAction(page.actions, action),
     positions: page.positions.map((position) =>
       position.id === positionId ? toggleBackingAction(position, action.id) : position,
     ),

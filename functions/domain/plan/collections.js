@@ -9,6 +9,8 @@ export const KEY_DATE_FIELDS = [
   'early_voting_date',
 ];
 
+export const PLAN_DATE_FIELDS = ['election_date', ...KEY_DATE_FIELDS];
+
 /** One record an election round. The highest `round` is current; earlier ones are kept. */
 export const PLANS = defineCollection({
   name: 'plans',

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import { countDaysBetween } from '../time.js';
 import { findPhaseId, schedulePhases, scheduleSteps } from './schedulePlan.js';
+import { PHASES } from './stepTemplates.js';
 
 const WEEK_DAY_COUNT = 7;
 
@@ -19,14 +20,15 @@ export function listPlanSteps({ plan, electionDate, stepRecords, facts }) {
       const id = getStepId(plan.id, key);
       const record = records.find((candidate) => candidate.id === id);
       const movedDate = record?.due_date;
-      const derivedStatus = template.isDone?.(facts, movedDate ?? dueDate) ? 'done' : 'open';
+      const isDoneByData = template.isDone?.(facts, movedDate ?? dueDate) ?? false;
       return {
         id,
         templateId: template.id,
         target: template.target,
         phaseId: movedDate ? findPhaseId(phases, movedDate) : phaseId,
         dueDate: movedDate ?? dueDate,
-        status: record?.status ?? derivedStatus,
+        isDoneByData,
+        status: record?.status ?? (isDoneByData ? 'done' : 'open'),
       };
     },
   );
@@ -51,6 +53,12 @@ export function listWeekSteps(steps, today) {
     if (status === 'open') return dayCount < WEEK_DAY_COUNT;
     return status === 'done' && Math.abs(dayCount) < WEEK_DAY_COUNT;
   });
+}
+
+/** Returns the non-empty `{ id, steps }` phases, in order. */
+export function groupStepsByPhase(steps) {
+  const phases = PHASES.map((id) => ({ id, steps: steps.filter(({ phaseId }) => phaseId === id) }));
+  return phases.filter((phase) => phase.steps.length > 0);
 }
 
 /** Skipped steps count neither as done nor towards the total. */

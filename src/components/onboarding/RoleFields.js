@@ -1,42 +1,36 @@
-import { useController } from 'react-hook-form';
-import { PROFILE, ROLES } from '../../../functions/domain/profile/collections.js';
-import ChoiceCard from '../../design/ChoiceCard.js';
-import Column from '../../design/Column.js';
+import { useController, useWatch } from 'react-hook-form';
+import { PROFILE } from '../../../functions/domain/profile/collections.js';
+import { ROLE_TABLE } from '../../../functions/domain/roles/roleTable.js';
+import { getCalendarDate } from '../../../functions/domain/time.js';
+import AppText from '../../design/AppText.js';
 import FormTextField from '../../design/FormTextField.js';
+import { useNow } from '../../hooks/useNow.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
+import DateFields from '../roles/DateFields.js';
+import RoleChoices from '../roles/RoleChoices.js';
 
 const text = strings.onboarding.role;
-const ROLE_ICONS = {
-  candidate: 'flag-outline',
-  official: 'business-outline',
-  both: 'git-compare-outline',
-};
 
 export default function RoleFields({ control }) {
-  const { value: selectedRole, onChange } = useController({ control, name: 'role' }).field;
+  const { value: role, onChange } = useController({ control, name: 'role' }).field;
+  const today = getCalendarDate(useNow(), useWatch({ control, name: 'time_zone' }));
   return (
     <>
-      <Column role="radiogroup" aria-label={text.title}>
-        {ROLES.map((role) => (
-          <ChoiceCard
-            key={role}
-            {...text.options[role]}
-            icon={ROLE_ICONS[role]}
-            isSelected={role === selectedRole}
-            onPress={() => onChange(role)}
-          />
-        ))}
-      </Column>
+      <RoleChoices value={role} onChange={onChange} />
       <FormTextField
         control={control}
         name="office"
         rules={requireText(text.officeRequired)}
-        label={text.options[selectedRole].officeLabel}
+        label={text.options[role].officeLabel}
         placeholder={text.officePlaceholder}
         maxLength={PROFILE.fields.office.maxSize}
         autoCapitalize="words"
       />
+      <DateFields control={control} names={ROLE_TABLE[role].dateFields} today={today} />
+      <AppText variant="caption" color="textSecondary">
+        {strings.roles.datesOptional}
+      </AppText>
     </>
   );
 }

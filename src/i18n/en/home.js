@@ -1,14 +1,59 @@
-import { formatNumber } from '../format.js';
+import { formatCount, formatNumber } from '../format.js';
+import { commitments } from './home/commitments.js';
 
 export const home = {
+  commitments,
   greeting: (hour, name) => {
     if (hour < 12) return `Good morning, ${name}`;
     return hour < 18 ? `Good afternoon, ${name}` : `Good evening, ${name}`;
   },
   settings: 'Settings',
-  health: 'Campaign health',
-  healthHint: 'Publish five posts in two weeks to raise it',
   credits: 'AI credits',
   creditsUsed: (used, limit) => `${formatNumber(used)} / ${formatNumber(limit)} used`,
+  quickActions: { new_post: 'New post', new_design: 'New design', new_campaign: 'New campaign' },
+  countdown: {
+    title: (dayCount) => (dayCount === 1 ? 'day to election day' : 'days to election day'),
+    electionDay: 'It’s election day',
+    week: (phaseName, progress) => `This week: ${phaseName.toLowerCase()} · ${progress}`,
+    nothingDue: 'nothing due',
+    undatedTitle: 'Set your election day',
+    undatedSubtitle: 'Get a step-by-step plan that counts back from it',
+    finishedTitle: 'Wrap up your campaign',
+  },
+  progress: {
+    title: 'commitments delivered',
+    openCounts: ({ in_progress, planned }) => `${in_progress} in progress · ${planned} planned`,
+    emptyTitle: 'Track your commitments',
+    emptySubtitle: 'Show residents what you promised and what’s done',
+  },
+  today: {
+    heading: 'Today',
+    openMessages: {
+      campaign: (count) => `${formatCount(count, 'message needs', 'messages need')} a reply`,
+      official: (count) => `${formatCount(count, 'resident is', 'residents are')} waiting`,
+    },
+    oldestMessage: (dayCount) =>
+      `Oldest message: ${dayCount < 1 ? 'under a day' : formatCount(dayCount, 'day')}`,
+    followUp: (sender) => `Follow up with ${sender}`,
+    moreFollowUps: (count) => `${formatCount(count, 'more follow-up')} due`,
+    allDay: 'All day',
+    underWay: 'Under way',
+    tomorrow: (time) => `Tomorrow · ${time}`,
+    draftReady: (kindName) => `your ${kindName.toLowerCase()} is ready`,
+    keyDate: (dayCount) => (dayCount === 0 ? 'Today' : `In ${formatCount(dayCount, 'day')}`),
+    recordAction: 'Record what you did',
+    termEnded: 'Your term has ended',
+    termEndedHint: 'Set new dates, or run again',
+    runAgain: 'Thinking of running again?',
+    runAgainHint: 'Your page and supporters are still here',
+    emptyTitle: 'You’re all caught up',
+    emptySubtitle: 'No messages or events are waiting. Open your calendar.',
+  },
+  weekSteps: 'This week’s steps',
+  nextSteps: 'Next in your plan',
+  seePlan: (moreCount) =>
+    moreCount > 0 ? `See ${moreCount} more in your plan` : 'See the whole plan',
+  openCommitments: 'What you’re working on',
   recentDrafts: 'Pick up where you left off',
+  discard: { question: 'Close without saving?', confirm: 'Discard' },
 };

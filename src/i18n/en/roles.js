@@ -1,3 +1,4 @@
+import { MAX_RUNWAY_YEARS } from '../../../functions/domain/roles/findDateProblem.js';
 import { purposes } from './roles/purposes.js';
 
 export const roles = {
@@ -19,5 +20,104 @@ export const roles = {
     site_visit: 'Site visit',
     ceremony: 'Ceremony',
     other: 'Other',
+  },
+  scopeHints: {
+    campaign: 'New work goes to your campaign.',
+    official: 'New work goes to your office: no asking for votes or money.',
+  },
+  title: 'Role and dates',
+  names: { candidate: 'Candidate', official: 'Elected official', both: 'In office and running' },
+  officeLabel: 'Your title in office',
+  dateLabels: {
+    election_date: 'Election day',
+    term_start_date: 'First day in office',
+    term_end_date: 'Last day of your term',
+    filing_date: 'Filing deadline',
+    primary_date: 'Primary',
+    registration_date: 'Voter registration deadline',
+    early_voting_date: 'Early voting starts',
+  },
+  dateProblems: {
+    required: 'Choose a date.',
+    election_in_past: 'Choose today or a later day.',
+    election_too_far: `Choose a day within ${MAX_RUNWAY_YEARS} years.`,
+    term_ends_before_start: 'Choose a day after your first day in office.',
+    after_election: 'Choose a day on or before election day.',
+  },
+  datesOptional: 'Not sure yet? You can add dates later.',
+  dates: 'Dates',
+  updatePage: 'Update page',
+  notSet: 'Not set',
+  datesSaved: 'Dates saved',
+  publishHint: 'Your public page changes the next time you publish it.',
+  changesHeading: 'When things change',
+  changesHint: 'Your drafts, contacts, messages and page are kept through every change.',
+  workHeading: 'Your work',
+  historyHeading: 'Past elections',
+  results: { won: 'Won', advanced: 'Advanced', lost: 'Lost' },
+  resultQuestion: 'How did the election go?',
+  resultHint: 'Still counting? Answer when you know.',
+  lifeEvents: {
+    won: {
+      title: 'I won the office',
+      subtitle: 'Your positions become commitments',
+      heading: 'Congratulations',
+      message:
+        'Your positions become commitments you can report on. Your page changes the next time you publish it.',
+      confirm: 'Start my term',
+      done: 'Your positions are now commitments',
+    },
+    advanced: {
+      title: 'I’m through to another round',
+      subtitle: 'A runoff, or the election after a primary',
+      heading: 'On to the next round',
+      message:
+        'You’ll get a new plan for the days that are left. Publish your page again to show the new date.',
+      confirm: 'Plan the next round',
+      done: 'Your new plan is ready',
+    },
+    lost: {
+      title: 'I didn’t win',
+      subtitle: 'Thank people and decide about your page',
+      heading: 'Running took courage',
+      message:
+        'Everything you built stays here. We’ll start a thank-you post for you to make your own.',
+      confirm: 'Write my thank-you',
+      done: 'Your thank-you draft is ready',
+    },
+    run_again: {
+      title: 'I’m running again',
+      subtitle: 'Start a plan for a new election',
+      heading: 'Run again',
+      message:
+        'You’ll get a new plan. Official work, and the people who came through an office, stay apart from the campaign.',
+      confirm: 'Start my campaign',
+      done: 'Your new plan is ready',
+    },
+    leave_office: {
+      title: 'I’ve left office',
+      subtitle: 'Close your term and keep your record',
+      heading: 'Thank you for serving',
+      message:
+        'Your commitments, actions and messages stay here. Publish your page again so it no longer says you hold the office.',
+      confirm: 'Close my term',
+      done: 'Your term is closed',
+    },
+  },
+  pageChoice: {
+    label: 'Your public page',
+    keep: { title: 'Keep my page up', subtitle: 'It stops asking for votes after election day' },
+    unpublish: { title: 'Take my page down', subtitle: 'You can publish it again any time' },
+  },
+  thankYouDraft: {
+    idea: 'Thank everyone who voted, volunteered and gave. We did not win.',
+    body: 'This isn’t the result we worked for, but I’m proud of the campaign we ran.\n\nThank you to everyone who voted, gave their time or stopped to talk with me. What you told me still matters, and I’ll keep working on it as your neighbor.',
+  },
+  correction: {
+    action: 'I picked the wrong role',
+    title: 'Change your role',
+    confirm: 'Change role',
+    unchanged: 'Choose a different role.',
+    done: 'Role changed',
   },
 };

@@ -1,69 +1,78 @@
-import { useMemo } from 'react';
-import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
-import { countRecentPosts, sortByRecency } from '../../../functions/domain/drafts/groupDrafts.js';
-import { computeHealthScores } from '../../../functions/domain/health/computeHealthScores.js';
+import { INBOX_MESSAGES } from '../../../functions/domain/inbox/collections.js';
+import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
+import { PLANS } from '../../../functions/domain/plan/collections.js';
+import { SCOPE_TABLE } from '../../../functions/domain/roles/roleTable.js';
+import ProfileAvatar from '../../components/assets/ProfileAvatar.js';
+import CollectionBoundary from '../../components/common/CollectionBoundary.js';
 import ConnectionBanner from '../../components/common/ConnectionBanner.js';
-import DraftItem from '../../components/drafts/DraftItem.js';
-import CreditsMeter from '../../components/home/CreditsMeter.js';
-import AppText from '../../design/AppText.js';
-import Button from '../../design/Button.js';
-import Card from '../../design/Card.js';
-import Column from '../../design/Column.js';
-import ListGroup from '../../design/ListGroup.js';
-import ProgressRing from '../../design/ProgressRing.js';
-import Row from '../../design/Row.js';
+import CommitmentSummary from '../../components/home/CommitmentSummary.js';
+import CountdownSummary from '../../components/home/CountdownSummary.js';
+import ElectionResultPrompt from '../../components/home/ElectionResultPrompt.js';
+import HealthCard from '../../components/home/HealthCard.js';
+import OpenCommitmentsSection from '../../components/home/OpenCommitmentsSection.js';
+import PlanStepsSection from '../../components/home/PlanStepsSection.js';
+import QuickActions from '../../components/home/QuickActions.js';
+import RecentDraftsSection from '../../components/home/RecentDraftsSection.js';
+import ScopeSwitch from '../../components/home/ScopeSwitch.js';
+import TodaySection from '../../components/home/TodaySection.js';
+import NewsTicker from '../../components/news/NewsTicker.js';
+import TrialBanner from '../../components/trial/TrialBanner.js';
 import Screen from '../../design/Screen.js';
-import SectionLabel from '../../design/SectionLabel.js';
-import { useDraftNavigation } from '../../hooks/useDraftNavigation.js';
+import Touchable from '../../design/Touchable.js';
+import { SIZES } from '../../design/tokens.js';
+import { HEALTH_COLLECTIONS } from '../../hooks/health/useHealth.js';
+import { PLAN_COLLECTIONS } from '../../hooks/plan/usePlan.js';
 import { useNow } from '../../hooks/useNow.js';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useScope } from '../../hooks/useScope.js';
 import { strings } from '../../i18n/strings.js';
 
 const text = strings.home;
-const RECENT_DRAFT_COUNT = 3;
+
+// The components that SCOPE_TABLE[scope].home names.
+const SUMMARIES = {
+  countdown: { Summary: CountdownSummary, collections: PLAN_COLLECTIONS },
+  commitments: { Summary: CommitmentSummary, collections: [PUBLIC_PAGE] },
+};
+const SECTIONS = { plan_steps: PlanStepsSection, open_commitments: OpenCommitmentsSection };
 
 export default function HomeScreen() {
-  const profile = useProfile();
-  const drafts = useRecords(DRAFTS);
+  const { office, display_name } = useProfile();
   const now = useNow();
-  const { openDraft, startBlankPost } = useDraftNavigation();
-  const { total } = computeHealthScores({ recentPostCount: countRecentPosts(drafts, now) });
-  const recentDrafts = useMemo(
-    () =>
-      sortByRecency(drafts.filter(({ status }) => status === 'draft')).slice(0, RECENT_DRAFT_COUNT),
-    [drafts],
+  const openLink = useOpenLink();
+  const layout = SCOPE_TABLE[useScope().scope].home;
+  const { Summary, collections } = SUMMARIES[layout.summary];
+  const ScopeSection = SECTIONS[layout.section];
+  const avatar = (
+    <Touchable label={text.settings} onPress={() => openLink({ name: 'settings' })}>
+      <ProfileAvatar size={SIZES.touchTarget} />
+    </Touchable>
   );
 
   return (
     <Screen
-      overline={profile.office}
-      title={text.greeting(now.getHours(), profile.display_name.split(' ')[0])}
+      overline={office}
+      title={text.greeting(now.getHours(), display_name.split(' ')[0])}
+      trailing={avatar}
     >
+      <TrialBanner />
       <ConnectionBanner />
-      <Button icon="create-outline" label={strings.drafts.newPost} onPress={startBlankPost} />
-      <Card>
-        <Row gap="md">
-          <ProgressRing label={text.health} value={total} />
-          <Column gap="none" flex={1}>
-            <AppText variant="heading">{text.health}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {text.healthHint}
-            </AppText>
-          </Column>
-        </Row>
-        <CreditsMeter />
-      </Card>
-      {recentDrafts.length > 0 && (
-        <>
-          <SectionLabel>{text.recentDrafts}</SectionLabel>
-          <ListGroup>
-            {recentDrafts.map((draft) => (
-              <DraftItem key={draft.id} draft={draft} now={now} onPress={openDraft} />
-            ))}
-          </ListGroup>
-        </>
-      )}
+      <ScopeSwitch />
+      <ElectionResultPrompt />
+      <CollectionBoundary collections={collections}>
+        <Summary />
+      </CollectionBoundary>
+      <NewsTicker />
+      <QuickActions />
+      <CollectionBoundary collections={[...HEALTH_COLLECTIONS, INBOX_MESSAGES, PLANS]}>
+        <HealthCard />
+        <TodaySection />
+        <CollectionBoundary collections={collections}>
+          <ScopeSection />
+        </CollectionBoundary>
+        <RecentDraftsSection />
+      </CollectionBoundary>
     </Screen>
   );
 }

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../design/AppText.js';
+import Card from '../../design/Card.js';
+import Column from '../../design/Column.js';
+import Icon from '../../design/Icon.js';
+import Row from '../../design/Row.js';
+
+/** The card at the top of Home. It leads with a `figure` and its `suffix`, or with an `icon`. */
+export default function SummaryCard({ figure, suffix = '', icon, title, subtitle, onPress }) {
+  const headline = icon ? title : `${figure}${suffix} ${title}`;
+  return (
+    <Card
+      variant="primary"
+      label={`${headline}. ${subtitle}`}
+      onPress={() => onPress()}
+      style={styles.card}
+    >
+      <Row gap="md">
+        {icon ? (
+          <Icon name={icon} color="onPrimary" size={34} />
+        ) : (
+          <AppText variant="display" color="onPrimary" style={styles.figure}>
+            {figure}
+            <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
+              {suffix}
+            </AppText>
+          </AppText>
+        )}
+        <Column gap="none" flex={1}>
+          <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="onPrimary">
+            {subtitle}
+          </AppText>
+        </Column>
+        <Icon name="chevron-forward" color="onPrimary" size={18} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 84, justifyContent: 'center' },
+  figure: { flexShrink: 0 },
+});

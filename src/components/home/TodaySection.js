@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { EVENTS } from '../../../functions/domain/calendar/collections.js';
+import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
+import { INBOX_MESSAGES } from '../../../functions/domain/inbox/collections.js';
+import ListItem from '../../design/ListItem.js';
+import ListSection from '../../design/ListSection.js';
+import { useCommitmentDrafts } from '../../hooks/commitments/useCommitmentDrafts.js';
+import { useRoleState } from '../../hooks/roles/useRoleState.js';
+import { useDeviceValue } from '../../hooks/useDeviceValue.js';
+import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useScope } from '../../hooks/useScope.js';
+import { strings } from '../../i18n/strings.js';
+import RecordActionSheet from '../commitments/RecordActionSheet.js';
+import { listTodayItems } from './todayItems.js';
+
+const text = strings.home.today;
+// An event is offered for a week, so older dismissals no longer matter.
+const MAX_DISMISSED_EVENT_COUNT = 100;
+
+export default function TodaySection() {
+  const state = useRoleState();
+  const openLink = useOpenLink();
+  const [recordedEvent, setRecordedEvent] = useState(null);
+  const [dismissedEventIds, setDismissedEventIds] = useDeviceValue('dismissed_event_ids', []);
+  const items = listTodayItems({
+    ...state,
+    scope: useScope().scope,
+    messages: useRecords(INBOX_MESSAGES),
+    events: useRecords(EVENTS),
+    drafts: useRecords(DRAFTS),
+    dismissedEventIds,
+    openLink,
+    recordEvent: setRecordedEvent,
+    startMonthlyUpdate: useCommitmentDrafts(state.page).startMonthlyUpdate,
+  });
+
+  function dismissEvent() {
+    setDismissedEventIds(
+      [recordedEvent.id, ...dismissedEventIds].slice(0, MAX_DISMISSED_EVENT_COUNT),
+    );
+    setRecordedEvent(null);
+  }
+
+  return (
+    <>
+      <ListSection title={text.heading}>
+        {items.map(({ id, ...item }) => (
+          <ListItem key={id} numberOfLines={2} {...item} />
+        ))}
+        {items.length === 0 && (
+          <ListItem
+            icon="sunny-outline"
+            title={text.emptyTitle}
+            subtitle={text.emptySubtitle}
+            onPress={() => openLink({ name: 'calendar' })}
+          />
+        )}
+      </ListSection>
+      {recordedEvent && (
+        <RecordActionSheet
+          event={recordedEvent}
+          onDismiss={dismissEvent}
+          onClose={() => setRecordedEvent(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { EVENTS } from '../../../functions/domain/calendar/collections.js';
+import { buildAllDayTimes } from '../../../functions/domain/calendar/eventTimes.js';
+import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
+import { sortByRecency } from '../../../functions/domain/drafts/groupDrafts.js';
+import { useRoleState } from '../roles/useRoleState.js';
+import { useDraftNavigation } from '../useDraftNavigation.js';
+import { useOpenLink } from '../useOpenLink.js';
+import { useCollectionStore } from '../useRecords.js';
+import { useScope } from '../useScope.js';
+
+const PLAN_SCOPE = 'campaign';
+
+/** Opens what a step needs. It resumes an existing draft or event before it starts another. */
+export function useStepNavigation() {
+  const { profile, plan, now, today } = useRoleState();
+  const { setScope } = useScope();
+  const openLink = useOpenLink();
+  const { openDraft, startDraft } = useDraftNavigation();
+  const draftStore = useCollectionStore(DRAFTS);
+  const eventStore = useCollectionStore(EVENTS);
+
+  const findStepEvent = (step) =>
+    eventStore
+      .getRecords()
+      .find(({ title, ends_at }) => title === step.title && ends_at > now.toISOString());
+
+  // The event is stored only when the user saves it, so the plan itself adds nothing that scores.
+  function openStepEvent(step) {
+    const event = findStepEvent(step);
+    const values = {
+      scope: PLAN_SCOPE,
+      title: step.title,
+      type: step.target?.eventType ?? 'other',
+      ...buildAllDayTimes(step.dueDate < today ? today : step.dueDate, profile.time_zone),
+    };
+    openLink({ name: 'event', params: event ? { eventId: event.id } : { values } });
+  }
+
+  function openStepDraft({ kind, purpose }) {
+    const [draft] = sortByRecency(
+      draftStore
+        .getRecords()
+        .filter((record) => record.kind === kind && record.purpose === purpose)
+        .filter(
+          ({ status, created_at }) => status === 'draft' && created_at >= (plan.started_at ?? ''),
+        ),
+    );
+    if (draft) openDraft(draft);
+    else startDraft({ kind, purpose, scope: PLAN_SCOPE });
+  }
+
+  function openStepTarget(step) {
+    const { link, draft } = step.target;
+    setScope(PLAN_SCOPE);
+    if (link) openLink(link);
+    else if (draft) openStepDraft(draft);
+    else openStepEvent(step);
+  }
+
+  return { openStepTarget, openStepEvent, findStepEvent };
+}

@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { findSolicitations } from '../../../functions/domain/roles/findSolicitations.js';
+
+const REQUESTS_BY_TYPE = {
+  vote: [
+    'Please vote for me on May 4.',
+    'The park is open. Re-elect Priya Nair.',
+    'Vote for Priya Nair!',
+    'Vote Nair on May 4.',
+    'Elect Dana Reyes.',
+    'I’m asking for your vote.',
+    'I hope to earn your vote this spring.',
+    'Join our campaign today.',
+    'Help me win a second term.',
+    'VOTE FOR ME',
+    'Vota por mí el 4 de mayo.',
+  ],
+  money: [
+    'Donate to my campaign.',
+    'Can you chip in $10?',
+    'Chip in before midnight.',
+    'Please donate.',
+    'Donate today!',
+    'Come to my fundraiser on Friday.',
+    'Dona a nuestra campaña.',
+  ],
+};
+
+const OFFICIAL_SENTENCES = [
+  'The council will vote for a new chair on Monday.',
+  'I voted for the budget because it funds the library.',
+  'Vote for your favorite playground design.',
+  'Vote Tuesday at Eastside Library.',
+  'Polls are open until 8. Remember to vote.',
+  'Mayor-elect Nair visited the school.',
+  'Please donate coats at the fire station.',
+  'Thank you for contributing to the discussion.',
+  'The vote for US Route 12 repairs passed.',
+  'Every dog needs a chip in its ear.',
+];
+
+for (const [expectedType, sentences] of Object.entries(REQUESTS_BY_TYPE)) {
+  for (const sentence of sentences) {
+    test(`flags "${sentence}" once, as ${expectedType}`, () => {
+      assert.deepEqual(
+        findSolicitations(sentence).map(({ type }) => type),
+        [expectedType],
+      );
+    });
+  }
+}
+
+for (const sentence of OFFICIAL_SENTENCES) {
+  test(`does not flag "${sentence}"`, () => {
+    assert.deepEqual(findSolicitations(sentence), []);
+  });
+}
+
+test('returns the range of the request', () => {
+  assert.deepEqual(findSolicitations('🎉 So vote for me.'), [{ start: 6, end: 17, type: 'vote' }]);
+});
