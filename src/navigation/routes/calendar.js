@@ -1,1 +1,3 @@
-export const routes = {};
+import EventEditorScreen from '../../screens/calendar/EventEditorScreen.js';
+
+export const routes = { EventEditor: EventEditorScreen };
