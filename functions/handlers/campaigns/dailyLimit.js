@@ -1,0 +1,23 @@
+import { getCalendarDate } from '../../domain/time.js';
+import { getProfileReference } from '../../server/records.js';
+
+export const getDailyLimit = (profile, channel) => profile[`daily_${channel}_limit`];
+
+function getUsageReference({ firestore, clock }, profile) {
+  const today = getCalendarDate(clock.now(), profile.time_zone);
+  return getProfileReference(firestore, profile.id).collection('send_usage').doc(today);
+}
+
+export async function readRemainingCount(context, profile, channel) {
+  const usedCount = (await getUsageReference(context, profile).get()).get(channel) ?? 0;
+  return Math.max(0, getDailyLimit(profile, channel) - usedCount);
+}
+
+/** Counts `messageCount` against today's limit. Resolves to false, and counts none, past the limit. */
+export async function reserveMessages(context, transaction, { profile, channel, messageCount }) {
+  const reference = getUsageReference(context, profile);
+  const usedCount = ((await transaction.get(reference)).get(channel) ?? 0) + messageCount;
+  if (usedCount > getDailyLimit(profile, channel)) return false;
+  transaction.set(reference, { [channel]: usedCount }, { merge: true });
+  return true;
+}

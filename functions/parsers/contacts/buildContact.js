@@ -1,0 +1,93 @@
+import { CHANNEL_FIELDS, SEND_CHANNELS } from '../../domain/contacts/channels.js';
+import { normalizeName, parseTags } from '../../domain/contacts/contactText.js';
+import { SCOPES } from '../../domain/records/fields.js';
+import { truncateText } from '../../domain/text.js';
+import { extractEmail, extractPhone, isMissing, isNo, isYes } from './cellValues.js';
+
+const MAX_CONSENT_TEXT_LENGTH = 1000;
+const OPTED_OUT_STATUS_PATTERN =
+  /unsub|opt(ed)?[ _-]?out|(not|non)[ _-]?subscribed|cleaned|bounc|complain|spam|do not/i;
+
+/** `roles` gives each column's role. Returns `readCells(cells, role)`, which lists the filled cells. */
+function createCellReader(roles) {
+  const indexesByRole = new Map();
+  roles.forEach((role, index) =>
+    indexesByRole.set(role, [...(indexesByRole.get(role) ?? []), index]),
+  );
+  return (cells, role) =>
+    (indexesByRole.get(role) ?? []).map((index) => cells[index]).filter(Boolean);
+}
+
+/** Returns the row's phone cells, mobile numbers first. A label column describes the next column. */
+function listPhoneCells(cells, roles) {
+  const mobileCells = [];
+  const otherCells = [];
+  roles.forEach((role, index) => {
+    if (!cells[index] || (role !== 'mobile' && role !== 'phone')) return;
+    const label = (roles[index - 1] === 'phone_label' && cells[index - 1]) || '';
+    if (role === 'mobile' || /mobile|cell|iphone/i.test(label)) mobileCells.push(cells[index]);
+    else if (!/fax|pager/i.test(label)) otherCells.push(cells[index]);
+  });
+  return [...mobileCells, ...otherCells];
+}
+
+function findFirstValue(cells, extractValue) {
+  for (const cell of cells) {
+    const value = extractValue(cell);
+    if (value) return value;
+  }
+  return null;
+}
+
+function readChannelValues(readRole, channel) {
+  const { consent, consentRecord, optOut } = CHANNEL_FIELDS[channel];
+  // An opt-out column holds a flag or a time, so anything but "no" counts.
+  const optOutCells = [...readRole(`${channel}_opt_out`), ...readRole('all_opt_out')];
+  const values = {
+    [consent]: readRole(`${channel}_consent`).some(isYes),
+    [optOut]:
+      optOutCells.some((cell) => !isNo(cell) && !isMissing(cell)) ||
+      readRole(`${channel}_status`).some(
+        (cell) => isNo(cell) || OPTED_OUT_STATUS_PATTERN.test(cell),
+      ),
+  };
+  const [at, source, wording] = ['time', 'source', 'wording'].map((part) =>
+    truncateText(readRole(`${channel}_consent_${part}`)[0] ?? '', MAX_CONSENT_TEXT_LENGTH),
+  );
+  const isIsoInstant = /^\d{4}-\d\d-\d\dT.*Z$/.test(at) && !Number.isNaN(Date.parse(at));
+  return isIsoInstant && source ? { ...values, [consentRecord]: { at, source, wording } } : values;
+}
+
+/**
+ * Returns `buildContact(cells)`, which gives `{ name, contact?, problem? }`. A row without a usable
+ * address has no `contact`, and `problem` is `{ reason, value }`.
+ */
+export function createContactBuilder(roles, country) {
+  const readCells = createCellReader(roles);
+
+  return function buildContact(cells) {
+    const readRole = (role) => readCells(cells, role);
+    const name = normalizeName(
+      readRole('name')[0] ?? `${readRole('first_name')[0] ?? ''} ${readRole('last_name')[0] ?? ''}`,
+    );
+    const emailCells = readRole('email').filter((cell) => !isMissing(cell));
+    const phoneCells = listPhoneCells(cells, roles).filter((cell) => !isMissing(cell));
+    const email = findFirstValue(emailCells, extractEmail);
+    const phone = findFirstValue(phoneCells, (cell) => extractPhone(cell, country));
+    const problem =
+      (!email && emailCells.length > 0 && { reason: 'invalid_email', value: emailCells[0] }) ||
+      (!phone && phoneCells.length > 0 && { reason: 'invalid_phone', value: phoneCells[0] });
+    if (!email && !phone) return { name, problem: problem || { reason: 'no_address', value: '' } };
+
+    // Google marks its own groups, such as "* myContacts", with an asterisk.
+    const tags = parseTags(readRole('tags').join(',')).filter((tag) => !tag.startsWith('* '));
+    const scopes = SCOPES.filter((scope) => readRole('scopes')[0]?.toLowerCase().includes(scope));
+    const channelValues = SEND_CHANNELS.map((channel) => readChannelValues(readRole, channel));
+    const contact = Object.assign(
+      { name, email, phone, tags },
+      scopes.length > 0 && { scopes },
+      ...channelValues,
+    );
+    return { name, contact, problem };
+  };
+}

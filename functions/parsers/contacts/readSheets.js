@@ -1,0 +1,65 @@
+import chardet from 'chardet';
+import { maxBy } from 'es-toolkit/array';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { unescapeFormula } from '../../domain/contacts/contactsCsv.js';
+import { AppError } from '../../domain/errors.js';
+import { matchColumns } from './matchColumns.js';
+import { readVcards } from './readVcards.js';
+import { readWorkbook } from './readWorkbook.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const DELIMITER_SAMPLE_LENGTH = 20000;
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
+
+/** Numbers the rows as a spreadsheet does, and drops the empty ones. */
+function convertToRows(table, firstNumber = 1) {
+  return table
+    .map((cells, index) => ({
+      number: firstNumber + index,
+      cells: cells.map((cell) => unescapeFormula(cell.trim())),
+    }))
+    .filter(({ cells }) => cells.some((cell) => cell !== ''));
+}
+
+// Papa's own guess counts fields per row, which title rows and decimal commas mislead.
+function chooseDelimiter(text, country) {
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+  return maxBy(DELIMITERS, (delimiter) => {
+    const { roles } = matchColumns(convertToRows(Papa.parse(sample, { delimiter }).data), country);
+    return roles.filter((role) => role !== 'ignored').length;
+  });
+}
+
+function readDelimitedText(rawText, country) {
+  const text = rawText.replace(/\r*\n|\r/g, '\n');
+  const { data, errors } = Papa.parse(text, { delimiter: chooseDelimiter(text, country) });
+  // A stray quotation mark would silently turn the rows after it into one cell.
+  const quoteError = errors.find(
+    ({ type, row }) => type === 'Quotes' && data[row]?.some((cell) => cell.trim().includes('\n')),
+  );
+  if (quoteError) {
+    const rowNumber = quoteError.row + 1;
+    throw new AppError('contact_file_quote_unclosed', `Row ${rowNumber}: ${quoteError.message}`, {
+      row_number: rowNumber,
+    });
+  }
+  return convertToRows(data);
+}
+
+/** Resolves to `[{ name, rows }]`, with rows as `{ number, cells }`. The content decides the format. */
+export async function readSheets(bytes, country) {
+  if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
+    return (await readWorkbook(bytes)).map(({ name, table }) => ({
+      name,
+      rows: convertToRows(table),
+    }));
+  }
+  const text = iconv.decode(bytes, chardet.detect(bytes));
+  if (text.includes('\0')) throw new SyntaxError('The file is binary');
+  // A card's number is its position, so the header row that readVcards adds is number 0.
+  const rows = /^\s*BEGIN:VCARD/i.test(text)
+    ? convertToRows(readVcards(text), 0)
+    : readDelimitedText(text, country);
+  return [{ name: '', rows }];
+}
