@@ -17,7 +17,7 @@ service cloud.firestore {
     // A tombstone holds no content. Any other write changes only the owner's fields.
     function isWriteOf(before, after, fieldNames) {
       return after.get('is_deleted', false) == true
-        ? after.keys().hasOnly(['id', 'profile_id', 'synced_at', 'updated_at', 'is_deleted', 'local_rev', 'writer_device_id', 'device_revisions'])
+        ? after.keys().hasOnly(['id', 'profile_id', 'synced_at', 'updated_at', 'is_deleted', 'local_rev', 'writer_device_id', 'writer_base_rev', 'device_revisions'])
         : after.diff(before).affectedKeys().hasOnly(fieldNames.concat(['id', 'profile_id', 'synced_at']));
     }
 
@@ -50,9 +50,187 @@ service cloud.firestore {
       allow update: if isOwner(uid) && isValid(resource.data, request.resource.data);
     }
 
+    match /profiles/{uid}/brand_kit/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['colors', 'font', 'logo_path', 'created_at', 'updated_at', 'is_deleted'])
+          && isList(after.get('colors', []), 4)
+          && isText(after.get('font', ''), 40)
+          && (after.get('logo_path', null) == null || isText(after.get('logo_path', ''), 128))
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/assets/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['mime_type', 'width', 'height', 'data', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('mime_type', 'image/jpeg') in ['image/jpeg', 'image/png']
+          && isInteger(after.get('width', 1), 1, 4096)
+          && isInteger(after.get('height', 1), 1, 4096)
+          && isText(after.get('data', ''), 933332)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/events/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['scope', 'title', 'type', 'starts_at', 'ends_at', 'is_all_day', 'time_zone', 'location', 'is_public', 'series_id', 'draft_id', 'campaign_id', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('scope', 'campaign') in ['campaign', 'official']
+          && isText(after.get('title', ''), 140)
+          && isText(after.get('type', ''), 40)
+          && (after.get('starts_at', null) == null || isText(after.get('starts_at', ''), 24))
+          && (after.get('ends_at', null) == null || isText(after.get('ends_at', ''), 24))
+          && after.get('is_all_day', false) is bool
+          && isText(after.get('time_zone', ''), 64)
+          && isText(after.get('location', ''), 200)
+          && after.get('is_public', false) is bool
+          && (after.get('series_id', null) == null || isText(after.get('series_id', ''), 128))
+          && (after.get('draft_id', null) == null || isText(after.get('draft_id', ''), 128))
+          && (after.get('campaign_id', null) == null || isText(after.get('campaign_id', ''), 128))
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/campaigns/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['scope', 'channel', 'list_id', 'subject', 'body', 'name_fallback', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('scope', 'campaign') in ['campaign', 'official']
+          && after.get('channel', 'email') in ['email', 'sms']
+          && (after.get('list_id', null) == null || isText(after.get('list_id', ''), 128))
+          && isText(after.get('subject', ''), 150)
+          && isText(after.get('body', ''), 50000)
+          && isText(after.get('name_fallback', ''), 30)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool
+          && (after.get('is_deleted', false) || before.get('status', 'draft') == 'draft');
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/sender_settings/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['campaign_postal_address', 'official_postal_address', 'created_at', 'updated_at', 'is_deleted'])
+          && isText(after.get('campaign_postal_address', ''), 200)
+          && isText(after.get('official_postal_address', ''), 200)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/contacts/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['name', 'email', 'phone', 'tags', 'scopes', 'email_consent', 'sms_consent', 'email_consent_record', 'sms_consent_record', 'unsubscribed_email', 'unsubscribed_sms', 'created_at', 'updated_at', 'is_deleted'])
+          && isText(after.get('name', ''), 200)
+          && (after.get('email', null) == null || isText(after.get('email', ''), 254))
+          && (after.get('phone', null) == null || isText(after.get('phone', ''), 16))
+          && isList(after.get('tags', []), 50)
+          && isList(after.get('scopes', []), 2)
+          && after.get('email_consent', false) is bool
+          && after.get('sms_consent', false) is bool
+          && (after.get('email_consent_record', null) == null || isMap(after.get('email_consent_record', {}), 4))
+          && (after.get('sms_consent_record', null) == null || isMap(after.get('sms_consent_record', {}), 4))
+          && after.get('unsubscribed_email', false) is bool
+          && after.get('unsubscribed_sms', false) is bool
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool
+          && (after.get('is_deleted', false) || ((!before.get('unsubscribed_email', false) || after.get('unsubscribed_email', false)) && (!after.get('email_consent', false) || before.get('email_consent_record', null) == null || before.get('email_consent_record', null).get('source', '') != 'withdrawn' || after.get('email_consent_record', null).get('replaces', '') == before.get('email_consent_record', null).at) && (!before.get('unsubscribed_sms', false) || after.get('unsubscribed_sms', false)) && (!after.get('sms_consent', false) || before.get('sms_consent_record', null) == null || before.get('sms_consent_record', null).get('source', '') != 'withdrawn' || after.get('sms_consent_record', null).get('replaces', '') == before.get('sms_consent_record', null).at) && ('campaign' in before.get('scopes', ['campaign']) || !('campaign' in after.get('scopes', ['campaign'])))));
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/contact_lists/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['name', 'contact_ids', 'created_at', 'updated_at', 'is_deleted'])
+          && isText(after.get('name', ''), 80)
+          && isList(after.get('contact_ids', []), 25000)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/suppression_requests/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['reason', 'channel', 'address', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('reason', 'opt_out') in ['opt_out', 'office_only']
+          && after.get('channel', 'email') in ['email', 'sms']
+          && isText(after.get('address', ''), 254)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool
+          && (!after.get('is_deleted', false));
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/contact_summary/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['consented_count', 'created_at', 'updated_at', 'is_deleted'])
+          && isInteger(after.get('consented_count', 0), 0, 9007199254740991)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/designs/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['scope', 'title', 'template_id', 'format', 'width', 'height', 'layers', 'created_at', 'updated_at', 'is_deleted', 'local_rev', 'writer_device_id', 'writer_base_rev', 'device_revisions'])
+          && after.get('scope', 'campaign') in ['campaign', 'official']
+          && isText(after.get('title', ''), 80)
+          && isText(after.get('template_id', ''), 40)
+          && after.get('format', 'social_square') in ['social_square', 'story', 'landscape', 'card', 'poster']
+          && isInteger(after.get('width', 1), 1, 4096)
+          && isInteger(after.get('height', 1), 1, 4096)
+          && isList(after.get('layers', []), 29)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool
+          && isInteger(after.get('local_rev', 0), 0, 9007199254740991)
+          && (after.get('writer_device_id', null) == null || isText(after.get('writer_device_id', ''), 128))
+          && isInteger(after.get('writer_base_rev', 0), 0, 9007199254740991)
+          && isMap(after.get('device_revisions', {}), 1000);
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
     match /profiles/{uid}/drafts/{id} {
       function isValid(before, after) {
-        return isWriteOf(before, after, ['kind', 'step', 'status', 'scope', 'title', 'idea', 'body', 'model_body', 'variants', 'purpose', 'source_article_id', 'event_id', 'published_at', 'created_at', 'updated_at', 'is_deleted', 'local_rev', 'writer_device_id', 'device_revisions'])
+        return isWriteOf(before, after, ['kind', 'step', 'status', 'scope', 'title', 'idea', 'body', 'model_body', 'history', 'current_entry_id', 'version_entry_ids', 'held_entry_id', 'model_claims', 'trusted_claims', 'variants', 'purpose', 'tone', 'details', 'source_article_id', 'source_text', 'event_id', 'disclaimer', 'ai_disclosure', 'published_at', 'created_at', 'updated_at', 'is_deleted', 'local_rev', 'writer_device_id', 'writer_base_rev', 'device_revisions'])
           && after.get('kind', 'post') in ['post', 'speech', 'press_release', 'reply']
           && after.get('step', 'idea') in ['idea', 'text', 'adapt', 'publish']
           && after.get('status', 'draft') in ['draft', 'published', 'archived']
@@ -61,17 +239,205 @@ service cloud.firestore {
           && isText(after.get('idea', ''), 5000)
           && isText(after.get('body', ''), 50000)
           && (after.get('model_body', null) == null || isText(after.get('model_body', ''), 50000))
+          && isList(after.get('history', []), 50)
+          && (after.get('current_entry_id', null) == null || isText(after.get('current_entry_id', ''), 128))
+          && isList(after.get('version_entry_ids', []), 3)
+          && (after.get('held_entry_id', null) == null || isText(after.get('held_entry_id', ''), 128))
+          && isList(after.get('model_claims', []), 1000)
+          && isList(after.get('trusted_claims', []), 1000)
           && isList(after.get('variants', []), 5)
           && (after.get('purpose', null) == null || isText(after.get('purpose', ''), 128))
+          && (after.get('tone', null) == null || isMap(after.get('tone', {}), 2))
+          && isMap(after.get('details', {}), 12)
           && (after.get('source_article_id', null) == null || isText(after.get('source_article_id', ''), 128))
+          && isText(after.get('source_text', ''), 20000)
           && (after.get('event_id', null) == null || isText(after.get('event_id', ''), 128))
+          && isText(after.get('disclaimer', ''), 600)
+          && isText(after.get('ai_disclosure', ''), 200)
           && (after.get('published_at', null) == null || isText(after.get('published_at', ''), 24))
           && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
           && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
           && after.get('is_deleted', false) is bool
           && isInteger(after.get('local_rev', 0), 0, 9007199254740991)
           && (after.get('writer_device_id', null) == null || isText(after.get('writer_device_id', ''), 128))
+          && isInteger(after.get('writer_base_rev', 0), 0, 9007199254740991)
           && isMap(after.get('device_revisions', {}), 1000);
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/health_snapshots/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['scores', 'total', 'computed_at', 'created_at', 'updated_at', 'is_deleted'])
+          && isMap(after.get('scores', {}), 6)
+          && isInteger(after.get('total', 0), 0, 100)
+          && (after.get('computed_at', null) == null || isText(after.get('computed_at', ''), 24))
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/inbox_messages/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['scope', 'status', 'follow_up_date', 'notes', 'reply_draft', 'entered', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('scope', 'campaign') in ['campaign', 'official']
+          && after.get('status', 'open') in ['open', 'waiting', 'replied', 'closed']
+          && (after.get('follow_up_date', null) == null || isText(after.get('follow_up_date', ''), 10))
+          && isText(after.get('notes', ''), 5000)
+          && isText(after.get('reply_draft', ''), 5000)
+          && (after.get('entered', null) == null || isMap(after.get('entered', {}), 5))
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/blocked_senders/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['address', 'created_at', 'updated_at', 'is_deleted'])
+          && isText(after.get('address', ''), 254)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/articles/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['opened_at', 'is_mention_dismissed', 'created_at', 'updated_at', 'is_deleted'])
+          && (after.get('opened_at', null) == null || isText(after.get('opened_at', ''), 24))
+          && after.get('is_mention_dismissed', false) is bool
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool
+          && (after.get('is_deleted', false) == false);
+      }
+      allow read: if isOwner(uid);
+      allow update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/news_sources/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['is_muted', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('is_muted', false) is bool
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool
+          && (after.get('is_deleted', false) == false);
+      }
+      allow read: if isOwner(uid);
+      allow update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/notification_prefs/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['type', 'push', 'email', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('type', 'mention') in ['mention', 'inbox_message', 'campaign_result', 'event_reminder', 'health_tip']
+          && after.get('push', false) is bool
+          && after.get('email', false) is bool
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/notifications/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['created_at', 'updated_at', 'is_deleted'])
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/public_page/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['scope', 'locale', 'layout', 'photo_path', 'headline', 'bio', 'priorities', 'positions', 'actions', 'contacts', 'donation_url', 'disclaimer', 'section_order', 'hidden_sections', 'is_progress_shown', 'is_sign_up_enabled', 'is_message_enabled', 'conflicts', 'created_at', 'updated_at', 'is_deleted', 'local_rev', 'writer_device_id', 'writer_base_rev', 'device_revisions'])
+          && (after.get('scope', null) == null || after.get('scope', 'campaign') in ['campaign', 'official'])
+          && (after.get('locale', null) == null || after.get('locale', 'en-US') in ['en-US', 'en-GB', 'es'])
+          && after.get('layout', 'banner') in ['banner', 'civic', 'editorial']
+          && (after.get('photo_path', null) == null || isText(after.get('photo_path', ''), 128))
+          && isText(after.get('headline', ''), 140)
+          && isText(after.get('bio', ''), 5000)
+          && isText(after.get('priorities', ''), 2000)
+          && isList(after.get('positions', []), 100)
+          && isList(after.get('actions', []), 500)
+          && isList(after.get('contacts', []), 20)
+          && isText(after.get('donation_url', ''), 500)
+          && isText(after.get('disclaimer', ''), 600)
+          && isList(after.get('section_order', []), 6)
+          && isList(after.get('hidden_sections', []), 6)
+          && after.get('is_progress_shown', false) is bool
+          && after.get('is_sign_up_enabled', false) is bool
+          && after.get('is_message_enabled', false) is bool
+          && isList(after.get('conflicts', []), 2000)
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool
+          && isInteger(after.get('local_rev', 0), 0, 9007199254740991)
+          && (after.get('writer_device_id', null) == null || isText(after.get('writer_device_id', ''), 128))
+          && isInteger(after.get('writer_base_rev', 0), 0, 9007199254740991)
+          && isMap(after.get('device_revisions', {}), 1000);
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/plans/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['round', 'started_at', 'start_date', 'is_runoff', 'filing_date', 'primary_date', 'registration_date', 'early_voting_date', 'result', 'result_date', 'created_at', 'updated_at', 'is_deleted'])
+          && isInteger(after.get('round', 1), 1, 1000)
+          && (after.get('started_at', null) == null || isText(after.get('started_at', ''), 24))
+          && (after.get('start_date', null) == null || isText(after.get('start_date', ''), 10))
+          && after.get('is_runoff', false) is bool
+          && (after.get('filing_date', null) == null || isText(after.get('filing_date', ''), 10))
+          && (after.get('primary_date', null) == null || isText(after.get('primary_date', ''), 10))
+          && (after.get('registration_date', null) == null || isText(after.get('registration_date', ''), 10))
+          && (after.get('early_voting_date', null) == null || isText(after.get('early_voting_date', ''), 10))
+          && (after.get('result', null) == null || after.get('result', 'won') in ['won', 'advanced', 'lost'])
+          && (after.get('result_date', null) == null || isText(after.get('result_date', ''), 10))
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/plan_steps/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['plan_id', 'template_id', 'title', 'note', 'due_date', 'status', 'created_at', 'updated_at', 'is_deleted'])
+          && (after.get('plan_id', null) == null || isText(after.get('plan_id', ''), 128))
+          && (after.get('template_id', null) == null || isText(after.get('template_id', ''), 128))
+          && isText(after.get('title', ''), 140)
+          && isText(after.get('note', ''), 500)
+          && (after.get('due_date', null) == null || isText(after.get('due_date', ''), 10))
+          && (after.get('status', null) == null || after.get('status', 'open') in ['open', 'done', 'skipped'])
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
       }
       allow read: if isOwner(uid);
       allow create, update: if canWriteRecord(uid, id, request.resource.data)
@@ -80,8 +446,47 @@ service cloud.firestore {
 
     match /profiles/{uid}/style_samples/{id} {
       function isValid(before, after) {
-        return isWriteOf(before, after, ['text', 'created_at', 'updated_at', 'is_deleted'])
+        return isWriteOf(before, after, ['text', 'kind', 'source', 'draft_id', 'created_at', 'updated_at', 'is_deleted'])
           && isText(after.get('text', ''), 5000)
+          && after.get('kind', 'post') in ['post', 'long']
+          && after.get('source', 'pasted') in ['pasted', 'file', 'draft', 'answer']
+          && (after.get('draft_id', null) == null || isText(after.get('draft_id', ''), 128))
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/style_rules/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['type', 'text', 'replacement', 'is_learned', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('type', 'avoid') in ['avoid', 'replace', 'instruction']
+          && isText(after.get('text', ''), 300)
+          && isText(after.get('replacement', ''), 80)
+          && after.get('is_learned', false) is bool
+          && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
+          && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
+          && after.get('is_deleted', false) is bool;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if canWriteRecord(uid, id, request.resource.data)
+        && isValid(resource == null ? {} : resource.data, request.resource.data);
+    }
+
+    match /profiles/{uid}/voice_settings/{id} {
+      function isValid(before, after) {
+        return isWriteOf(before, after, ['emoji_policy', 'hashtag_policy', 'exclamation_policy', 'sign_off', 'max_post_words', 'disabled_traits', 'dismissed_proposals', 'reset_at', 'created_at', 'updated_at', 'is_deleted'])
+          && after.get('emoji_policy', 'any') in ['any', 'one', 'never']
+          && after.get('hashtag_policy', 'any') in ['any', 'one', 'never']
+          && after.get('exclamation_policy', 'any') in ['any', 'one', 'never']
+          && isText(after.get('sign_off', ''), 120)
+          && (after.get('max_post_words', null) == null || isInteger(after.get('max_post_words', 1), 1, 1000))
+          && isList(after.get('disabled_traits', []), 2000)
+          && isList(after.get('dismissed_proposals', []), 2000)
+          && (after.get('reset_at', null) == null || isText(after.get('reset_at', ''), 24))
           && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
           && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
           && after.get('is_deleted', false) is bool;

@@ -4,8 +4,10 @@ import { registerRootComponent } from 'expo';
 import App from './App.js';
 import { startCrashReporter } from './src/services/crashReporter.js';
 import { createDeviceServices } from './src/services/device/index.js';
+import { defineBackgroundTask } from './src/services/device/notifications.js';
 import { createBackend } from './src/services/firebase/createBackend.js';
 import { initializeFirebase } from './src/services/firebase/initializeFirebase.js';
+import { showPendingNotifications } from './src/services/notificationFeed.js';
 import { readAppConfig } from './src/services/readAppConfig.js';
 
 const config = readAppConfig();
@@ -16,4 +18,5 @@ const services = {
   ...createDeviceServices(config),
 };
 
+defineBackgroundTask(() => showPendingNotifications(services));
 registerRootComponent(() => <App services={services} />);

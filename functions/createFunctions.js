@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit/object';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { FUNCTION_DEFINITIONS } from './handlers/index.js';
+import { FUNCTION_DEFINITIONS, SERVER_FEATURES } from './handlers/index.js';
 import { readConfig } from './server/config.js';
 
 /**
@@ -19,6 +19,7 @@ export function createFunctions({ firebaseApp, settings, createAdapters, secrets
     return {
       firestore,
       auth: getAuth(firebaseApp),
+      features: SERVER_FEATURES,
       logger,
       settings,
       config: readConfig(settings),

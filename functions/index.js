@@ -12,4 +12,29 @@ const { functions } = createFunctions({
 });
 
 // Firebase deploys named exports. A test compares this list with FUNCTION_DEFINITIONS.
-export const { adapt, createProfile, draft, ping, requestCode, runDueJobs, verifyCode } = functions;
+export const {
+  accountDeletion,
+  adapt,
+  changePageSlug,
+  checkPageSlug,
+  createProfile,
+  deleteAccount,
+  draft,
+  emailSettings,
+  exportAccount,
+  getPageVersion,
+  getPublishedPage,
+  listPageVersions,
+  p,
+  ping,
+  publishPage,
+  publishPageEvents,
+  reportOutput,
+  requestCode,
+  rewrite,
+  runDueJobs,
+  sendInboxReply,
+  unpublishPage,
+  updateRole,
+  verifyCode,
+} = functions;

@@ -8,6 +8,11 @@ const directory = join('test', process.argv[2]);
 const files = readdirSync(directory, { recursive: true })
   .filter((file) => file.endsWith('.test.js'))
   .map((file) => join(directory, file));
-const options = ['--test', '--test-reporter=spec', '--test-concurrency=2'];
+const options = [
+  '--disable-warning=ExperimentalWarning',
+  '--test',
+  '--test-reporter=spec',
+  '--test-concurrency=2',
+];
 process.exitCode =
   spawnSync(process.execPath, [...options, ...files], { stdio: 'inherit' }).status ?? 1;

@@ -7,4 +7,29 @@ const { functions, getContext } = createDevFunctions();
 
 export const testControl = createTestControl({ functions, getContext });
 
-export const { adapt, createProfile, draft, ping, requestCode, runDueJobs, verifyCode } = functions;
+export const {
+  accountDeletion,
+  adapt,
+  changePageSlug,
+  checkPageSlug,
+  createProfile,
+  deleteAccount,
+  draft,
+  emailSettings,
+  exportAccount,
+  getPageVersion,
+  getPublishedPage,
+  listPageVersions,
+  p,
+  ping,
+  publishPage,
+  publishPageEvents,
+  reportOutput,
+  requestCode,
+  rewrite,
+  runDueJobs,
+  sendInboxReply,
+  unpublishPage,
+  updateRole,
+  verifyCode,
+} = functions;

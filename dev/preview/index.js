@@ -26,6 +26,9 @@ export function createDeviceServices() {
     storage: AsyncStorage,
     clock: { now: () => new Date() },
     getDeviceId: async () => (localStorage[INSTALLATION_ID_KEY] ??= createId()),
+    appearance: {
+      setColorScheme: (scheme) => (document.documentElement.style.colorScheme = scheme ?? ''),
+    },
     appLifecycle,
     clipboard,
     contactPicker,

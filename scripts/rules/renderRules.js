@@ -13,6 +13,7 @@ const RECORD_METADATA = {
 const REVISION_METADATA = {
   local_rev: field.integer(0, Number.MAX_SAFE_INTEGER),
   writer_device_id: field.id(),
+  writer_base_rev: field.integer(0, Number.MAX_SAFE_INTEGER),
   device_revisions: field.map(MAX_DEVICE_COUNT),
 };
 const TRANSACTIONAL_STRATEGIES = ['revision', 'merge'];

@@ -1,11 +1,12 @@
 import { useStore } from 'zustand';
 import { useSession } from '../contexts/SessionContext.js';
 import WelcomeScreen from '../screens/auth/WelcomeScreen.js';
+import TrialRoleScreen from '../screens/trial/TrialRoleScreen.js';
 import StackNavigator from './StackNavigator.js';
 import ThemedNavigationContainer from './ThemedNavigationContainer.js';
 import { routes as authRoutes } from './routes/auth.js';
 
-const ROUTES = { Welcome: WelcomeScreen, ...authRoutes };
+const ROUTES = { Welcome: WelcomeScreen, TrialRole: TrialRoleScreen, ...authRoutes };
 const EXPIRED_SESSION_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 
 export default function SignedOutNavigator() {

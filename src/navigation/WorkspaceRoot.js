@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { PROFILE } from '../../functions/domain/profile/collections.js';
 import LoadErrorView from '../components/common/LoadErrorView.js';
 import SaveFailureBar from '../components/common/SaveFailureBar.js';
+import AppearanceProvider from '../components/settings/AppearanceProvider.js';
 import { useWorkspace } from '../contexts/WorkspaceContext.js';
 import LoadingView from '../design/LoadingView.js';
 import Screen from '../design/Screen.js';
@@ -35,9 +36,9 @@ export default function WorkspaceRoot() {
     () => workspace.getProfile() !== null,
   );
   return (
-    <>
+    <AppearanceProvider>
       {hasProfile ? <RootNavigator /> : <ProfileSetup />}
       <SaveFailureBar />
-    </>
+    </AppearanceProvider>
   );
 }

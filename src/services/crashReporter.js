@@ -1,7 +1,7 @@
 import Bugsnag from '@bugsnag/expo';
+import { redactCrashEvent } from './redactCrashEvent.js';
 
-/** Starts Bugsnag. Console and network breadcrumbs stay off, because they can hold users' text. */
 export function startCrashReporter(apiKey) {
-  Bugsnag.start({ apiKey, enabledBreadcrumbTypes: ['state'] });
+  Bugsnag.start({ apiKey, enabledBreadcrumbTypes: [], logger: null, onError: redactCrashEvent });
   return { reportError: (error) => Bugsnag.notify(error) };
 }

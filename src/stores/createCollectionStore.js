@@ -116,7 +116,9 @@ export function createCollectionStore({ collection, strategy, profileId, service
       commitEdits(records.map(({ id }) => ({ record: createTombstone({ id, profileId, now }) })));
       return records;
     },
-    restoreRecords: (records) => commitEdits(records.map((record) => ({ record }))),
+    /** Skips a record that another device's edit has already brought back. */
+    restoreRecords: (records) =>
+      commitEdits(records.filter(({ id }) => !getRecord(id)).map((record) => ({ record }))),
 
     /** Stores whole records, server fields included, without pushing them. */
     receiveRecords: (records) => applyPull({ records, cursor: table.getCursor() }, { collection }),

@@ -1,6 +1,7 @@
 // Decides whose workspace is open: the signed-in account's, the trial's, or none.
 
 import { createStore } from 'zustand/vanilla';
+import { PROFILE } from '../../functions/domain/profile/collections.js';
 import { removeProfileKeys, SESSION_KEY } from '../services/storage/storageKeys.js';
 import { createWorkspace } from './createWorkspace.js';
 
@@ -41,6 +42,16 @@ export function createSession(services) {
     await workspace.close();
   }
 
+  /** A profile that disappears was deleted, perhaps on another device, so its local copy goes too. */
+  function watchForDeletion(workspace) {
+    let hadProfile = workspace.getProfile() !== null;
+    workspace.getStore(PROFILE).state.subscribe(() => {
+      const hasProfile = workspace.getProfile() !== null;
+      if (hadProfile && !hasProfile) enqueueTransition(leaveWorkspace);
+      hadProfile = hasProfile;
+    });
+  }
+
   async function openWorkspace({ profileId, email = null, prepareWorkspace }) {
     await closeWorkspace();
     const isSandbox = profileId === SANDBOX_PROFILE_ID;
@@ -51,6 +62,7 @@ export function createSession(services) {
     const session = { profile_id: profileId, email, is_sandbox: isSandbox };
     await storage.setItem(SESSION_KEY, JSON.stringify(session));
     workspace.setOnline(isOnline);
+    watchForDeletion(workspace);
     state.setState({ status: 'open', workspace, expiredEmail: null });
   }
 
@@ -59,14 +71,28 @@ export function createSession(services) {
     await services.files.deleteProfileFiles(profileId);
   }
 
+  async function leaveWorkspace() {
+    const profileId = state.getState().workspace?.profileId;
+    if (profileId === undefined) return;
+    await closeWorkspace();
+    await storage.removeItem(SESSION_KEY);
+    await eraseProfile(profileId);
+    await services.notifications.clearNotifications();
+    await backend.signOut();
+    state.setState({ status: 'signed_out', expiredEmail: null });
+  }
+
   async function applyUser() {
+    const lastSession = await readLastSession();
     if (currentUser !== null) {
-      if (state.getState().workspace?.profileId === currentUser.uid) return;
-      await openWorkspace({ profileId: currentUser.uid, email: currentUser.email });
-      await eraseProfile(SANDBOX_PROFILE_ID);
+      const { uid, email } = currentUser;
+      if (state.getState().workspace?.profileId === uid) return;
+      await openWorkspace({ profileId: uid, email });
+      // The same address with a new uid means that the earlier account was deleted.
+      const isReplaced = lastSession?.email === email && lastSession.profile_id !== uid;
+      if (lastSession?.is_sandbox || isReplaced) await eraseProfile(lastSession.profile_id);
       return;
     }
-    const lastSession = await readLastSession();
     if (lastSession?.is_sandbox) return openWorkspace({ profileId: SANDBOX_PROFILE_ID });
     // A session without a user has expired. Its records stay on disk for the next sign-in.
     await closeWorkspace();
@@ -114,15 +140,6 @@ export function createSession(services) {
       }),
 
     /** Leaves the account or the trial and erases its data from this device. */
-    signOut: () =>
-      enqueueTransition(async () => {
-        const profileId = state.getState().workspace?.profileId;
-        if (profileId === undefined) return;
-        await closeWorkspace();
-        await storage.removeItem(SESSION_KEY);
-        await eraseProfile(profileId);
-        await backend.signOut();
-        state.setState({ status: 'signed_out', expiredEmail: null });
-      }),
+    signOut: () => enqueueTransition(leaveWorkspace),
   };
 }

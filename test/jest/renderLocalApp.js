@@ -15,6 +15,15 @@ export async function renderLocalApp({ services: overrides, ...backendOptions } 
   const backend = createFakeBackend({ now: device.clock.now(), ...backendOptions });
   const services = { config: getDevConfig(), backend, ...device };
   render(<App services={services} />);
-  await screen.findByLabelText('Home');
+  await screen.findByLabelText('Home', { includeHiddenElements: true });
   return services;
+}
+
+/** Backgrounds and closes the app, then starts it again on the same device. */
+export async function restartApp(services) {
+  services.appLifecycle.emit(false);
+  screen.unmount();
+  await new Promise((resolve) => setTimeout(resolve));
+  services.appLifecycle.emit(true);
+  render(<App services={services} />);
 }

@@ -20,7 +20,7 @@ export const NOTIFICATION_PREFS = defineCollection({
 export const NOTIFICATIONS = defineCollection({
   name: 'notifications',
   isServerCreated: true,
-  fields: { read_at: field.instant() },
+  fields: {},
   serverFields: { type: null, title: '', body: '', link: null },
 });
 

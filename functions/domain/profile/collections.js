@@ -38,5 +38,6 @@ export const PROFILE = defineCollection({
     daily_email_limit: 5000,
     daily_sms_limit: 1000,
     sms_sender_number: null,
+    next_tip_at: null,
   },
 });

@@ -1,1 +1,33 @@
-export const functions = {};
+import { z } from 'zod';
+import { MINUTE_MS } from '../../domain/time.js';
+import { defineCallable, idSchema } from '../../server/callable.js';
+import { defineHttpFunction } from '../../server/triggers.js';
+import { deleteAccount, resumeAccountDeletions } from './deleteAccount.js';
+import { exportAccount } from './exportAccount.js';
+import { serveDeletionPage } from './serveDeletionPage.js';
+
+const DELETION_TIMEOUT_SECONDS = 300;
+
+export const functions = {
+  deleteAccount: defineCallable({
+    handler: deleteAccount,
+    timeoutSeconds: DELETION_TIMEOUT_SECONDS,
+  }),
+  accountDeletion: defineHttpFunction({
+    handler: serveDeletionPage,
+    timeoutSeconds: DELETION_TIMEOUT_SECONDS,
+  }),
+  exportAccount: defineCallable({
+    rateLimit: { maxCount: 300, windowMs: MINUTE_MS },
+    inputSchema: z.object({
+      collection_name: idSchema.optional(),
+      after_id: z
+        .string()
+        .regex(/^[^/]{1,256}$/)
+        .nullish(),
+    }),
+    handler: exportAccount,
+  }),
+};
+
+export const scheduledJobs = [resumeAccountDeletions];

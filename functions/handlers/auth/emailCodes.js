@@ -8,6 +8,9 @@ import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
 import { computeKeyedHash, isSameSecret } from '../../server/keyedHash.js';
 import { enforceRateLimit } from '../../server/rateLimit.js';
 
+/** Per network address. Carrier NAT puts many phones behind one, so this exceeds one user's use. */
+export const CALLER_RATE_LIMIT = { maxCount: 30, windowMs: MINUTE_MS };
+
 export const ADDRESS_RATE_LIMITS = [
   { maxCount: 5, windowMs: 10 * MINUTE_MS },
   { maxCount: 20, windowMs: DAY_MS },

@@ -1,15 +1,12 @@
 import { z } from 'zod';
 import { normalizeCode } from '../../domain/auth/signInCode.js';
 import { isValidEmail, normalizeEmail } from '../../domain/email.js';
-import { MINUTE_MS } from '../../domain/time.js';
 import { defineCallable } from '../../server/callable.js';
+import { CALLER_RATE_LIMIT } from './emailCodes.js';
 import { sendSignInCode } from './sendSignInCode.js';
 import { verifySignInCode } from './verifySignInCode.js';
 
 const emailSchema = z.string().max(320).transform(normalizeEmail).refine(isValidEmail);
-
-/** Per network address. Carrier NAT puts many phones behind one, so this exceeds one user's use. */
-export const CALLER_RATE_LIMIT = { maxCount: 30, windowMs: MINUTE_MS };
 
 export const functions = {
   requestCode: defineCallable({

@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/errors.js';
+import { getNextTipTime } from '../../domain/notifications/schedule.js';
 import { PROFILE } from '../../domain/profile/collections.js';
 import { getNextResetDate } from '../../domain/profile/credits.js';
 import { buildCreateData, getProfileReference, readProfile } from '../../server/records.js';
@@ -11,7 +12,12 @@ export async function createProfile({ firestore, auth, clock }, { input, uid }) 
   }
   const now = clock.now();
   const reference = getProfileReference(firestore, uid);
-  const values = { ...input, user_id: uid, credits_reset_at: getNextResetDate(now) };
+  const values = {
+    ...input,
+    user_id: uid,
+    credits_reset_at: getNextResetDate(now),
+    next_tip_at: getNextTipTime(now),
+  };
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists) return;
     transaction.create(

@@ -14,7 +14,16 @@ export default function WelcomeScreen({ navigation }) {
   return (
     <Screen
       onBack={null}
-      footer={<Button label={text.signIn} onPress={() => navigation.navigate('SignIn')} />}
+      footer={
+        <>
+          <Button label={text.signIn} onPress={() => navigation.navigate('SignIn')} />
+          <Button
+            variant="secondary"
+            label={text.tryApp}
+            onPress={() => navigation.navigate('TrialRole')}
+          />
+        </>
+      }
     >
       <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
         <Row gap="md">

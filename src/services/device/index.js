@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from './DateTimePicker.js';
 import HtmlView from './HtmlView.js';
 import { appLifecycle } from './appLifecycle.js';
+import { appearance } from './appearance.js';
 import { clipboard } from './clipboard.js';
 import { contactPicker } from './contactPicker.js';
 import { getDeviceId } from './deviceId.js';
@@ -25,6 +26,7 @@ export function createDeviceServices(config) {
     storage: AsyncStorage,
     clock: { now: () => new Date() },
     network: createNetwork(config),
+    appearance,
     appLifecycle,
     clipboard,
     contactPicker,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryStorage } from '../createMemoryStorage.js';
-import { createFakeContactPicker } from './contactPicker.js';
 import DateTimePicker from './DateTimePicker.js';
-import { createFakeFiles } from './files.js';
 import HtmlView from './HtmlView.js';
+import { createFakeContactPicker } from './contactPicker.js';
+import { createFakeFiles } from './files.js';
 import { createFakeKeepAwake } from './keepAwake.js';
 import { createFakeNotifications } from './notifications.js';
 import { createFakePhotos } from './photos.js';
@@ -53,6 +53,7 @@ export function createFakeDevice() {
       firstWeekday: 0,
     }),
     network: createFakeSignal(),
+    appearance: { setColorScheme: (scheme) => (log.colorScheme = scheme) },
     appLifecycle: createFakeSignal(),
     crashReporter: { reportError: (error) => log.reportedErrors.push(error) },
     clipboard: {

@@ -3,8 +3,10 @@ import { after, test } from 'node:test';
 import { countBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { CODE_LIFETIME_MS, MAX_CODE_ATTEMPTS } from '../../../functions/domain/auth/signInCode.js';
-import { ADDRESS_RATE_LIMITS } from '../../../functions/handlers/auth/emailCodes.js';
-import { CALLER_RATE_LIMIT } from '../../../functions/handlers/auth/index.js';
+import {
+  ADDRESS_RATE_LIMITS,
+  CALLER_RATE_LIMIT,
+} from '../../../functions/handlers/auth/emailCodes.js';
 import { startSmtpServer } from '../../fakes/startSmtpServer.js';
 import { createTestServer } from '../../support/createTestServer.js';
 import { createUniqueEmail } from '../../support/inbox.js';

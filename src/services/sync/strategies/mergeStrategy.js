@@ -8,9 +8,13 @@ import { mergeRecords } from '../../../../functions/domain/records/mergeRecords.
 function pushEntry({ record: local, pending }, { collection, remote, deviceId, createId }) {
   return remote.runTransaction(collection, local.id, (storedData) => {
     const server = applyDefaults(collection, storedData ?? {});
-    const { values, conflicts } = mergeRecords({ collection, base: pending.base, local, server });
-    // After a lost acknowledgement the "other side" is this device's own earlier text.
-    const newConflicts = server.writer_device_id === deviceId ? [] : conflicts;
+    // After a lost acknowledgement the server holds this device's own earlier text, which is no
+    // conflict. If no other device wrote since the base either, that text is the true ancestor.
+    const isLastWriter = server.writer_device_id === deviceId;
+    const isOnlyWriter = isLastWriter && server.writer_base_rev <= (pending.base.local_rev ?? 0);
+    const base = isOnlyWriter ? server : pending.base;
+    const { values, conflicts } = mergeRecords({ collection, base, local, server });
+    const newConflicts = isLastWriter ? [] : conflicts;
     const data = {
       ...pick(local, ['id', 'profile_id', 'created_at', 'is_deleted']),
       ...storedData,
@@ -22,6 +26,8 @@ function pushEntry({ record: local, pending }, { collection, remote, deviceId, c
       updated_at: local.updated_at,
       local_rev: (server.local_rev ?? 0) + 1,
       writer_device_id: deviceId,
+      // The revision that preceded this device's unbroken run of writes.
+      writer_base_rev: isLastWriter ? server.writer_base_rev : (server.local_rev ?? 0),
     };
     return { result: applyDefaults(collection, data), writes: [data] };
   });

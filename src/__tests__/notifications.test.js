@@ -1,0 +1,93 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { EVENTS } from '../../functions/domain/calendar/collections.js';
+import { NOTIFICATIONS } from '../../functions/domain/notifications/collections.js';
+import { createFakeBackend } from '../../test/fakes/createFakeBackend.js';
+import { createFakeDevice } from '../../test/fakes/device/index.js';
+import { createFakeNotifications } from '../../test/fakes/device/notifications.js';
+import { pressControl } from '../../test/jest/interactions.js';
+import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
+import { showPendingNotifications } from '../services/notificationFeed.js';
+
+const EVENT = {
+  id: 'event-1',
+  title: 'Town hall',
+  starts_at: '2099-03-18T22:30:00.000Z',
+  ends_at: '2099-03-20T00:00:00.000Z',
+};
+
+const buildNotification = (id) => ({
+  id,
+  type: 'mention',
+  title: `Story ${id}`,
+  link: { name: 'settings' },
+});
+const listShownTitles = ({ notifications }) =>
+  notifications.shownNotifications.map(({ title }) => title);
+const listReminderTimes = ({ notifications }) =>
+  notifications.reminders.map(({ date }) => date.toISOString());
+
+async function createBackgroundServices() {
+  const backend = createFakeBackend({
+    records: [{ collection: NOTIFICATIONS, records: [buildNotification('old')] }],
+  });
+  const services = { ...createFakeDevice(), backend };
+  await services.notifications.register();
+  await showPendingNotifications(services);
+  return services;
+}
+
+async function renderAppWithReminder() {
+  const services = await renderLocalApp({ records: [{ collection: EVENTS, records: [EVENT] }] });
+  await waitFor(() => expect(listReminderTimes(services)).toEqual(['2099-03-18T21:30:00.000Z']));
+  return services;
+}
+
+test('the background task shows only what is new, once', async () => {
+  const services = await createBackgroundServices();
+  services.backend.writeRecords(NOTIFICATIONS, [buildNotification('new')]);
+  await showPendingNotifications(services);
+  await showPendingNotifications(services);
+  expect(listShownTitles(services)).toEqual(['Story new']);
+});
+
+test('a burst becomes one notification', async () => {
+  const services = await createBackgroundServices();
+  services.backend.writeRecords(NOTIFICATIONS, ['a', 'b', 'c', 'd'].map(buildNotification));
+  await showPendingNotifications(services);
+  expect(listShownTitles(services)).toEqual(['4 updates in Rostrum']);
+});
+
+test('a tap that starts the app opens its screen', async () => {
+  const notifications = createFakeNotifications();
+  notifications.pushLink({ name: 'settings' });
+  await renderLocalApp({ services: { notifications } });
+  expect(await screen.findByText('Appearance')).toBeVisible();
+});
+
+test('moving an event moves its reminder', async () => {
+  const services = await renderAppWithReminder();
+  services.backend.writeRecords(EVENTS, [{ id: EVENT.id, starts_at: '2099-03-19T10:00:00.000Z' }]);
+  await waitFor(() => expect(listReminderTimes(services)).toEqual(['2099-03-19T09:00:00.000Z']));
+});
+
+test('deleting an event cancels its reminder', async () => {
+  const services = await renderAppWithReminder();
+  services.backend.writeRecords(EVENTS, [{ id: EVENT.id, is_deleted: true }]);
+  await waitFor(() => expect(listReminderTimes(services)).toEqual([]));
+});
+
+test.each([
+  ['granted', 0],
+  ['denied', 5],
+])(
+  'with permission %s, %i push toggles point to the system settings',
+  async (answer, expectedCount) => {
+    await renderLocalApp({ services: { notifications: createFakeNotifications({ answer }) } });
+    await pressControl('Settings');
+    await pressControl(/^Notifications/);
+    await screen.findByLabelText('Mentions by email');
+    expect(screen.queryAllByRole('button', { name: 'Enable in system settings' })).toHaveLength(
+      expectedCount,
+    );
+  },
+);

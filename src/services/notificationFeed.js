@@ -1,0 +1,70 @@
+// Shows the notifications that the server has stored. It keeps its own cursor and no records, so
+// the background task can run without opening a workspace.
+
+import { NOTIFICATIONS } from '../../functions/domain/notifications/collections.js';
+import { SECOND_MS } from '../../functions/domain/time.js';
+import { strings } from '../i18n/strings.js';
+import { withTimeout } from '../utils/withTimeout.js';
+import { getCollectionKey } from './storage/storageKeys.js';
+
+const MAX_SEPARATE_NOTIFICATIONS = 3;
+const BACKGROUND_TIMEOUT_MS = 20 * SECOND_MS;
+
+function combineBurst(records) {
+  if (records.length <= MAX_SEPARATE_NOTIFICATIONS) return records;
+  const body = records
+    .slice(-MAX_SEPARATE_NOTIFICATIONS)
+    .map(({ title }) => title)
+    .join('\n');
+  return [
+    {
+      id: records.at(-1).id,
+      title: strings.notifications.burstTitle(records.length),
+      body,
+      link: { name: 'home' },
+    },
+  ];
+}
+
+/** Resolves to a stop function. A device's first pull shows nothing, since those are old. */
+export async function watchNotifications(services, profileId, { onCaughtUp, onError }) {
+  const { backend, notifications, storage } = services;
+  const cursorKey = getCollectionKey(profileId, NOTIFICATIONS.name, 'shown_cursor');
+  const storedCursor = await storage.getItem(cursorKey);
+  let isFirstPull = storedCursor === null;
+
+  async function showRecords(records, cursor, isComplete) {
+    const newRecords = isFirstPull ? [] : records.filter((record) => !record.is_deleted);
+    isFirstPull &&= !isComplete;
+    await storage.setItem(cursorKey, JSON.stringify(cursor));
+    if ((await notifications.getPermissionStatus()) === 'granted') {
+      for (const record of combineBurst(newRecords)) await notifications.showNotification(record);
+    }
+    if (isComplete) onCaughtUp?.();
+  }
+
+  return backend.createRemoteStore(profileId).subscribe(NOTIFICATIONS, JSON.parse(storedCursor), {
+    onRecords: (...pull) => showRecords(...pull).catch(onError),
+    onError,
+  });
+}
+
+/** The background task: shows what has arrived for the signed-in user, if there is one. */
+export async function showPendingNotifications(services) {
+  const stopFunctions = [];
+  const caughtUp = new Promise((resolve, reject) => {
+    function handleUser(user) {
+      if (user === null) return resolve();
+      watchNotifications(services, user.uid, { onCaughtUp: resolve, onError: reject }).then(
+        (stop) => stopFunctions.push(stop),
+        reject,
+      );
+    }
+    stopFunctions.push(services.backend.subscribeToUser(handleUser));
+  });
+  try {
+    await withTimeout(caughtUp, BACKGROUND_TIMEOUT_MS);
+  } finally {
+    stopFunctions.forEach((stop) => stop());
+  }
+}

@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { createTestServer } from '../../support/createTestServer.js';
+
+const PUBLIC_CALLABLES = ['requestCode', 'verifyCode'];
+
+const server = await createTestServer();
+const account = await server.createAccount();
+after(server.close);
+
+// The Firebase CLI reads `__endpoint` to learn each function's trigger.
+const callableNames = Object.keys(server.functions).filter(
+  (name) => server.functions[name].__endpoint.callableTrigger,
+);
+
+for (const name of callableNames) {
+  test(`${name} refuses malformed input`, async () => {
+    await assert.rejects(server.call(name, 'not an object', account), { code: 'invalid_input' });
+  });
+
+  if (!PUBLIC_CALLABLES.includes(name)) {
+    test(`${name} refuses a signed-out caller`, async () => {
+      await assert.rejects(server.call(name, {}), { code: 'unauthenticated' });
+    });
+  }
+}
+
+test('a token whose account is gone is refused', async () => {
+  await assert.rejects(server.call('exportAccount', {}, { uid: 'deleted' }), {
+    code: 'account_missing',
+  });
+});
+
+test("an id cannot address another account's path", async () => {
+  const input = { collection_name: '../other/drafts' };
+  await assert.rejects(server.call('exportAccount', input, account), { code: 'invalid_input' });
+});
