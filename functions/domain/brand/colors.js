@@ -10,6 +10,7 @@ const MIX_STEP_COUNT = 25;
 const HEX_PATTERN = /^#?([\da-f]{3}|[\da-f]{6})$/i;
 
 export const formatHexColor = (color) => colord(color).toHex().toUpperCase();
+export const convertToHsl = (color) => colord(color).toHsl();
 
 /** Returns '#RRGGBB' for three or six hex digits, with or without '#', and null for anything else. */
 export function parseHexColor(input) {

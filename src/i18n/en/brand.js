@@ -28,6 +28,7 @@ export const brand = {
     confirm: 'Use this color',
   },
   font: 'Font',
+  fontSpecimen: 'Aa',
   fontMoods: {
     nunito: 'Friendly and rounded',
     montserrat: 'Bold and modern',

@@ -1,1 +1,3 @@
-export const routes = {};
+import BrandKitScreen from '../../screens/brand/BrandKitScreen.js';
+
+export const routes = { BrandKit: BrandKitScreen };

@@ -1,0 +1,79 @@
+import { minBy } from 'es-toolkit/array';
+import { parseContactMethod } from '../page/contactMethods.js';
+import { describePage } from '../page/pageSummary.js';
+import { countDaysBetween, getCalendarDate } from '../time.js';
+import { extractExcerpt } from './extractExcerpt.js';
+
+// Generational suffixes and particles stay with the family name: "King Jr.", "de la Cruz".
+const LAST_NAME_PATTERN =
+  /(?:^| )((?:(?:de|del|la|van|von|der|da|di|bin|al) )*\S+(?: (?:Jr\.?|Sr\.?|II|III|IV))?)$/;
+
+function splitName(displayName) {
+  const name = displayName.trim().replace(/\s+/g, ' ');
+  const lastName = LAST_NAME_PATTERN.exec(name)?.[1] ?? '';
+  const givenNames = name.slice(0, name.length - lastName.length).trim();
+  // A title or an initial ("Dr.", "J.") is not what people are called.
+  const firstName = givenNames.split(' ').find((word) => /[^.]$/.test(word)) ?? name;
+  return { name, firstName, givenNames, lastName };
+}
+
+/** Only public events fill a template unasked, because a private one may hold a home address. */
+function findNextEvent(events, { scope, now, type }) {
+  const candidates = events.filter(
+    (event) =>
+      event.is_public &&
+      event.scope === scope &&
+      event.starts_at > now.toISOString() &&
+      (type === undefined || event.type === type),
+  );
+  return minBy(candidates, (event) => Date.parse(event.starts_at)) ?? null;
+}
+
+function findContactLabel({ profile, page }, type) {
+  const contact = page.contacts.find((method) => method.type === type);
+  return (
+    (contact && parseContactMethod(contact.value, { type, country: profile.country })?.label) ?? ''
+  );
+}
+
+export const formatDisplayUrl = (url) => url.replace(/^https?:\/\/(www\.)?/, '');
+
+/** Returns the live page's address, or null: a printed code must never lead to "not found". */
+export const getPublishedUrl = (page) =>
+  (page.status === 'published' && page.published_url) || null;
+
+/**
+ * Returns what templates are filled with. All of it comes from the user's own records.
+ *
+ * @param subject What "Make an image" started from: `{ source, title, text, event }`.
+ */
+export function collectDesignFacts({ profile, page, events, scope, subject = {}, now }) {
+  const today = getCalendarDate(now, profile.time_zone);
+  const electionDate = profile.election_date >= today ? profile.election_date : null;
+  const positions = page.positions.filter(({ title }) => title);
+  const delivered = positions.filter(({ status }) => status === 'delivered');
+  const commitment = subject.source === 'commitment' ? subject : delivered.at(-1);
+  const subjectText = subject.source === 'post' ? subject.text || subject.title : subject.title;
+  return {
+    ...splitName(profile.display_name),
+    scope,
+    country: profile.country,
+    photoId: page.photo_path,
+    source: subject.source,
+    officeLine: describePage({ profile, page: { ...page, scope }, now }).officeLine,
+    town: profile.region.split(',')[0].trim(),
+    electionDate,
+    daysUntilElection: electionDate && countDaysBetween(today, electionDate),
+    statement: extractExcerpt(subjectText) || page.headline,
+    positionTitles: positions.map(({ title }) => title),
+    deliveredCount: delivered.length,
+    commitment: commitment && { title: commitment.title, text: extractExcerpt(commitment.text) },
+    event: subject.event ?? findNextEvent(events, { scope, now }),
+    officeHours: subject.event ?? findNextEvent(events, { scope, now, type: 'office_hours' }),
+    phone: findContactLabel({ profile, page }, 'phone'),
+    email: findContactLabel({ profile, page }, 'email'),
+    website:
+      findContactLabel({ profile, page }, 'website') ||
+      formatDisplayUrl(getPublishedUrl(page) ?? ''),
+  };
+}

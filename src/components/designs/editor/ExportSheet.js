@@ -1,0 +1,99 @@
+import { buildAltText } from '../../../../functions/domain/designs/buildAltText.js';
+import { DISCLAIMER_LAYER_ID } from '../../../../functions/domain/designs/layers.js';
+import { useServices } from '../../../contexts/ServicesContext.js';
+import AppText from '../../../design/AppText.js';
+import Banner from '../../../design/Banner.js';
+import BottomSheet from '../../../design/BottomSheet.js';
+import Button from '../../../design/Button.js';
+import Card from '../../../design/Card.js';
+import SectionLabel from '../../../design/SectionLabel.js';
+import { useSnackbar } from '../../../design/SnackbarProvider.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useProfile } from '../../../hooks/useProfile.js';
+import { useTextActions } from '../../../hooks/useTextActions.js';
+import { describeFormat } from '../../../i18n/describeFormat.js';
+import { strings } from '../../../i18n/strings.js';
+
+const text = strings.designs.export;
+
+function listWarnings(design, { elements }) {
+  const prompt = elements.find((element) => strings.designs.prompts.includes(element.text));
+  const hasDisclaimer = elements.some(({ id }) => id === DISCLAIMER_LAYER_ID);
+  return [
+    prompt && text.promptLeft(prompt.text),
+    design.scope === 'campaign' && !hasDisclaimer && text.disclaimerHidden,
+  ].filter(Boolean);
+}
+
+export default function ExportSheet({ scene, editor, exportPng, onClose }) {
+  const { sharing, photos, links } = useServices();
+  const { country } = useProfile();
+  const { copyText } = useTextActions();
+  const showSnackbar = useSnackbar();
+  const altText = buildAltText(scene);
+
+  const shareAction = useAsyncAction(async () =>
+    sharing.shareFile({ uri: await exportPng(), mimeType: 'image/png' }),
+  );
+  const saveAction = useAsyncAction(
+    async () => {
+      await photos.savePhoto(await exportPng());
+      showSnackbar({ message: text.saved });
+    },
+    { isErrorInline: true },
+  );
+  const settingsAction = useAsyncAction(links.openSystemSettings);
+  const isPermissionDenied = saveAction.error?.code === 'photo_permission_denied';
+
+  const footer = (
+    <>
+      {saveAction.error && (
+        <Banner
+          tone="error"
+          message={saveAction.errorMessage}
+          actionLabel={isPermissionDenied ? text.openSettings : null}
+          onAction={settingsAction.runAction}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label={text.save}
+        isLoading={saveAction.isRunning}
+        isDisabled={shareAction.isRunning}
+        onPress={saveAction.runAction}
+      />
+      <Button
+        icon="share-outline"
+        label={text.share}
+        isLoading={shareAction.isRunning}
+        isDisabled={saveAction.isRunning}
+        onPress={shareAction.runAction}
+      />
+    </>
+  );
+  return (
+    <BottomSheet title={text.open} onClose={onClose} footer={footer}>
+      <AppText color="textSecondary">{describeFormat(editor.design.format, country)}</AppText>
+      {listWarnings(editor.design, scene).map((message) => (
+        <Banner key={message} message={message} />
+      ))}
+      {altText !== '' && (
+        <Card>
+          <SectionLabel>{text.altText}</SectionLabel>
+          <AppText selectable>{altText}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {text.altTextHint}
+          </AppText>
+          <Button
+            isCompact
+            variant="text"
+            icon="copy-outline"
+            label={text.copyAltText}
+            onPress={() => copyText(altText)}
+          />
+        </Card>
+      )}
+    </BottomSheet>
+  );
+}
