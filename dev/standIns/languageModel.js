@@ -1,28 +1,19 @@
 // Composes readable text from the request, so the app can be used without a model.
 
-function readElement(messages, tagName) {
-  const prompt = messages.map(({ content }) => content).join('\n');
-  return prompt
-    .match(new RegExp(`<${tagName}>\\n([^<]*)\\n</${tagName}>`))?.[1]
-    .replaceAll('&lt;', '<');
-}
-
-function shortenText(text, maxLength) {
-  if (text.length <= maxLength) return text;
-  const prefix = text.slice(0, maxLength);
-  return prefix.match(/^[\s\S]*[.!?](?=\s)/)?.[0] ?? prefix.replace(/\s+\S*$/, '');
-}
+import { composeDraft } from './composeDraft.js';
+import { composeAdaptation, composeRewrite } from './composeRewrite.js';
+import { composeSummary } from './composeSummary.js';
 
 function composeText(messages) {
-  const idea = readElement(messages, 'idea');
-  if (idea) return `Neighbors, this matters. ${idea}\n\nTell me what you think, and pass it on.`;
-  const maxLength = Number(
-    messages
-      .at(-1)
-      .content.match(/at most ([\d,]+)/)[1]
-      .replace(',', ''),
-  );
-  return shortenText(readElement(messages, 'text'), maxLength);
+  const task = messages.at(-1).content;
+  const promptText = messages.map(({ content }) => content).join('\n');
+  const readElement = (tagName) =>
+    promptText.match(new RegExp(`<${tagName}>\\n([^<]*)\\n</${tagName}>`))?.[1];
+  const prompt = { task, promptText, readElement };
+
+  if (promptText.includes('<summary_request>')) return composeSummary(messages);
+  if (task.startsWith('Adapt')) return composeAdaptation(prompt);
+  return task.startsWith('Rewrite') ? composeRewrite(prompt) : composeDraft(prompt);
 }
 
 export function createLanguageModelStandIn({ settings }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { DRAFTS } from '../../functions/domain/drafts/collections.js';
+import { fitBriefTexts } from '../../functions/domain/drafts/fitBriefTexts.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useCollectionStore } from './useRecords.js';
 import { useScope } from './useScope.js';
@@ -10,15 +11,21 @@ export function useDraftNavigation() {
   const { createId } = useServices();
   const store = useCollectionStore(DRAFTS);
   const { scope } = useScope();
-  const openDraft = (draft) => navigation.navigate('PostComposer', { draftId: draft.id });
+  const openDraft = ({ id, kind }) =>
+    navigation.navigate(kind === 'post' ? 'PostComposer' : 'LongFormComposer', {
+      draftId: id,
+      kind,
+    });
+  /** Opens an empty draft, which is stored at its first edit. */
+  const startBlankDraft = (kind) => openDraft({ id: createId(), kind });
 
   return {
     openDraft,
-    /** Opens an empty post, which is stored at its first edit. */
-    startBlankPost: () => openDraft({ id: createId(), kind: 'post' }),
+    startBlankDraft,
+    startBlankPost: () => startBlankDraft('post'),
     /** Stores a draft with `values` (any DRAFTS fields), opens it and returns it. */
     startDraft(values) {
-      const draft = store.createRecord({ scope, ...values });
+      const draft = store.createRecord({ scope, ...values, ...fitBriefTexts(values) });
       openDraft(draft);
       return draft;
     },

@@ -47,7 +47,7 @@ export function useVariantEditor(draft, updateDraft) {
     replaceVariantText(channel, text, bodyHash = hashBody(draft.body)) {
       const variant = findVariant(draft, channel);
       updateVariant(channel, { text, body_hash: bodyHash, is_edited: false });
-      if (variant) offerUndo(strings.drafts.suggestion.replaced, variant);
+      if (variant) offerUndo(strings.drafts.adapt.replaced, variant);
     },
   };
 }

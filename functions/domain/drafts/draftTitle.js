@@ -1,13 +1,16 @@
-import { truncateText } from '../text.js';
+import { isBlank, truncateText } from '../text.js';
 
 export const MAX_TITLE_LENGTH = 120;
 const COPY_SUFFIX = ' (copy)';
 // Short enough that COPY_SUFFIX stays visible in a two-line list row.
 const MAX_COPY_PREFIX_LENGTH = 44;
 
-/** Returns the explicit title, or else the first line of the idea or of the body. */
+/** Returns the explicit title, or else the first line of the draft's most telling text. */
 export function getDraftTitle(draft) {
-  const source = [draft.title, draft.idea, draft.body].find((text) => /\S/.test(text));
+  const { title, details = {}, idea, body, source_text } = draft;
+  const source = [title, details.headline, details.occasion, idea, body, source_text].find(
+    (text) => !isBlank(text),
+  );
   return truncateText(source?.match(/\S.*/)[0] ?? '', MAX_TITLE_LENGTH).trimEnd();
 }
 

@@ -2,6 +2,7 @@ import { groupBy, orderBy } from 'es-toolkit/array';
 import { normalizeForSearch } from '../text.js';
 import { DAY_MS } from '../time.js';
 import { DRAFT_KINDS, DRAFT_STEPS } from './collections.js';
+import { getDraftTitle } from './draftTitle.js';
 
 const RECENT_POST_WINDOW_MS = 14 * DAY_MS;
 
@@ -10,7 +11,12 @@ const searchTextByDraft = new WeakMap();
 
 function getSearchText(draft) {
   if (!searchTextByDraft.has(draft)) {
-    const texts = [draft.title, draft.idea, draft.body, ...draft.variants.map(({ text }) => text)];
+    const texts = [
+      getDraftTitle(draft),
+      draft.idea,
+      draft.body,
+      ...draft.variants.map(({ text }) => text),
+    ];
     searchTextByDraft.set(draft, normalizeForSearch(texts.join('\n')));
   }
   return searchTextByDraft.get(draft);

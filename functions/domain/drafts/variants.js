@@ -1,6 +1,7 @@
 import { CHANNELS, measureChannelText } from '../channels/measureChannelText.js';
 import { computeContentHash } from '../hash.js';
 import { isBlank } from '../text.js';
+import { appendFooter, getFooter } from './footer.js';
 
 /** Identifies the body that a variant was made from. */
 export function hashBody(body) {
@@ -37,6 +38,10 @@ export function findPublishBlockers(draft) {
   if (isBlank(draft.body)) return [{ type: 'empty_body' }];
   return draft.variants.flatMap(({ channel, text }) => {
     if (isBlank(text)) return [{ type: 'empty_variant', channel }];
-    return measureChannelText(channel, text).isOverLimit ? [{ type: 'over_limit', channel }] : [];
+    const { isOverLimit } = measureChannelText(
+      channel,
+      appendFooter(text, getFooter(draft, channel)),
+    );
+    return isOverLimit ? [{ type: 'over_limit', channel }] : [];
   });
 }

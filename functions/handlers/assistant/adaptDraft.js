@@ -1,14 +1,18 @@
-import { buildAdaptMessages } from '../../domain/assistant/buildPrompt.js';
-import { straightenPunctuation } from '../../domain/channels/straightenPunctuation.js';
+import { buildMessages, buildPromptSections } from '../../domain/assistant/buildPrompt.js';
+import { describeAdaptTask } from '../../domain/assistant/describeTask.js';
+import { finalizeModelText } from '../../domain/assistant/finalizeModelText.js';
 import { AppError } from '../../domain/errors.js';
 import { runPaidRequest } from '../../server/credits.js';
 import { loadAuthor } from './loadAuthor.js';
 
-async function adaptForChannel({ languageModel }, request) {
-  const { channel } = request;
+async function adaptForChannel({ languageModel }, { sections, voice, brief, channel }) {
   try {
-    const text = await languageModel.generateText({ messages: buildAdaptMessages(request) });
-    return { channel, text: channel === 'sms' ? straightenPunctuation(text) : text };
+    const messages = buildMessages(sections, describeAdaptTask(brief, channel));
+    const modelText = await languageModel.generateText({ messages });
+    return {
+      channel,
+      text: finalizeModelText(modelText, { voice, brief, isSms: channel === 'sms' }),
+    };
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
     return { channel, code: error.code };
@@ -16,17 +20,18 @@ async function adaptForChannel({ languageModel }, request) {
 }
 
 /** Adapts for every channel in parallel, and charges one credit for each that succeeds. */
-export function adaptDraft(context, { input, profile }) {
+export function adaptDraft(context, { input: brief, profile }) {
   return runPaidRequest(context, {
     profile,
-    requestId: input.request_id,
+    requestId: brief.request_id,
     usageType: 'adapt',
-    maxCreditCost: input.channels.length,
+    maxCreditCost: brief.channels.length,
     async generate() {
-      const author = await loadAuthor(context, profile);
+      const author = await loadAuthor(context, profile, brief.event_id);
+      const sections = buildPromptSections(author, brief);
       const outcomes = await Promise.all(
-        input.channels.map((channel) =>
-          adaptForChannel(context, { ...author, channel, text: input.text }),
+        brief.channels.map((channel) =>
+          adaptForChannel(context, { sections, voice: author.voice, brief, channel }),
         ),
       );
       const variants = outcomes.filter((outcome) => 'text' in outcome);

@@ -1,32 +1,27 @@
-import { uniq } from 'es-toolkit/array';
-import { z } from 'zod';
-import { CHANNELS } from '../../domain/channels/measureChannelText.js';
-import { MAX_BODY_LENGTH, MAX_IDEA_LENGTH } from '../../domain/drafts/collections.js';
-import { defineCallable, idSchema } from '../../server/callable.js';
+import { HOUR_MS } from '../../domain/time.js';
+import { defineCallable } from '../../server/callable.js';
 import { adaptDraft } from './adaptDraft.js';
 import { generateDraft } from './generateDraft.js';
+import { adaptSchema, draftSchema, reportSchema, rewriteSchema } from './inputSchemas.js';
+import { OUTPUT_REPORTS, reportOutput } from './reportOutput.js';
+import { rewriteText } from './rewriteText.js';
 
 // Longer than MODEL_TIMEOUT_MS, so a slow model is reported instead of the function being killed.
 export const MODEL_CALLABLE_TIMEOUT_SECONDS = 115;
 
+const defineModelCallable = (inputSchema, handler) =>
+  defineCallable({ timeoutSeconds: MODEL_CALLABLE_TIMEOUT_SECONDS, inputSchema, handler });
+
 export const functions = {
-  draft: defineCallable({
-    timeoutSeconds: MODEL_CALLABLE_TIMEOUT_SECONDS,
-    inputSchema: z.object({
-      request_id: idSchema,
-      idea: z.string().trim().min(1).max(MAX_IDEA_LENGTH),
-    }),
-    handler: generateDraft,
-  }),
-  adapt: defineCallable({
-    timeoutSeconds: MODEL_CALLABLE_TIMEOUT_SECONDS,
-    inputSchema: z.object({
-      request_id: idSchema,
-      text: z.string().trim().min(1).max(MAX_BODY_LENGTH),
-      channels: z.array(z.enum(CHANNELS)).min(1).max(CHANNELS.length).transform(uniq),
-    }),
-    handler: adaptDraft,
+  draft: defineModelCallable(draftSchema, generateDraft),
+  rewrite: defineModelCallable(rewriteSchema, rewriteText),
+  adapt: defineModelCallable(adaptSchema, adaptDraft),
+  reportOutput: defineCallable({
+    inputSchema: reportSchema,
+    rateLimit: { maxCount: 20, windowMs: HOUR_MS },
+    handler: reportOutput,
   }),
 };
 
-export const expiringCollections = ['paid_results'];
+export const expiringCollections = ['paid_results', OUTPUT_REPORTS];
+export const profileOwnedCollections = [OUTPUT_REPORTS];

@@ -1,16 +1,25 @@
-import { MAX_PROMPT_SAMPLES } from '../../domain/assistant/buildPrompt.js';
+import { EVENTS } from '../../domain/calendar/collections.js';
 import { AppError } from '../../domain/errors.js';
-import { STYLE_SAMPLES } from '../../domain/voice/collections.js';
-import { getCollectionReference, queryRecords } from '../../server/records.js';
+import { PUBLIC_PAGE } from '../../domain/page/collections.js';
+import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
+import { getCalendarDate } from '../../domain/time.js';
+import { readRecord } from '../../server/records.js';
+import { loadVoice } from './loadVoice.js';
 
-/** Loads what every prompt says about the user. Throws unless they have allowed the assistant. */
-export async function loadAuthor({ firestore }, profile) {
+export function requireConsent(profile) {
   if (profile.assistant_consent_at === null) {
     throw new AppError('consent_required', 'profile.assistant_consent_at is null');
   }
-  // Tombstones have no created_at, so the ordering excludes them.
-  const recentSamples = getCollectionReference(firestore, profile.id, STYLE_SAMPLES)
-    .orderBy('created_at', 'desc')
-    .limit(MAX_PROMPT_SAMPLES);
-  return { profile, samples: await queryRecords(STYLE_SAMPLES, recentSamples) };
+}
+
+/** Loads what a prompt says about the user. Throws unless they have allowed the assistant. */
+export async function loadAuthor(context, profile, eventId = null) {
+  requireConsent(profile);
+  const { firestore, clock } = context;
+  const [voice, page, event] = await Promise.all([
+    loadVoice(context, profile),
+    readRecord(firestore, profile.id, PUBLIC_PAGE, SINGLETON_ID),
+    eventId && readRecord(firestore, profile.id, EVENTS, eventId),
+  ]);
+  return { profile, voice, page, event, today: getCalendarDate(clock.now(), profile.time_zone) };
 }

@@ -65,6 +65,6 @@ export async function captureScreens({
   await pressControl('Done');
   await openTab('Create');
   await captureScreen('14-create-empty');
-  await pressControl('Published', 'tab');
+  await pressControl('Published', 'radio');
   await captureScreen('15-create');
 }

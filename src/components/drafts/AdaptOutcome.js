@@ -3,10 +3,10 @@ import { useCollectionStore } from '../../hooks/useRecords.js';
 import { describeError } from '../../i18n/describeError.js';
 import { strings } from '../../i18n/strings.js';
 import { PAID_REQUESTS } from '../../stores/deviceCollections.js';
+import HeldTextCard from '../assistant/HeldTextCard.js';
 import PaidRequestError from '../common/PaidRequestError.js';
-import HeldTextCard from './HeldTextCard.js';
 
-const { adapt, channels, suggestion } = strings.drafts;
+const { adapt, channels } = strings.drafts;
 
 /** What an `adapt` call left for the user: its error, its failed channels and its held variants. */
 export default function AdaptOutcome({ paidRequest, editor }) {
@@ -41,7 +41,7 @@ export default function AdaptOutcome({ paidRequest, editor }) {
       {result.variants.map((variant) => (
         <HeldTextCard
           key={variant.channel}
-          heading={suggestion.channelHeading(channels[variant.channel])}
+          heading={strings.assistant.held.channelHeading(channels[variant.channel])}
           text={variant.text}
           onUse={() => acceptVariant(variant)}
           onDismiss={() => dismissChannel(variant.channel)}

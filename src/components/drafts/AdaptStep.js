@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { CHANNELS } from '../../../functions/domain/channels/measureChannelText.js';
+import { getFooter } from '../../../functions/domain/drafts/footer.js';
 import { findVariant, hashBody } from '../../../functions/domain/drafts/variants.js';
 import Button from '../../design/Button.js';
 import Chip from '../../design/Chip.js';
@@ -19,13 +20,13 @@ export default function AdaptStep({ draft, updateDraft, selectStep, screenProps 
   const editor = useVariantEditor(draft, updateDraft);
   const paidRequest = usePaidRequest(`adapt/${draft.id}`);
   const bodyHash = useMemo(() => hashBody(draft.body), [draft.body]);
-  const { variants } = draft;
+  const { variants, scope, tone } = draft;
 
   /** `replaceableTexts` maps each channel to the text that its result may replace, or to null. */
   function requestAdaptation(sourceText, sourceHash, replaceableTexts) {
     paidRequest.startRequest({
       functionName: 'adapt',
-      input: { text: sourceText, channels: Object.keys(replaceableTexts) },
+      input: { text: sourceText, channels: Object.keys(replaceableTexts), scope, tone },
       context: { draft_id: draft.id, body_hash: sourceHash, texts: replaceableTexts },
     });
   }
@@ -71,6 +72,7 @@ export default function AdaptStep({ draft, updateDraft, selectStep, screenProps 
         <VariantCard
           key={variant.channel}
           variant={variant}
+          footer={getFooter(draft, variant.channel)}
           isStale={variant.body_hash !== bodyHash}
           isAdapting={paidRequest.isRunning}
           onChangeText={(variantText) =>

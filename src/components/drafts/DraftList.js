@@ -10,7 +10,7 @@ import { strings } from '../../i18n/strings.js';
 import DraftItem from './DraftItem.js';
 import DraftMenu from './DraftMenu.js';
 
-const { kindGroups, steps, list } = strings.drafts;
+const { kindGroups, steps, longForm, list } = strings.drafts;
 
 function buildSections(drafts, status, query) {
   const matches = searchDrafts(
@@ -18,7 +18,9 @@ function buildSections(drafts, status, query) {
     query,
   );
   return groupDrafts(matches).map(({ kind, step, drafts: items }) => ({
-    title: step ? `${kindGroups[kind]} · ${steps[step]}` : kindGroups[kind],
+    title: step
+      ? `${kindGroups[kind]} · ${(kind === 'post' ? steps : longForm.steps)[step]}`
+      : kindGroups[kind],
     items,
   }));
 }

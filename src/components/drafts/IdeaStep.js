@@ -1,56 +1,48 @@
+import { pick } from 'es-toolkit/object';
 import { useState } from 'react';
 import { MAX_IDEA_LENGTH } from '../../../functions/domain/drafts/collections.js';
+import { fitBriefTexts } from '../../../functions/domain/drafts/fitBriefTexts.js';
+import { SCOPE_TABLE } from '../../../functions/domain/roles/roleTable.js';
 import { isBlank } from '../../../functions/domain/text.js';
 import AppText from '../../design/AppText.js';
-import Button from '../../design/Button.js';
 import Screen from '../../design/Screen.js';
+import { useSnackbar } from '../../design/SnackbarProvider.js';
 import TextField from '../../design/TextField.js';
-import { usePaidRequest } from '../../hooks/usePaidRequest.js';
 import { strings } from '../../i18n/strings.js';
-import GuardedButton from '../common/GuardedButton.js';
+import SuggestedTopics from '../news/SuggestedTopics.js';
+import ToneOverride from '../voice/ToneOverride.js';
+import BriefActions from './BriefActions.js';
+import DraftSources from './DraftSources.js';
+import PurposePicker from './PurposePicker.js';
 
 const text = strings.drafts.idea;
 
-export default function IdeaStep({ draft, updateDraft, screenProps }) {
-  const { startRequest, isRunning } = usePaidRequest(`draft/${draft.id}`);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+function buildTopicChanges(draft, topic) {
+  const { source_article_id, event_id } = topic;
+  const purpose = SCOPE_TABLE[draft.scope].topicPurposes[event_id ? 'event' : 'article'];
+  return { ...fitBriefTexts(topic), source_article_id, event_id, purpose };
+}
 
-  function requestDraft() {
-    // Only a blank or unedited body may be replaced without asking.
-    const isReplaceable = isBlank(draft.body) || draft.body === draft.model_body;
-    const context = { draft_id: draft.id, body: isReplaceable ? draft.body : null };
-    startRequest({ functionName: 'draft', input: { idea: draft.idea }, context });
-    updateDraft({ step: 'text' });
+export default function IdeaStep({ screenProps, ...stepProps }) {
+  const { draft, updateDraft } = stepProps;
+  const showSnackbar = useSnackbar();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [topicId, setTopicId] = useState(null);
+
+  function selectTopic(topic) {
+    const changes = buildTopicChanges(draft, topic);
+    updateDraft(changes);
+    setTopicId(topic.topicId);
+    showSnackbar({
+      message: text.topicAdded,
+      actionLabel: strings.common.undo,
+      onAction: () => updateDraft(pick(draft, Object.keys(changes))),
+    });
   }
 
-  const footer = (
-    <GuardedButton
-      kind="ai"
-      creditCost={1}
-      label={text.draft}
-      isLoading={isRunning}
-      onPress={requestDraft}
-      validate={() => {
-        setIsSubmitted(true);
-        return !isBlank(draft.idea);
-      }}
-      sibling={
-        <Button
-          grow
-          variant="secondary"
-          label={isBlank(draft.body) ? text.writeMyself : text.backToText}
-          onPress={() =>
-            updateDraft({
-              step: 'text',
-              body: isBlank(draft.body) && !isRunning ? draft.idea : draft.body,
-            })
-          }
-        />
-      }
-    />
-  );
+  const footer = <BriefActions {...stepProps} onInvalid={() => setIsSubmitted(true)} />;
   return (
-    <Screen {...screenProps} footer={footer}>
+    <Screen {...screenProps} footer={footer} scrollKey={topicId}>
       <AppText variant="title">{text.title}</AppText>
       <TextField
         multiline
@@ -63,6 +55,13 @@ export default function IdeaStep({ draft, updateDraft, screenProps }) {
         error={isSubmitted && isBlank(draft.idea) ? text.ideaRequired : null}
         onChangeText={(idea) => updateDraft({ idea })}
       />
+      <PurposePicker draft={draft} updateDraft={updateDraft} />
+      <DraftSources draft={draft} updateDraft={updateDraft} />
+      {isBlank(draft.idea) ? (
+        <SuggestedTopics scope={draft.scope} onSelect={selectTopic} />
+      ) : (
+        <ToneOverride tone={draft.tone} onChange={(tone) => updateDraft({ tone })} />
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { findPublishBlockers, hashBody } from '../../../functions/domain/drafts/variants.js';
+import { findPublishBlockers } from '../../../functions/domain/drafts/variants.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import AppText from '../../design/AppText.js';
 import Banner from '../../design/Banner.js';
 import Button from '../../design/Button.js';
 import Screen from '../../design/Screen.js';
 import { formatInstant } from '../../i18n/format.js';
 import { strings } from '../../i18n/strings.js';
 import GuardedButton from '../common/GuardedButton.js';
-import PublishCard from './PublishCard.js';
+import UseAsSampleCard from '../voice/UseAsSampleCard.js';
+import FooterOptions from './FooterOptions.js';
+import PostCards from './PostCards.js';
+import RemainingMarks from './RemainingMarks.js';
+import ReuseActions from './ReuseActions.js';
+import FinishedDocument from './longForm/FinishedDocument.js';
 
 const { channels, publish } = strings.drafts;
 
@@ -16,8 +20,8 @@ export default function PublishStep({ draft, updateDraft, selectStep, screenProp
   const navigation = useNavigation();
   const { clock } = useServices();
   const [blocker] = findPublishBlockers(draft);
-  const bodyHash = hashBody(draft.body);
   const isPublished = draft.published_at !== null;
+  const FinishedText = draft.kind === 'post' ? PostCards : FinishedDocument;
 
   const footer = isPublished ? (
     <Button label={strings.common.done} onPress={navigation.goBack} />
@@ -33,26 +37,22 @@ export default function PublishStep({ draft, updateDraft, selectStep, screenProp
   return (
     <Screen {...screenProps} footer={footer} scrollKey={String(isPublished)}>
       {isPublished ? (
-        <Banner
-          tone="primary"
-          icon="checkmark-circle"
-          message={publish.publishedOn(formatInstant(draft.published_at, 'long'))}
-          actionLabel={strings.common.undo}
-          onAction={() => updateDraft({ status: 'draft', published_at: null })}
-        />
+        <>
+          <Banner
+            tone="primary"
+            icon="checkmark-circle"
+            message={publish.publishedOn(formatInstant(draft.published_at, 'long'))}
+            actionLabel={strings.common.undo}
+            onAction={() => updateDraft({ status: 'draft', published_at: null })}
+          />
+          <UseAsSampleCard draft={draft} />
+        </>
       ) : (
-        <AppText color="textSecondary">{publish.subtitle}</AppText>
+        <RemainingMarks draft={draft} updateDraft={updateDraft} />
       )}
-      {draft.variants.length === 0 && <PublishCard text={draft.body} />}
-      {draft.variants.map(({ channel, text, body_hash }) => (
-        <PublishCard
-          key={channel}
-          channel={channel}
-          text={text}
-          isStale={body_hash !== bodyHash}
-          onEdit={() => selectStep('adapt')}
-        />
-      ))}
+      <FinishedText draft={draft} selectStep={selectStep} />
+      <FooterOptions draft={draft} updateDraft={updateDraft} />
+      <ReuseActions draft={draft} />
     </Screen>
   );
 }

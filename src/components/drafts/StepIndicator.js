@@ -1,26 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import { DRAFT_STEPS } from '../../../functions/domain/drafts/collections.js';
 import AppText from '../../design/AppText.js';
 import Row from '../../design/Row.js';
 import Touchable from '../../design/Touchable.js';
 import { SIZES, SPACING } from '../../design/tokens.js';
 import { useColors } from '../../design/useColors.js';
-import { strings } from '../../i18n/strings.js';
 
 const STEPS_NEEDING_TEXT = ['adapt', 'publish'];
 
-export default function StepIndicator({ currentStep, hasText, onSelect }) {
+/** `labels` maps each step, in order, to its name. */
+export default function StepIndicator({ labels, currentStep, hasText, onSelect }) {
   const colors = useColors();
-  const currentIndex = DRAFT_STEPS.indexOf(currentStep);
+  const steps = Object.keys(labels);
+  const currentIndex = steps.indexOf(currentStep);
   return (
     <Row role="tablist" style={styles.steps}>
-      {DRAFT_STEPS.map((step, index) => {
+      {steps.map((step, index) => {
         const isCurrent = index === currentIndex;
         return (
           <Touchable
             key={step}
             role="tab"
-            label={strings.drafts.steps[step]}
+            label={labels[step]}
             aria-selected={isCurrent}
             disabled={!hasText && STEPS_NEEDING_TEXT.includes(step)}
             onPress={() => onSelect(step)}
@@ -37,7 +37,7 @@ export default function StepIndicator({ currentStep, hasText, onSelect }) {
               color={isCurrent ? 'primary' : 'textSecondary'}
               maxFontSizeMultiplier={1.4}
             >
-              {strings.drafts.steps[step]}
+              {labels[step]}
             </AppText>
           </Touchable>
         );

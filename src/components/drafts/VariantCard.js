@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { findOverflowStart } from '../../../functions/domain/channels/findOverflowStart.js';
 import { measureChannelText } from '../../../functions/domain/channels/measureChannelText.js';
 import { MAX_BODY_LENGTH } from '../../../functions/domain/drafts/collections.js';
+import { appendFooter } from '../../../functions/domain/drafts/footer.js';
 import AppText from '../../design/AppText.js';
 import Banner from '../../design/Banner.js';
 import Button from '../../design/Button.js';
@@ -16,16 +17,17 @@ import ChannelHeading from './ChannelHeading.js';
 
 const { adapt, channels } = strings.drafts;
 
-function analyzeVariant(channel, text) {
-  const measurement = measureChannelText(channel, text);
+function analyzeVariant(channel, text, footer) {
+  const measurement = measureChannelText(channel, appendFooter(text, footer));
   const highlights = measurement.isOverLimit
-    ? [{ start: findOverflowStart(channel, text), end: text.length, tone: 'error' }]
+    ? [{ start: findOverflowStart(channel, text, footer), end: text.length, tone: 'error' }]
     : [];
   return { measurement, highlights };
 }
 
 export default function VariantCard({
   variant,
+  footer,
   isStale,
   isAdapting,
   onChangeText,
@@ -34,7 +36,10 @@ export default function VariantCard({
   onShorten,
 }) {
   const { channel, text } = variant;
-  const { measurement, highlights } = useMemo(() => analyzeVariant(channel, text), [channel, text]);
+  const { measurement, highlights } = useMemo(
+    () => analyzeVariant(channel, text, footer),
+    [channel, text, footer],
+  );
   return (
     <Card variant={measurement.isOverLimit ? 'error' : 'default'}>
       <ChannelHeading channel={channel} measurement={measurement} />
@@ -46,6 +51,7 @@ export default function VariantCard({
         highlights={highlights}
         onChangeText={onChangeText}
       />
+      {footer !== '' && <AppText color="textSecondary">{footer}</AppText>}
       <ChannelAdvice variant={variant} measurement={measurement} onChangeText={onChangeText} />
       {isStale && (
         <>

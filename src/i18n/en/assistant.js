@@ -1,1 +1,117 @@
-export const assistant = {};
+import { formatCount } from '../format.js';
+
+export const assistant = {
+  draft: 'Draft',
+  draftForMe: 'Draft for me',
+  writing: 'Writing in your voice. You can leave this screen.',
+  example: 'This is an example, prepared for the trial. With an account, it’s written for you.',
+  versions: {
+    position: (number, count) => `Version ${number} of ${count}`,
+    previous: 'Previous version',
+    next: 'Next version',
+    undo: 'Undo last change',
+  },
+  held: {
+    heading: 'From the assistant',
+    channelHeading: (channelName) => `From the assistant, for ${channelName}`,
+    use: 'Use this',
+    keepMine: 'Keep mine',
+  },
+  note: {
+    required: 'Type a few words first.',
+    questions: [
+      {
+        label: 'What should it say?',
+        placeholder: 'A few words are enough. Add the facts that matter.',
+      },
+    ],
+    bioQuestions: [
+      { label: 'What ties you to this area?', placeholder: 'Where you grew up, live or volunteer' },
+      {
+        label: 'What work have you done?',
+        placeholder: 'Jobs, service, something you’re proud of',
+      },
+      { label: 'Why do you want to serve?', placeholder: 'What made you step up' },
+    ],
+  },
+  rewrite: {
+    heading: 'Rewrite · 1 credit each',
+    submit: 'Rewrite',
+    labels: {
+      shorter: 'Shorter',
+      warmer: 'Warmer',
+      bolder: 'Bolder',
+      simpler: 'Simpler',
+      more_like_me: 'More like me',
+      translate: 'Translate',
+      custom: 'Ask for a change',
+    },
+    language: 'Language',
+    languageRequired: 'Choose a language first.',
+    translationHint: 'Ask someone who speaks it to read the result before you publish.',
+    instruction: 'What should change?',
+    instructionPlaceholder: 'For example: end by thanking the volunteers',
+    instructionRequired: 'Say what should change first.',
+  },
+  changes: {
+    heading: (rewriteName) => `What changed · ${rewriteName}`,
+    rewritten: 'Nearly every sentence changed.',
+    added: (text) => `Added: ${text}`,
+    removed: (text) => `Removed: ${text}`,
+    keep: 'Keep it',
+    undo: 'Undo rewrite',
+  },
+  history: {
+    title: 'History',
+    current: 'Current',
+    restore: 'Restore',
+    restoreLabel: (name) => `Restore ${name}`,
+    origins: {
+      draft: 'Assistant’s draft',
+      example: 'Example',
+      edit: 'Your text',
+      shorter: 'Shorter',
+      warmer: 'Warmer',
+      bolder: 'Bolder',
+      simpler: 'Simpler',
+      more_like_me: 'More like you',
+      translate: 'Translation',
+      custom: 'Your request',
+    },
+  },
+  factCheck: {
+    claim: (excerpt) => `Check “${excerpt}”. It isn’t in your idea, your page or your source.`,
+    quotation: (excerpt) => `Check the quote “${excerpt}”. It isn’t in anything you provided.`,
+    placeholder: (excerpt) => `${excerpt} still needs filling in.`,
+    solicitation: (excerpt) =>
+      `Reword “${excerpt}”. Official messages can’t ask for votes or money.`,
+    confirm: 'It’s right',
+    fillIn: 'Fill in',
+    fillInTitle: (placeholder) => `Fill in ${placeholder}`,
+    fillInLabel: 'Replace it with',
+    valueRequired: 'Type what belongs here.',
+    showMore: (count) => `Show ${count} more`,
+    remaining: (count) => `${formatCount(count, 'thing')} to check`,
+    checkTyped: 'Check my facts too',
+    typedChecked: 'Your own figures, dates, quotes and links are now checked too.',
+  },
+  report: {
+    open: 'Report this text',
+    title: 'Report this text',
+    message: 'The assistant’s text and your comment go to the people who run Rostrum.',
+    reasons: {
+      false: 'False or misleading',
+      offensive: 'Offensive or harmful',
+      biased: 'Takes a side I didn’t',
+      other: 'Something else',
+    },
+    comment: 'Comment (optional)',
+    reasonRequired: 'Choose a reason first.',
+    submit: 'Send report',
+    sent: 'Report sent. Thank you.',
+  },
+  errors: {
+    model_too_long: 'The assistant’s text was too long for this field. No credit was used.',
+    model_unchanged: 'The assistant found nothing to change. No credit was used.',
+  },
+};

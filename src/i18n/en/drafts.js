@@ -1,6 +1,8 @@
 import { formatCount, formatNumber } from '../format.js';
+import { longForm } from './drafts/longForm.js';
 
 export const drafts = {
+  longForm,
   kinds: { post: 'Post', speech: 'Speech', press_release: 'Press release', reply: 'Reply' },
   kindGroups: {
     post: 'Posts',
@@ -18,8 +20,23 @@ export const drafts = {
   },
   untitled: 'Untitled',
   newPost: 'New post',
+  newTitles: {
+    post: 'New post',
+    speech: 'New speech',
+    press_release: 'New press release',
+    reply: 'New reply',
+  },
+  kindHints: {
+    post: 'One idea, fitted to each channel',
+    speech: 'Timed, with a teleprompter',
+    press_release: 'In the format newsrooms expect',
+    reply: 'To a comment, a letter or an article',
+  },
   list: {
     title: 'Create',
+    sections: { writing: 'Writing', designs: 'Designs' },
+    startNew: 'Start something new',
+    newDesign: { title: 'New design', subtitle: 'A card, poster or social image' },
     search: 'Search your writing',
     statuses: { draft: 'Drafts', published: 'Published', archived: 'Archived' },
     empty: {
@@ -29,7 +46,7 @@ export const drafts = {
       },
       published: {
         title: 'Nothing published yet',
-        message: 'Posts you mark as published are kept here.',
+        message: 'Whatever you mark as published is kept here.',
       },
       archived: {
         title: 'Nothing archived',
@@ -50,23 +67,21 @@ export const drafts = {
     placeholder: 'A few words are enough. Add the facts that matter: what, where and when.',
     writeMyself: 'Write it myself',
     backToText: 'Back to my text',
-    draft: 'Draft',
     ideaRequired: 'Type your idea first.',
+    showExample: 'Show an example',
+    topicAdded: 'Topic added',
+    article: 'Based on an article',
+    source: 'Based on a text',
+    event: 'Based on an event',
+    removeSource: 'Remove source',
+    removeEvent: 'Remove event',
   },
   text: {
-    label: 'Post text',
-    placeholder: 'Write your post',
-    writing: 'Writing in your voice. You can leave this screen.',
+    label: (kindName) => `${kindName} text`,
+    placeholder: 'Start writing',
     characterCount: (count) => formatCount(count, 'character'),
     adapt: 'Adapt for channels',
     textRequired: 'Write some text first.',
-  },
-  suggestion: {
-    heading: 'From the assistant',
-    channelHeading: (channelName) => `From the assistant, for ${channelName}`,
-    use: 'Use this',
-    keepMine: 'Keep mine',
-    replaced: 'Text replaced',
   },
   adapt: {
     label: (channelName) => `${channelName} text`,
@@ -80,6 +95,7 @@ export const drafts = {
       message: 'Each gets its own version, counted the way that channel counts.',
     },
     removed: (channelName) => `${channelName} version removed`,
+    replaced: 'Text replaced',
     stale: 'Your text changed after this version was made.',
     useNewText: 'Use new text',
     keepVersion: 'Keep this version',
@@ -97,6 +113,16 @@ export const drafts = {
     shareLabel: (name) => `Share ${name}`,
     openX: 'Open X',
     fix: 'Fix it',
+    checkHeading: 'Check before you publish',
+    footerHeading: 'Add at the end',
+    disclaimer: 'Disclaimer',
+    aiDisclosure: 'Say that AI helped',
+    aiDisclosureLine: 'Drafted with AI assistance.',
+    smsHasNoFooter: 'These lines aren’t added to the SMS version.',
+    moreHeading: 'Use it elsewhere',
+    makeImage: 'Make an image',
+    sendEmail: 'Email it to your contacts',
+    sendSms: 'Text it to your contacts',
     markPublished: 'Mark published',
     publishedOn: (date) => `Marked as published on ${date}.`,
     blockers: {

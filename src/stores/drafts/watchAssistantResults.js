@@ -20,7 +20,11 @@ export function watchAssistantResults(workspace) {
     const request = requests.getRecords().find(isApplicable);
     if (!request) return;
     const draft = drafts.getRecord(request.context.draft_id);
-    const { changes, remainder } = applyAssistantResult(draft, request);
+    const { changes, remainder } = applyAssistantResult(
+      draft,
+      request,
+      workspace.services.clock.now(),
+    );
     requests.updateRecord(request.id, {
       result: remainder,
       context: { ...request.context, is_held: true },

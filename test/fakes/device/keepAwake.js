@@ -1,3 +1,8 @@
 export function createFakeKeepAwake() {
-  return {};
+  const keepAwake = {
+    isLocked: false,
+    acquireLock: async () => (keepAwake.isLocked = true),
+    releaseLock: async () => (keepAwake.isLocked = false),
+  };
+  return keepAwake;
 }

@@ -10,13 +10,15 @@ export default function HeldTextCard({ heading, text, onUse, onDismiss }) {
   return (
     <Card variant="suggestion">
       <SectionLabel>{heading}</SectionLabel>
-      <AppText selectable>{text}</AppText>
+      <AppText selectable numberOfLines={12}>
+        {text}
+      </AppText>
       <Row wrap>
-        <Button isCompact label={strings.drafts.suggestion.use} onPress={onUse} />
+        <Button isCompact label={strings.assistant.held.use} onPress={onUse} />
         <Button
           isCompact
           variant="secondary"
-          label={strings.drafts.suggestion.keepMine}
+          label={strings.assistant.held.keepMine}
           onPress={onDismiss}
         />
       </Row>

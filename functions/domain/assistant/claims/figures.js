@@ -1,0 +1,99 @@
+import { MULTIPLIERS, NUMBER_WORDS_SOURCE, parseNumberWords } from './numberWords.js';
+
+const MAGNITUDES = new Map([
+  ...MULTIPLIERS,
+  ['k', 1e3],
+  ...['m', 'mn', 'millions', 'millón', 'millones', 'millionen', 'milhões', 'milioni'].map(
+    (word) => [word, 1e6],
+  ),
+  ...['b', 'bn', 'milliard', 'milliards', 'milliarden'].map((word) => [word, 1e9]),
+  ['tn', 1e12],
+]);
+
+const UNITS = new Map([
+  ...['%', 'percent', 'per cent', 'por ciento', 'prozent'].map((word) => [word, '%']),
+  ...['dollars', 'dollar', 'usd'].map((word) => [word, '$']),
+  ...['pounds', 'gbp'].map((word) => [word, '£']),
+  ...['€', 'euros', 'euro', 'eur'].map((word) => [word, '€']),
+]);
+
+// From this size on, "$2 million" and "2 million" are taken to be the same fact.
+const MIN_UNITLESS_AMOUNT = 100_000;
+
+const DIGITS = String.raw`\d{1,3}(?:[\u00a0\u202f ]\d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,]\d+)*`;
+const buildSuffixSource = (words) =>
+  String.raw`(?:[\s-]?(${[...words.keys()].join('|')})(?![a-zà-ÿ]))?`;
+
+// The lookbehinds skip digits that belong to a name, such as #Ward3 or COVID-19.
+const FIGURE_PATTERN = new RegExp(
+  String.raw`(?:([$£€¥₹])\s?|(?<![\wà-ÿ#@])(?<!covid-|\b[a-z]-))(?:(${DIGITS})(?:st|nd|rd|th)?|(${NUMBER_WORDS_SOURCE}))` +
+    buildSuffixSource(MAGNITUDES) +
+    buildSuffixSource(UNITS),
+  'gi',
+);
+const PERCENT_RANGE_END_PATTERN = /^(?:\s?[-–]\s?| to )[\d.]+\s?(?:%|per ?cent)/;
+
+/** The last separator is a decimal mark, unless it repeats or is alone before three digits. */
+function parseDigits(digits, hasMagnitude) {
+  const groups = digits.replace(/\s/g, '').split(/[.,]/);
+  const separators = digits.match(/[.,]/g) ?? [];
+  const isInteger =
+    separators.length === 1
+      ? groups[1].length === 3 && groups[0] !== '0' && !(hasMagnitude && separators[0] === '.')
+      : separators.at(-1) === separators[0];
+  return Number(isInteger ? groups.join('') : `${groups.slice(0, -1).join('')}.${groups.at(-1)}`);
+}
+
+/** True for "no one", "Third, …" and a list's "2.", which state no quantity. */
+function isRhetorical({ 0: text, index, input }) {
+  const nextCharacter = input[index + text.length];
+  const isLineStart = index === 0 || input[index - 1] === '\n';
+  return (
+    /^(?:one|first|second|zero)$/i.test(text) ||
+    (/^[a-z]+(?:rd|th)$/i.test(text) && nextCharacter === ',') ||
+    (/^\d\d?$/.test(text) && isLineStart && /^[.)] /.test(input.substr(index + text.length, 2)))
+  );
+}
+
+function parseFigure(match) {
+  const [text, currency, digits, words, magnitude, unitWord] = match;
+  const end = match.index + text.length;
+  const baseValue = digits ? parseDigits(digits, Boolean(magnitude)) : parseNumberWords(words);
+  const value = Number(
+    (baseValue * (MAGNITUDES.get(magnitude?.toLowerCase()) ?? 1)).toPrecision(15),
+  );
+  const rangeUnit = PERCENT_RANGE_END_PATTERN.test(match.input.slice(end, end + 24)) ? '%' : '';
+  const unit = currency ?? UNITS.get(unitWord?.toLowerCase()) ?? rangeUnit;
+  const keys = [`figure:${value}${unit}`];
+  if (unit !== '%' && value >= MIN_UNITLESS_AMOUNT) {
+    const [ownKey, otherKey] = unit ? ['money', 'count'] : ['count', 'money'];
+    return {
+      type: 'figure',
+      acceptedKeys: [...keys, `${otherKey}:${value}`],
+      providedKeys: [...keys, `${ownKey}:${value}`],
+    };
+  }
+  return {
+    type: /^(?:19|20)\d\d$/.test(text) ? 'date' : 'figure',
+    acceptedKeys: isRhetorical(match) ? [] : keys,
+    providedKeys: keys,
+  };
+}
+
+function parsePhoneNumber([text]) {
+  const digits = text.replace(/\D/g, '');
+  const nationalKey = `phone:${digits.slice(-10)}`;
+  return {
+    type: 'figure',
+    acceptedKeys: [nationalKey],
+    providedKeys: [nationalKey, `phone:${digits.slice(-7)}`],
+  };
+}
+
+export const PHONE_MATCHER = {
+  pattern:
+    /\+\d(?:[ ().-]{0,2}\d){7,14}|(?:\(\d{3}\) ?|\b\d{3}[ .-]|\b)\d{3}[.-]\d{4}\b|\b0\d{2,4} \d{3,4} ?\d{3,4}\b/g,
+  parseMatch: parsePhoneNumber,
+};
+
+export const FIGURE_MATCHER = { pattern: FIGURE_PATTERN, parseMatch: parseFigure };

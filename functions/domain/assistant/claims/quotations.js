@@ -1,0 +1,41 @@
+import { splitWords } from '../splitWords.js';
+
+// One quoted word is a label or irony, not a quotation.
+const MIN_QUOTATION_WORDS = 2;
+// The key is the opening words, so a quotation keeps its mark while the rest is edited.
+const KEY_WORD_COUNT = 3;
+
+const QUOTATION_PATTERN = new RegExp(
+  [
+    '[“„][^“”„"\\n]{1,2000}[”“"]',
+    '(?<!\\w)"[^"“”\\n]{1,2000}["”]',
+    '«[^«»\\n]{1,2000}»',
+    '「[^「」\\n]{1,2000}」',
+    // Between letters a single quotation mark is an apostrophe.
+    "(?<!\\S)['‘](?=[a-zA-Z])(?:[^'‘’\\n]|['’](?=\\w)){1,2000}['’](?!\\w)",
+  ].join('|'),
+  'g',
+);
+
+/** Reduces `text` to its words, with a space around each. */
+export function normalizeWording(text) {
+  return ` ${splitWords(text).join(' ')} `;
+}
+
+/** Returns quotation claims. `passages` are the normalised parts between ellipses. */
+export function findQuotations(text) {
+  return Array.from(text.matchAll(QUOTATION_PATTERN)).flatMap(({ 0: quotation, index }) => {
+    const passages = quotation
+      .split(/…|\.{3}|\[[^[\]]*\]/)
+      .filter((part) => splitWords(part).length > 0);
+    const words = passages.flatMap(splitWords);
+    if (words.length < MIN_QUOTATION_WORDS) return [];
+    return {
+      start: index,
+      end: index + quotation.length,
+      type: 'quotation',
+      key: `quotation:${words.slice(0, KEY_WORD_COUNT).join(' ')}`,
+      passages: passages.map(normalizeWording),
+    };
+  });
+}

@@ -1,0 +1,64 @@
+// Tracks which claims in a document came from the model. What the user typed is never marked.
+
+import { union } from 'es-toolkit/array';
+import { findSolicitations } from '../roles/findSolicitations.js';
+import { SCOPE_TABLE } from '../roles/roleTable.js';
+import { MAX_TRACKED_CLAIMS } from './documentFields.js';
+import { findPlaceholders } from './findPlaceholders.js';
+import { findClaims, selectUnsupportedClaims } from './findUnsupportedClaims.js';
+
+const appendDistinct = (values, newValues) => union(values, newValues).slice(-MAX_TRACKED_CLAIMS);
+const listClaimKeys = (text) => findClaims(text).map(({ key }) => key);
+
+/** Returns the changes that track the claims of `modelTexts` and trust those typed in `currentTexts`. */
+export function trackModelClaims(document, modelTexts, currentTexts = [document.body]) {
+  const typedClaims = currentTexts.flatMap((text) =>
+    findClaims(text)
+      .filter(({ key }) => !document.model_claims.includes(key))
+      .map(({ start, end }) => text.slice(start, end)),
+  );
+  return {
+    model_claims: appendDistinct(document.model_claims, modelTexts.flatMap(listClaimKeys)),
+    trusted_claims: appendDistinct(document.trusted_claims, typedClaims),
+  };
+}
+
+export function confirmClaim(document, claimText) {
+  return { trusted_claims: appendDistinct(document.trusted_claims, [claimText]) };
+}
+
+/** Returns the changes that submit the user's own claims in the body to the check too. */
+export function trackTypedClaims(document) {
+  return trackModelClaims(document, [document.body], []);
+}
+
+/**
+ * Returns what needs review in `text`: `[{ start, end, type, text }]` by position. `type` is a
+ * claim's, 'placeholder' or 'solicitation'.
+ */
+export function findMarks(text, { modelClaims, sourceIndex, scope }) {
+  const modelKeys = new Set(modelClaims);
+  const claims = modelKeys.size > 0 ? findClaims(text).filter(({ key }) => modelKeys.has(key)) : [];
+  const solicitations = SCOPE_TABLE[scope].allowsSolicitation ? [] : findSolicitations(text);
+  return [
+    ...selectUnsupportedClaims(claims, sourceIndex),
+    ...findPlaceholders(text),
+    ...solicitations.map((span) => ({ ...span, type: 'solicitation' })),
+  ]
+    .sort((first, second) => first.start - second.start)
+    .map(({ start, end, type }) => ({ start, end, type, text: text.slice(start, end) }));
+}
+
+/** Moves `marks` found in `previousText` across one edit, and drops those that it changed. */
+export function shiftMarks(marks, previousText, text) {
+  const lengthChange = text.length - previousText.length;
+  return marks.flatMap((mark) => {
+    const offset = [0, lengthChange].find(
+      (candidate) =>
+        mark.start + candidate >= 0 && text.startsWith(mark.text, mark.start + candidate),
+    );
+    return offset === undefined
+      ? []
+      : { ...mark, start: mark.start + offset, end: mark.end + offset };
+  });
+}

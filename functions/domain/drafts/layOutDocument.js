@@ -1,0 +1,56 @@
+import { isBlank } from '../text.js';
+import { getFooter } from './footer.js';
+
+// A first line that stands alone and has no final period.
+const HEADLINE_PATTERN = /^(.{1,199}[^.\s]) *\n\s*([\s\S]+)$/;
+
+function layOutPressRelease({ body, details }, authorName, labels) {
+  const headlineMatch = isBlank(details.headline) && body.trim().match(HEADLINE_PATTERN);
+  const [headline, text] = headlineMatch ? headlineMatch.slice(1) : [details.headline, body.trim()];
+  const layOutSection = (heading, sectionText) =>
+    isBlank(sectionText)
+      ? []
+      : [
+          { type: 'heading', text: heading },
+          { type: 'body', text: sectionText },
+        ];
+  return [
+    { type: 'overline', text: labels.releaseLine },
+    { type: 'title', text: headline },
+    { type: 'body', text: isBlank(details.dateline) ? text : `${details.dateline} — ${text}` },
+    ...layOutSection(labels.about(authorName), details.boilerplate),
+    ...layOutSection(labels.contact, details.press_contact),
+    { type: 'note', text: '###' },
+  ];
+}
+
+function layOutSpeech({ body, details }, authorName) {
+  return [
+    { type: 'overline', text: authorName },
+    { type: 'title', text: details.occasion },
+    { type: 'body', text: body },
+  ];
+}
+
+const LAYOUTS = {
+  speech: layOutSpeech,
+  press_release: layOutPressRelease,
+  reply: ({ body }) => [{ type: 'body', text: body }],
+};
+
+/**
+ * Returns a long-form draft as `[{ type, text }]` blocks, from which the preview, the copied text
+ * and the printed page are all made. `labels` are a press release's fixed words.
+ */
+export function layOutDocument(draft, authorName, labels) {
+  return [
+    ...LAYOUTS[draft.kind](draft, authorName, labels),
+    { type: 'note', text: getFooter(draft) },
+  ]
+    .filter(({ text }) => !isBlank(text))
+    .map(({ type, text }) => ({ type, text: text.trim() }));
+}
+
+export function renderPlainText(blocks) {
+  return blocks.map(({ text }) => text).join('\n\n');
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { layOutDocument } from '../../../../functions/domain/drafts/layOutDocument.js';
+import { isBlank } from '../../../../functions/domain/text.js';
+import AppText from '../../../design/AppText.js';
+import Banner from '../../../design/Banner.js';
+import Card from '../../../design/Card.js';
+import ListGroup from '../../../design/ListGroup.js';
+import ListItem from '../../../design/ListItem.js';
+import { useProfile } from '../../../hooks/useProfile.js';
+import { strings } from '../../../i18n/strings.js';
+import DocumentActions from './DocumentActions.js';
+
+const { release, teleprompter } = strings.drafts.longForm;
+const BLOCK_PROPS = {
+  overline: { variant: 'overline', color: 'textSecondary' },
+  title: { variant: 'title' },
+  heading: { variant: 'bodyStrong' },
+  body: { numberOfLines: 30 },
+  note: { variant: 'caption', color: 'textSecondary', align: 'center' },
+};
+
+/** A long-form draft as it will be sent or printed, with its ways out of the app. */
+export default function FinishedDocument({ draft, selectStep }) {
+  const navigation = useNavigation();
+  const blocks = layOutDocument(draft, useProfile().display_name, release);
+  return (
+    <>
+      {draft.kind === 'press_release' && isBlank(draft.details.press_contact) && (
+        <Banner
+          message={release.contactMissing}
+          actionLabel={strings.common.add}
+          onAction={() => selectStep('idea')}
+        />
+      )}
+      {draft.kind === 'speech' && (
+        <ListGroup>
+          <ListItem
+            icon="play-outline"
+            label={teleprompter.open}
+            title={teleprompter.open}
+            subtitle={teleprompter.hint}
+            onPress={() => navigation.navigate('Teleprompter', { draftId: draft.id })}
+          />
+        </ListGroup>
+      )}
+      <DocumentActions draft={draft} blocks={blocks} />
+      <Card>
+        {blocks.map(({ type, text }, index) => (
+          <AppText key={index} selectable {...BLOCK_PROPS[type]}>
+            {text}
+          </AppText>
+        ))}
+      </Card>
+    </>
+  );
+}
