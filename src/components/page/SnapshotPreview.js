@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { renderSnapshot } from '../../../functions/domain/page/renderPublicPage.js';
+import { renderPublicPage } from '../../../functions/domain/page/renderPublicPage.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import Banner from '../../design/Banner.js';
@@ -25,10 +25,11 @@ export default function SnapshotPreview({ snapshot }) {
     [workspace, photoId, logoId, fontId],
   );
   const resources = useAsyncResult(readResources).result;
-  const html = useMemo(
-    () => resources && renderSnapshot(snapshot, { ...resources, pageUrl, now, isPreview: true }),
-    [snapshot, resources, pageUrl, now],
-  );
+  const html = useMemo(() => {
+    if (resources === null) return null;
+    const records = { ...snapshot, brandKit: snapshot.brand_kit };
+    return renderPublicPage({ ...records, ...resources, pageUrl, now, isPreview: true });
+  }, [snapshot, resources, pageUrl, now]);
 
   if (resources === null) return <LoadingView />;
   return (

@@ -1,4 +1,4 @@
-import { diffWordsWithSpace } from 'diff';
+import { diffWords } from 'diff';
 import { truncateText } from '../../text.js';
 
 const CONTEXT_LENGTH = 40;
@@ -32,7 +32,7 @@ function getPartType({ added, removed }) {
 
 /** Returns a word diff short enough to read: `[{ type: 'added' | 'removed' | 'unchanged', text }]`. */
 export function buildDiffExcerpt(before, after) {
-  const changes = diffWordsWithSpace(before, after, { maxEditLength: MAX_EDIT_COUNT }) ?? [
+  const changes = diffWords(before, after, { maxEditLength: MAX_EDIT_COUNT }) ?? [
     { removed: true, value: before },
     { added: true, value: after },
   ];

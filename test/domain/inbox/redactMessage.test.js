@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import * as fc from 'fast-check';
+import { redactMessage } from '../../../functions/domain/inbox/redactMessage.js';
+
+const redactText = (text, name = '') => redactMessage({ received: { name, text } });
+
+const REDACTED_CASES = [
+  ['Write to ruth.c+city@example.org.', 'Write to […].'],
+  ['Call (202) 555-0142 after six', 'Call […] after six'],
+  ['Call +44 20 7946 0958', 'Call […]'],
+  ['Call 555-0142', 'Call […]'],
+  ['Call 202.555.0142 or 202.555.0143', 'Call […] or […]'],
+  ['I am @ruth_c on X', 'I am […] on X'],
+  ['See https://example.org/ruth for photos', 'See […] for photos'],
+  ['I live at 14 Alder Lane', 'I live at […] Alder Lane'],
+  ['My postcode is SW1A 1AA', 'My postcode is […]'],
+];
+for (const [text, expected] of REDACTED_CASES) {
+  test(`redacts the contact detail in "${text}"`, () => {
+    assert.equal(redactText(text), expected);
+  });
+}
+
+const UNCHANGED_TEXTS = [
+  'Keep Route 12 on Mill Road at 11:30',
+  'The 2026-2027 budget is $1,500,000',
+  'The hearing is on 2027-03-28',
+];
+for (const text of UNCHANGED_TEXTS) {
+  test(`keeps "${text}"`, () => {
+    assert.equal(redactText(text), text);
+  });
+}
+
+test('redacts each word of the sender name', () => {
+  assert.equal(redactText('Thanks, JOSÉ (Mr. Núñez)', 'José Núñez'), 'Thanks, […] (Mr. […])');
+});
+
+test('keeps a word that only contains the sender name', () => {
+  assert.equal(redactText('Tell the truth', 'Ruth'), 'Tell the truth');
+});
+
+test('redacts any email address', () => {
+  const isRedacted = (email) => redactText(`Write to ${email} today`) === 'Write to […] today';
+  fc.assert(fc.property(fc.emailAddress(), isRedacted), { seed: 1 });
+});
