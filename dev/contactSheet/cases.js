@@ -2,7 +2,7 @@
 
 import { getInitials } from '../../functions/domain/brand/getInitials.js';
 import { collectDesignFacts } from '../../functions/domain/designs/collectDesignFacts.js';
-import { listTemplates } from '../../functions/domain/designs/templates/index.js';
+import { hasPhotoFrame, listTemplates } from '../../functions/domain/designs/templates/index.js';
 import { PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
 import { fillTemplate } from '../../src/data/fillTemplate.js';
 import { PORTRAIT_JPEGS, PORTRAIT_SIDE } from '../../src/data/sample/portraits.js';
@@ -97,15 +97,14 @@ export function buildTemplateCases({ format, brandKit, nameLength, hasPhoto }) {
   const facts = collectFacts(person);
   const resources = {
     brandKit,
-    photo: hasPhoto ? PHOTO : null,
     logo: person.logo,
     initials: getInitials(facts.name),
     disclaimer: person.disclaimer,
     pageUrl: PAGE_URL,
     qrCodeCaption: designs.qrCodeCaption,
   };
-  return listTemplates({ format, scope: 'campaign' }).map(({ id }) => ({
-    design: fillTemplate({ templateId: id, format, facts }),
-    resources,
+  return listTemplates({ format, scope: 'campaign' }).map((template) => ({
+    design: fillTemplate({ templateId: template.id, format, facts }),
+    resources: { ...resources, photo: hasPhoto && hasPhotoFrame(template) ? PHOTO : null },
   }));
 }

@@ -11,7 +11,8 @@ const BACKING_OUTSET_EM = 0.22;
 
 /** Returns the colours that templates and text layers refer to by name. */
 export function buildPalette(brandColors) {
-  const { primary, accent, third, fourth, tint, text, onPrimary } = deriveBrandTheme(brandColors);
+  const { primary, accent, third, fourth, tint, text, onPrimary, onAccent } =
+    deriveBrandTheme(brandColors);
   return {
     primary,
     accent,
@@ -21,7 +22,7 @@ export function buildPalette(brandColors) {
     white: WHITE,
     dark: text,
     primaryShade: mixColors(primary, onPrimary, 0.08),
-    accentShade: mixColors(accent, WHITE, 0.25),
+    accentShade: mixColors(accent, onAccent, 0.08),
     accentTint: mixColors(accent, WHITE, 0.84),
   };
 }
@@ -67,6 +68,11 @@ function colorText(element, { backgrounds, isOnPhoto }, palette) {
   return colorText(backed, { backgrounds: [palette.primary], isOnPhoto: false }, palette);
 }
 
+/** A faint background photo can lighten or darken its colour by up to its opacity. */
+function listBackdropColors({ color, opacity }) {
+  return opacity ? [BLACK, WHITE].map((pixel) => mixColors(color, pixel, opacity)) : [color];
+}
+
 function colorElement(element, paintedElements, { palette, background }) {
   const color = palette[element.color];
   if (element.type === 'photo') {
@@ -79,10 +85,12 @@ function colorElement(element, paintedElements, { palette, background }) {
   if (element.type !== 'text' && !element.isOrnament) return { ...element, color };
 
   const backdrops = findBackdrops(element.frame, paintedElements);
-  const backgrounds = backdrops.map((backdrop) => backdrop?.color ?? background);
+  const backgrounds = backdrops.flatMap((backdrop) =>
+    backdrop ? listBackdropColors(backdrop) : [background],
+  );
   if (element.isOrnament)
     return { ...element, color: pickOrnamentColor(color, backgrounds, palette) };
-  const isOnPhoto = backdrops.some((backdrop) => backdrop?.image && !backdrop.isBackground);
+  const isOnPhoto = backdrops.some((backdrop) => backdrop?.image && !backdrop.opacity);
   return colorText(element, { backgrounds, isOnPhoto }, palette);
 }
 

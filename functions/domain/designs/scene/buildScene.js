@@ -20,6 +20,7 @@ import { layoutText, translateElement } from './layoutText.js';
 
 const MARGIN_UNITS = 8;
 const EDGE_UNITS = 2;
+const BACKGROUND_PHOTO_OPACITY = 0.18;
 const ADDED_TEXT_ITEM = { lines: 4, color: 'white' };
 
 function createLayoutContext(design, { brandKit, logo, disclaimer, pageUrl, qrCodeCaption }) {
@@ -89,7 +90,14 @@ function applyPhoto({ design, template, elements }, { photo = null, initials = '
   }
   const frame = { x: 0, y: 0, width: design.width, height: design.height };
   return [
-    { type: 'photo', isBackground: true, color: template.background, frame, radius: 0, ...values },
+    {
+      type: 'photo',
+      opacity: BACKGROUND_PHOTO_OPACITY,
+      color: template.background,
+      frame,
+      radius: 0,
+      ...values,
+    },
     ...elements,
   ];
 }

@@ -3,17 +3,22 @@
 
 import { range, sumBy } from 'es-toolkit/math';
 import { isBlank } from '../../text.js';
-import { ALIGNMENT_RATIOS } from '../geometry.js';
+import { ALIGNMENT_RATIOS, clampNumber } from '../geometry.js';
 import { layoutText, translateElement } from './layoutText.js';
 
 const DEFAULT_GAP = 3;
 const SHRINK_FACTOR = 0.96;
 const MIN_SCALE = 0.05;
 const ICON_PITCH = 1.4;
+const MAX_LOGO_ASPECT_RATIO = 2.4;
 const QUOTE_MARK = {
   viewBox: [52, 40],
   path: 'M21 0C8 3 0 13 0 27a11.5 12 0 1 0 11-11c1-5 5-9 12-11zM50 0C37 3 29 13 29 27a11.5 12 0 1 0 11-11c1-5 5-9 12-11z',
 };
+
+export function getLogoWidth(logo, height) {
+  return height * clampNumber(logo.width / logo.height, 1, MAX_LOGO_ASPECT_RATIO);
+}
 
 function alignFrame({ area, align }, width, height) {
   return { x: area.x + (area.width - width) * ALIGNMENT_RATIOS[align], y: 0, width, height };
@@ -58,13 +63,28 @@ const ITEM_LAYOUTS = {
       { type: 'photo', color, radius: frame.width / 2, frame },
     ];
   },
+  logo(item, size, stack, { logo }) {
+    return [
+      { type: 'logo', image: logo, frame: alignFrame(stack, getLogoWidth(logo, size), size) },
+    ];
+  },
   qrCode(item, size, stack, { pageUrl }) {
     return [{ type: 'qrCode', url: pageUrl, frame: alignFrame(stack, size, size) }];
   },
 };
 
+/** Gives the rows of a list, the items with a marker, the font size of the smallest. */
+function equalizeListRows(stack, unit, context) {
+  const fontSizes = stack.items
+    .filter(({ marker }) => marker)
+    .flatMap((item) => ITEM_LAYOUTS.text(item, item.size * unit, stack, context))
+    .map(({ fontSize }) => fontSize);
+  const maxFontSize = Math.min(...fontSizes);
+  return stack.items.map((item) => (item.marker ? { ...item, maxFontSize } : item));
+}
+
 function layoutRows(stack, unit, context) {
-  return stack.items
+  return equalizeListRows(stack, unit, context)
     .map((item) => ({
       gap: (item.gap ?? DEFAULT_GAP) * unit,
       elements: ITEM_LAYOUTS[item.type ?? 'text'](item, item.size * unit, stack, context),

@@ -48,7 +48,7 @@ export function layoutText({ item, layer, box, defaultAlign, maxHeight = Infinit
       (item.lines ?? 1) * box.size * font.lineHeight,
       maxHeight - 2 * padding.y * paddingSize,
     ),
-    maxFontSize: box.size,
+    maxFontSize: item.maxFontSize ?? box.size,
   });
 
   const [paddingX, paddingY] = [padding.x, padding.y].map(

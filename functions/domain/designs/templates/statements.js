@@ -77,7 +77,7 @@ export const portrait_quote = {
 };
 
 const ANNOUNCEMENT_TEXT = [
-  { ...KICKER, size: 3.4, plate: 'accent' },
+  { ...KICKER, size: 3.9, plate: 'accent' },
   { slot: 'headline', size: 7.6, lines: 3.2 },
   { ...NAME, size: 3.6, gap: 2.5 },
 ];

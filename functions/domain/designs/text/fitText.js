@@ -12,12 +12,21 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 
+// "Ward 3", "Mar 25" and "6:30 PM" stay on one line.
+const UNBREAKABLE_SPACE_PATTERN = /(?<=\p{L}) (?=\d{1,2}[,.]?(?: |$))|(?<=\d) (?=[AP]M\b)/gu;
+const NO_BREAK_SPACE = '\u00a0';
+
+function splitTokens(paragraph) {
+  const text = paragraph.replace(/\s+/g, ' ').replace(UNBREAKABLE_SPACE_PATTERN, NO_BREAK_SPACE);
+  return (text.match(TOKEN_PATTERN) ?? []).map((token) => token.replaceAll(NO_BREAK_SPACE, ' '));
+}
+
 function tokenizeParagraphs(text, font) {
   return text
     .trim()
     .split(/\s*[\r\n]\s*/)
     .map((paragraph) =>
-      (paragraph.replace(/\s+/g, ' ').match(TOKEN_PATTERN) ?? []).map((token) => ({
+      splitTokens(paragraph).map((token) => ({
         token,
         advance: measureText(token, font),
         width: measureText(token.trimEnd(), font),

@@ -3,7 +3,6 @@ import { computeImageFrame } from '../../../../functions/domain/designs/geometry
 import TextLine from './TextLine.js';
 import { getFrameStyle } from './getFrameStyle.js';
 
-const BACKGROUND_IMAGE_OPACITY = 0.2;
 const RING_SIZE_RATIOS = [0.72, 1.1, 1.5];
 
 /** Stands in for a missing photo. */
@@ -39,8 +38,7 @@ function Monogram({ element: { frame, initials, initialsColor, fontFamily }, sca
 }
 
 /** Clips `children`, the image, to the photo's frame. */
-export function PhotoClip({ element: { color, radius, isBackground }, scale, children }) {
-  const opacity = isBackground ? BACKGROUND_IMAGE_OPACITY : 1;
+export function PhotoClip({ element: { color, radius, opacity }, scale, children }) {
   return (
     <View style={[styles.clip, { backgroundColor: color, borderRadius: radius * scale, opacity }]}>
       {children}
