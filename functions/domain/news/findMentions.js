@@ -38,29 +38,28 @@ const WORD_SEPARATOR = '(?:\\s+|-)';
 const INITIAL_SEPARATOR = '(?:\\.\\s*|\\s+)';
 
 function foldCharacter(character) {
-  if (character < '\u0080' && character !== '`') return character.toLowerCase();
   return character
     .replace(/[‘’‛ʼʻ′`´]/, "'")
-    .replace(/[‐‑‒–]/, '-')
-    .normalize('NFKD')
+    .replace(/[‐‑]/, '-')
+    .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[\u00ad\u200b\u2060]/g, '')
     .replace(/./gu, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 
-/** `offsets[i]` is the index in `text` of the character that produced `folded[i]`. */
 function foldText(text) {
-  const pieces = [];
+  return text.replace(/[^ -~]|`/gu, foldCharacter).toLowerCase();
+}
+
+/** Entry `i` is the index in `text` of the character that produced `foldText(text)[i]`. */
+function listOriginalOffsets(text) {
   const offsets = [];
   let offset = 0;
   for (const character of text) {
-    const piece = foldCharacter(character);
-    pieces.push(piece);
-    for (let index = 0; index < piece.length; index += 1) offsets.push(offset);
+    offsets.push(...Array(foldText(character).length).fill(offset));
     offset += character.length;
   }
-  offsets.push(offset);
-  return { folded: pieces.join(''), offsets };
+  return [...offsets, offset];
 }
 
 /** Blanks markup and addresses, keeping every offset. A name can span a tag but not an address. */
@@ -72,7 +71,7 @@ function maskNonProse(text) {
 
 function buildNamePattern(name) {
   const words = foldText(name)
-    .folded.split(/[\s.,-]+/)
+    .split(/[\s.,-]+/)
     .filter(Boolean);
   if (words.length === 0) return null;
   if (UNSPACED_SCRIPT.test(words[0])) return words.map(escapeRegExp).join('\\s*');
@@ -87,7 +86,7 @@ function buildNamePattern(name) {
     // "St. John" and "King, Jr." match with and without their punctuation.
     const punctuation = /[.,]/.test(name) ? '[.,]?' : '';
     const separator = word.length === 1 ? INITIAL_SEPARATOR : punctuation + WORD_SEPARATOR;
-    return literal + separator + (index === 0 ? anyInitials : '');
+    return literal + separator + anyInitials;
   });
   // "Mary-Ann Lee" and "O'Neil" are not "Ann Lee" and "Neil".
   return `(?<!${WORD_CHARACTER}['-]?)${parts.join('')}(?!${WORD_CHARACTER})`;
@@ -95,11 +94,16 @@ function buildNamePattern(name) {
 
 /** Returns `[{ start, end }]`, the offsets in `text` of each name, in order and without overlaps. */
 export function findMentions(text, names) {
-  const { folded, offsets } = foldText(maskNonProse(text));
-  const matches = names
+  const prose = maskNonProse(text);
+  const foldedProse = foldText(prose);
+  const foldedMatches = names
     .map(buildNamePattern)
     .filter(Boolean)
-    .flatMap((pattern) => Array.from(folded.matchAll(new RegExp(pattern, 'gu'))))
+    .flatMap((pattern) => Array.from(foldedProse.matchAll(new RegExp(pattern, 'gu'))));
+  if (foldedMatches.length === 0) return [];
+
+  const offsets = listOriginalOffsets(prose);
+  const matches = foldedMatches
     .map((match) => ({ start: offsets[match.index], end: offsets[match.index + match[0].length] }))
     // "Ann Lee-Smith" is another surname, but "Ann Lee-backed" is a mention.
     .filter(({ end }) => !/^[-‐‑]\p{Lu}/u.test(text.slice(end, end + 2)))

@@ -7,9 +7,9 @@ import RepeatFields from '../../components/calendar/RepeatFields.js';
 import ScheduleFields from '../../components/calendar/ScheduleFields.js';
 import VisibilityField from '../../components/calendar/VisibilityField.js';
 import CollectionBoundary from '../../components/common/CollectionBoundary.js';
-import DiscardPrompt from '../../components/common/DiscardPrompt.js';
 import PublishEventSheet from '../../components/page/PublishEventSheet.js';
 import Button from '../../design/Button.js';
+import DiscardGuard from '../../design/DiscardGuard.js';
 import ListGroup from '../../design/ListGroup.js';
 import Screen from '../../design/Screen.js';
 import StatusView from '../../design/StatusView.js';
@@ -65,7 +65,7 @@ function EventEditor({ eventId, values, date }) {
       {!eventId && <RepeatFields control={form.control} />}
       <VisibilityField control={form.control} />
       <LinkFields control={form.control} />
-      <DiscardPrompt hasChanges={isDirty && !isFinished} {...text.discard} />
+      <DiscardGuard isActive={isDirty && !isFinished} {...text.discard} />
       {isFinished && (
         <PublishEventSheet eventIds={changedIds} onClose={() => navigation.goBack()} />
       )}

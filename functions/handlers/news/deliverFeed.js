@@ -1,0 +1,120 @@
+// Copies a cached feed's items into one profile's articles.
+
+import { computeContentHash } from '../../domain/hash.js';
+import { ARTICLES, NEWS_SOURCES } from '../../domain/news/collections.js';
+import { getFeedStatus } from '../../domain/news/feedState.js';
+import { ARTICLE_LIFETIME_MS, MAX_ARTICLE_TEXT_LENGTH } from '../../domain/news/limits.js';
+import { findMentionContext, listProfileNames } from '../../domain/news/mentions.js';
+import { truncateText } from '../../domain/text.js';
+import { DAY_MS } from '../../domain/time.js';
+import {
+  buildCreateData,
+  buildUpdateData,
+  getCollectionReference,
+  parseRecord,
+} from '../../server/records.js';
+import { notifyOwner } from '../notifications/notifyOwner.js';
+
+const MAX_DELIVERED_ITEM_COUNT = 30;
+const MAX_NOTIFIED_AGE_MS = 2 * DAY_MS;
+const MAX_NOTIFICATION_COUNT = 3;
+
+/** Returns the newest of `items`, and every mention whatever its age, as ARTICLES values. */
+function buildArticles(items, { source, names, now }) {
+  return items
+    .map((item) => {
+      const mentionContext = findMentionContext(item, names);
+      return {
+        ...item,
+        text: truncateText(item.text, MAX_ARTICLE_TEXT_LENGTH),
+        source: source.name,
+        source_id: source.id,
+        section: source.section,
+        is_mention: mentionContext !== null,
+        mention_context: mentionContext,
+      };
+    })
+    .filter(({ is_mention, published_at }, index) => {
+      const isCurrent = now - Date.parse(published_at) < ARTICLE_LIFETIME_MS;
+      return is_mention || (isCurrent && index < MAX_DELIVERED_ITEM_COUNT);
+    });
+}
+
+/** Resolves to the articles that were created. A stored one changes only to become a mention. */
+function storeArticles({ firestore, clock }, { profileId, source, sourceChanges, articles }) {
+  const now = clock.now();
+  const sourceReference = getCollectionReference(firestore, profileId, NEWS_SOURCES).doc(source.id);
+  const references = articles.map(({ id }) =>
+    getCollectionReference(firestore, profileId, ARTICLES).doc(id),
+  );
+  return firestore.runTransaction(async (transaction) => {
+    const [sourceSnapshot, ...snapshots] = await transaction.getAll(sourceReference, ...references);
+    // The source, or the whole account, was deleted during the fetch.
+    if (parseRecord(NEWS_SOURCES, sourceSnapshot) === null) return [];
+    transaction.update(sourceReference, buildUpdateData(now, sourceChanges));
+
+    const createdArticles = [];
+    for (const [index, article] of articles.entries()) {
+      const { id, is_mention, mention_context } = article;
+      const storedArticle = parseRecord(ARTICLES, snapshots[index]);
+      if (storedArticle === null) {
+        transaction.set(
+          references[index],
+          buildCreateData(ARTICLES, { id, profileId, now }, article),
+        );
+        createdArticles.push(article);
+      } else if (is_mention && !storedArticle.is_mention) {
+        transaction.update(
+          references[index],
+          buildUpdateData(now, { is_mention, mention_context }),
+        );
+      }
+    }
+    return createdArticles;
+  });
+}
+
+function notifyOfMentions(context, profileId, articles) {
+  const now = context.clock.now();
+  const mentions = articles
+    .filter(
+      (article) =>
+        article.is_mention && now - Date.parse(article.published_at) < MAX_NOTIFIED_AGE_MS,
+    )
+    .slice(0, MAX_NOTIFICATION_COUNT);
+  return Promise.all(
+    mentions.map(({ id, source, title }) =>
+      notifyOwner(context, {
+        profileId,
+        type: 'mention',
+        eventKey: id,
+        title: `${source} mentioned you`,
+        body: title,
+        link: { name: 'article', params: { articleId: id } },
+      }),
+    ),
+  );
+}
+
+/** Resolves to the source's new status. With unchanged items, names and status it writes nothing. */
+export async function deliverFeed(context, { profile, source, feed }) {
+  const names = listProfileNames(profile);
+  const sourceChanges = {
+    status: getFeedStatus(feed.state),
+    error_code: feed.state.error_code,
+    delivery_hash: computeContentHash([feed.state.items_hash, names]),
+  };
+  if (Object.entries(sourceChanges).every(([name, value]) => source[name] === value))
+    return source.status;
+
+  const items = sourceChanges.delivery_hash === source.delivery_hash ? [] : await feed.loadItems();
+  const articles = buildArticles(items, { source, names, now: context.clock.now() });
+  const createdArticles = await storeArticles(context, {
+    profileId: profile.id,
+    source,
+    sourceChanges,
+    articles,
+  });
+  await notifyOfMentions(context, profile.id, createdArticles);
+  return sourceChanges.status;
+}

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { parseFeed } from '../../../functions/parsers/parseFeed.js';
+import { renderFeed } from '../../fakes/startFeedServer.js';
+
+const now = new Date('2027-06-30T12:00:00Z');
+const parseItems = (content) =>
+  parseFeed({ bytes: Buffer.from(content), feedUrl: 'https://example.org/news/feed', now }).items;
+const parseItem = (values) => parseItems(renderFeed([{ title: 'Title', ...values }]))[0];
+
+test('reads Atom, preferring published and the alternate link', () => {
+  const [{ id, ...item }] = parseItems(`<feed xmlns="http://www.w3.org/2005/Atom"><entry>
+    <title>Use &lt;b&gt; less</title><link rel="edit" href="/edit"/><link href="one"/>
+    <updated>2027-02-02T00:00:00Z</updated><published>2027-02-01T00:00:00Z</published>
+    <content type="xhtml"><div xmlns="http://www.w3.org/1999/xhtml"><p>Body</p></div></content></entry></feed>`);
+  assert.deepEqual(item, {
+    title: 'Use <b> less',
+    url: 'https://example.org/news/one',
+    published_at: '2027-02-01T00:00:00.000Z',
+    text: 'Body',
+  });
+});
+
+test('reads RSS 1.0 with dc:date', () => {
+  const [item] = parseItems(`<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"
+    xmlns="http://purl.org/rss/1.0/" xmlns:dc="http://purl.org/dc/elements/1.1/">
+    <channel><title>Feed</title></channel>
+    <item><title>One</title><link>/one</link><dc:date>2027-02-01T10:00:00+01:00</dc:date></item></rdf:RDF>`);
+  assert.equal(item.published_at, '2027-02-01T09:00:00.000Z');
+});
+
+const CLEAN_FEED = renderFeed([{ title: 'Café', text: 'One\ntwo', date: null }]);
+const SAVED_FORMS = {
+  'a UTF-8 byte order mark': `\ufeff${CLEAN_FEED}`,
+  'UTF-16': Buffer.from(`\ufeff${CLEAN_FEED}`, 'utf16le'),
+  'a declared ISO-8859-1': Buffer.from(
+    `<?xml version="1.0" encoding="ISO-8859-1"?>${CLEAN_FEED}`,
+    'latin1',
+  ),
+  'CRLF line endings': CLEAN_FEED.replaceAll('\n', '\r\n'),
+  'blank lines before the prolog': `\n\n<?xml version="1.0"?>${CLEAN_FEED}`,
+};
+for (const [description, content] of Object.entries(SAVED_FORMS)) {
+  test(`reads the same items with ${description}`, () => {
+    assert.deepEqual(parseItems(content), parseItems(CLEAN_FEED));
+  });
+}
+
+test('returns text without markup, scripts or link targets', () => {
+  const text = '<h2>Head</h2><p>A &amp; <a href="/x">b</a><img alt="c"></p><script>run()</script>';
+  assert.equal(parseItem({ text }).text, 'Head\nA & b');
+});
+
+test('leaves out an item whose link is not http(s)', () => {
+  assert.equal(parseItem({ link: 'javascript:run()' }), undefined);
+});
+
+test('keeps the id when link and guid move to https and gain tracking parameters', () => {
+  const getId = (url) => parseItem({ link: url, guid: url }).id;
+  assert.equal(
+    getId('http://example.org/?p=1'),
+    getId('https://example.org/?p=1&utm_source=rss&fbclid=x'),
+  );
+});
+
+test('gives different ids to links that differ in another parameter', () => {
+  assert.notEqual(parseItem({ link: '/?p=1' }).id, parseItem({ link: '/?p=2' }).id);
+});
+
+test('gives different ids to the same opaque guid on two sites', () => {
+  const getId = (link) => parseItem({ link, guid: '42' }).id;
+  assert.notEqual(getId('https://a.example.org/x'), getId('https://b.example.org/x'));
+});
+
+test('gives different ids to items that wrongly share a guid', () => {
+  const [first, second] = parseItems(
+    renderFeed(['One', 'Two'].map((title) => ({ title, guid: '0' }))),
+  );
+  assert.notEqual(first.id, second.id);
+});
+
+const EXPECTED_DATES = {
+  'Tue, 01 Jun 2027 10:00:00 BST': '2027-06-01T09:00:00.000Z',
+  'Tue, 01 Jun 2027 10:00:00 -0400': '2027-06-01T14:00:00.000Z',
+  'Tue, 01 Jun 27 10:00 EDT': '2027-06-01T14:00:00.000Z',
+  '2027-06-01T10:00:00': '2027-06-01T10:00:00.000Z',
+  '2027-06-01 10:00:00': '2027-06-01T10:00:00.000Z',
+  '2027-06-01': '2027-06-01T00:00:00.000Z',
+  'June 1, 2027 3:00 PM': '2027-06-01T15:00:00.000Z',
+  '2099-01-01T00:00:00Z': now.toISOString(),
+  '01/06/2027': null,
+  'Issue 5': null,
+};
+for (const [date, expected] of Object.entries(EXPECTED_DATES)) {
+  test(`reads the date "${date}" as ${expected}`, () => {
+    assert.equal(parseItem({ date }).published_at, expected);
+  });
+}
+
+for (const content of ['', '<html><body>Moved</body></html>', '{"items":[]}']) {
+  test(`rejects ${JSON.stringify(content)} as feed_invalid`, () => {
+    assert.throws(() => parseItems(content), { code: 'feed_invalid' });
+  });
+}
