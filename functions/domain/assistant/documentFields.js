@@ -24,6 +24,8 @@ export const ASSISTANT_FIELDS = {
   held_entry_id: field.id(),
   /** Keys of the claims that the model wrote. */
   model_claims: field.list(MAX_TRACKED_CLAIMS),
-  /** Texts of the claims that the user typed or confirmed. */
-  trusted_claims: field.list(MAX_TRACKED_CLAIMS),
+  /** Texts of the claims that the user typed. */
+  typed_claims: field.list(MAX_TRACKED_CLAIMS),
+  /** Texts of the marks that the user cleared. */
+  confirmed_claims: field.list(MAX_TRACKED_CLAIMS),
 };

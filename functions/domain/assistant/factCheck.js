@@ -19,26 +19,31 @@ export function trackModelClaims(document, modelTexts, currentTexts = [document.
   );
   return {
     model_claims: appendDistinct(document.model_claims, modelTexts.flatMap(listClaimKeys)),
-    trusted_claims: appendDistinct(document.trusted_claims, typedClaims),
+    typed_claims: appendDistinct(document.typed_claims, typedClaims),
   };
 }
 
 export function confirmClaim(document, claimText) {
-  return { trusted_claims: appendDistinct(document.trusted_claims, [claimText]) };
+  return { confirmed_claims: appendDistinct(document.confirmed_claims, [claimText]) };
 }
 
 /** Returns the changes that submit the user's own claims in the body to the check too. */
 export function trackTypedClaims(document) {
-  return trackModelClaims(document, [document.body], []);
+  return trackModelClaims({ ...document, typed_claims: [] }, [document.body], []);
 }
 
 /**
  * Returns what needs review in `text`: `[{ start, end, type, text }]` by position. `type` is a
  * claim's, 'placeholder' or 'solicitation'.
+ *
+ * @param trustedClaims The typed and confirmed claims, which `sourceIndex` must include too.
  */
-export function findMarks(text, { modelClaims, sourceIndex, scope }) {
+export function findMarks(text, { modelClaims, trustedClaims, sourceIndex, scope }) {
   const modelKeys = new Set(modelClaims);
-  const claims = modelKeys.size > 0 ? findClaims(text).filter(({ key }) => modelKeys.has(key)) : [];
+  // "June" parses as a date only after a word such as "in", so the index alone cannot clear it.
+  const needsSource = ({ key, start, end }) =>
+    modelKeys.has(key) && !trustedClaims.includes(text.slice(start, end));
+  const claims = modelKeys.size > 0 ? findClaims(text).filter(needsSource) : [];
   const solicitations = SCOPE_TABLE[scope].allowsSolicitation ? [] : findSolicitations(text);
   return [
     ...selectUnsupportedClaims(claims, sourceIndex),

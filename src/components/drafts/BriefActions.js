@@ -12,7 +12,9 @@ import GuardedButton from '../common/GuardedButton.js';
 const text = strings.drafts.idea;
 
 /** Someone who writes unaided starts from what they have already typed. */
-function buildStartingBody({ idea, details }) {
+function buildStartingBody({ kind, idea, details }) {
+  // A reply's brief is notes about the other text, not a first version.
+  if (kind === 'reply') return '';
   return isBlank(details.quote) ? idea : `${idea}\n\n“${details.quote.trim()}”`.trimStart();
 }
 

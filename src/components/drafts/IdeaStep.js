@@ -57,11 +57,10 @@ export default function IdeaStep({ screenProps, ...stepProps }) {
       />
       <PurposePicker draft={draft} updateDraft={updateDraft} />
       <DraftSources draft={draft} updateDraft={updateDraft} />
-      {isBlank(draft.idea) ? (
-        <SuggestedTopics scope={draft.scope} onSelect={selectTopic} />
-      ) : (
+      {!isBlank(draft.idea) && (
         <ToneOverride tone={draft.tone} onChange={(tone) => updateDraft({ tone })} />
       )}
+      <SuggestedTopics scope={draft.scope} onSelect={selectTopic} />
     </Screen>
   );
 }

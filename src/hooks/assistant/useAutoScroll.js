@@ -19,7 +19,7 @@ export function useAutoScroll(durationSeconds) {
 
   // A change of text size keeps the same words at the reading line.
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ y: progressRef.current * maxOffset, animated: false });
+    scrollViewRef.current?.scrollTo({ y: progressRef.current * maxOffset, animated: false });
   }, [maxOffset]);
 
   useEffect(() => {

@@ -17,7 +17,11 @@ const CHECK_DELAY_MS = 400;
  * previous marks move with the text.
  */
 export function useMarks({ document, brief }, text = document.body) {
-  const { model_claims: modelClaims, trusted_claims: trustedClaims } = document;
+  const { model_claims: modelClaims, typed_claims, confirmed_claims } = document;
+  const trustedClaims = useMemo(
+    () => [...typed_claims, ...confirmed_claims],
+    [typed_claims, confirmed_claims],
+  );
   const { scope, idea, source_text, details } = brief;
   const profile = useProfile();
   const { today } = useToday();
@@ -42,8 +46,8 @@ export function useMarks({ document, brief }, text = document.body) {
   const sourceIndex = useMemo(() => buildSourceIndex([sourceText]), [sourceText]);
 
   const marks = useMemo(
-    () => findMarks(input.text, { modelClaims, sourceIndex, scope }),
-    [input.text, modelClaims, sourceIndex, scope],
+    () => findMarks(input.text, { modelClaims, trustedClaims, sourceIndex, scope }),
+    [input.text, modelClaims, trustedClaims, sourceIndex, scope],
   );
   return useMemo(() => shiftMarks(marks, input.text, text), [marks, input.text, text]);
 }

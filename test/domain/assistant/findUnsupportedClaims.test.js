@@ -1,0 +1,173 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import * as fc from 'fast-check';
+import { findUnsupportedClaims } from '../../../functions/domain/assistant/findUnsupportedClaims.js';
+
+const listMarkedTexts = (text, sources = []) =>
+  findUnsupportedClaims(text, sources).map(({ start, end }) => text.slice(start, end));
+
+const MARKED_CLAIMS = [
+  ['About 1,400 riders use it.', '1,400', 'figure'],
+  ['It costs $2.5 million a year.', '$2.5 million', 'figure'],
+  ['Rents rose 7%.', '7%', 'figure'],
+  ['We hired twenty-five nurses.', 'twenty-five', 'figure'],
+  ['Call (202) 555-0142 today.', '(202) 555-0142', 'figure'],
+  ['共有1400名乘客', '1400', 'figure'],
+  ['Vote on Tuesday, November 3, 2026.', 'Tuesday, November 3, 2026', 'date'],
+  ['Come on Thursday.', 'Thursday', 'date'],
+  ['It opens in June.', 'June', 'date'],
+  ['Closed since 2019.', '2019', 'date'],
+  ['Doors open at 6:30 pm.', '6:30 pm', 'date'],
+  ['She said “we have 40 days left” to me.', '“we have 40 days left”', 'quotation'],
+  ['He said ‘it’s not enough’ twice.', '‘it’s not enough’', 'quotation'],
+  ['Sie sagte „wir schaffen es“ gestern.', '„wir schaffen es“', 'quotation'],
+  ['See (https://example.org/plan-2027).', 'https://example.org/plan-2027', 'url'],
+  ['Go to example.org/join.', 'example.org/join', 'url'],
+  ['Write to dana@example.org.', 'dana@example.org', 'url'],
+];
+
+for (const [text, claim, type] of MARKED_CLAIMS) {
+  test(`marks ${claim} as a ${type}`, () => {
+    const start = text.indexOf(claim);
+    assert.deepEqual(findUnsupportedClaims(text, []), [{ start, end: start + claim.length, type }]);
+  });
+}
+
+const EQUIVALENT_FORMS = [
+  ['1,400 riders', '1400 riders'],
+  ['1.400 Fahrgäste', '1 400 usagers'],
+  ['١٤٠٠', '1,400'],
+  ['$2 million', '$2M'],
+  ['$2,000,000', 'two million dollars'],
+  ['$2 million', '2 million'],
+  ['£1.1bn', '£1,100 million'],
+  ['$410k', '$410,000.00'],
+  ['twelve schools', '12 schools'],
+  ['a dozen schools', '12 schools'],
+  ['one hundred and twenty jobs', '120 jobs'],
+  ['one thousand four hundred', 'fourteen hundred'],
+  ['half a million', '500,000'],
+  ['two and a half million', '2.5 million'],
+  ['the fourth year', 'the 4th year'],
+  ['forty percent', '40%'],
+  ['2,5 %', '2.5 per cent'],
+  ['2000 doors', '2,000 doors'],
+  ['March 3', 'the 3rd of March'],
+  ['Mar. 3rd', '3 de marzo'],
+  ['March 3, 2027', '2027-03-03'],
+  ['March 4, 2027', '4/3/2027'],
+  ['6:30 p.m.', '18:30'],
+  ['7pm', '7:00 PM'],
+  ['noon', '12 p.m.'],
+  ['Thursday', 'thurs'],
+  ['(202) 555-0142', '+12025550142'],
+  ['https://www.Example.org/plan/', 'example.org/plan'],
+];
+
+for (const [first, second] of EQUIVALENT_FORMS) {
+  test(`${first} and ${second} support each other`, () => {
+    assert.equal(listMarkedTexts(first).length, 1);
+    assert.deepEqual(
+      [...listMarkedTexts(first, [second]), ...listMarkedTexts(second, [first])],
+      [],
+    );
+  });
+}
+
+const IMPLIED_CLAIMS = [
+  ['Tuesday, November 3', '2026-11-03'],
+  ['in November', 'November 3, 2026'],
+  ['in 2026', 'November 3, 2026'],
+  ['on the 3rd.', 'November 3'],
+  ['10%', 'from 10 to 15 percent'],
+  ['example.org', 'https://example.org/plan'],
+  ['“We’re not done,” she said', "I told them we're not done."],
+  ['"The bus ... gets nurses home"', 'The bus is old, but it gets nurses home.'],
+];
+
+for (const [claim, source] of IMPLIED_CLAIMS) {
+  test(`${source} supports ${claim}`, () => {
+    assert.deepEqual(listMarkedTexts(claim, [source]), []);
+  });
+}
+
+const NEAR_MISSES = [
+  ['40', '1,400'],
+  ['400', '1,400'],
+  ['14', '1.4'],
+  ['40%', '40 people'],
+  ['$40', '40%'],
+  ['$2 million', '$2 billion'],
+  ['$2 million', '£2 million'],
+  ['2 schools', '$2 million'],
+  ['twenty', 'twenty-five'],
+  ['3 schools', 'March 3'],
+  ['March 13', 'March 3'],
+  ['March 3, 2028', 'March 3, 2027'],
+  ['Monday, November 3', '2026-11-03'],
+  ['7 a.m.', '7 p.m.'],
+  ['example.org/donate', 'example.org'],
+  ['example.org', 'notexample.org'],
+  ['“we are done”', 'we are not done'],
+  ['555-0143', '555-0142'],
+];
+
+for (const [claim, source] of NEAR_MISSES) {
+  test(`${source} does not support ${claim}`, () => {
+    assert.equal(listMarkedTexts(claim, [source]).length, 1);
+  });
+}
+
+const TEXTS_WITHOUT_CLAIMS = [
+  'No one should wait. One of us will call.',
+  'First, listen. Second, act. Third, report.',
+  '1. Listen\n2. Act',
+  'Follow @dana2027 and #Ward3 for COVID-19 news.',
+  'We may march, and you may join in.',
+  'Meet us on [date, such as March 3].',
+  'The riders’ and drivers’ voices aren’t heard.',
+  'Their so-called "plan" is often tense.',
+  'Thank you.Neighbors came.',
+  '',
+];
+
+for (const text of TEXTS_WITHOUT_CLAIMS) {
+  test(`finds no claim in ${JSON.stringify(text)}`, () => {
+    assert.deepEqual(listMarkedTexts(text), []);
+  });
+}
+
+test('a quotation must come from one source', () => {
+  assert.deepEqual(listMarkedTexts('“keep the bus”', ['keep the', 'bus']), ['“keep the bus”']);
+});
+
+const FRAGMENTS = [
+  ...MARKED_CLAIMS.map(([text]) => text),
+  ...EQUIVALENT_FORMS.flat(),
+  '😀',
+  '"',
+  '\n',
+];
+const arbitraryText = fc
+  .array(fc.oneof(fc.constantFrom(...FRAGMENTS), fc.string()))
+  .map((parts) => parts.join(' '));
+const PROPERTY_OPTIONS = { seed: 3, numRuns: 500 };
+
+test('a text supports all of its own claims', () => {
+  const property = fc.property(arbitraryText, (text) => {
+    assert.deepEqual(findUnsupportedClaims(text, [text]), []);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('marks ascend, do not overlap and stay within the text', () => {
+  const property = fc.property(arbitraryText, (text) => {
+    const offsets = findUnsupportedClaims(text, []).flatMap(({ start, end }) => [start, end]);
+    const bounds = [0, ...offsets, text.length];
+    assert.deepEqual(
+      bounds,
+      bounds.toSorted((first, second) => first - second),
+    );
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});

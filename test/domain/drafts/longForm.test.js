@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
+import {
+  layOutDocument,
+  renderPlainText,
+} from '../../../functions/domain/drafts/layOutDocument.js';
+import {
+  buildPdfFileName,
+  renderPrintPage,
+} from '../../../functions/domain/drafts/renderPrintPage.js';
+import { countSpokenWords } from '../../../functions/domain/drafts/speakingTime.js';
+import { longForm } from '../../../src/i18n/en/drafts/longForm.js';
+
+const layOutRelease = (body, details = {}) =>
+  layOutDocument(
+    { ...DRAFTS.defaults, kind: 'press_release', body, details },
+    'Dana',
+    longForm.release,
+  );
+
+test('a press release has its parts in the conventional order', () => {
+  const details = {
+    headline: 'Bus saved',
+    dateline: 'Riverton, May 4',
+    boilerplate: 'A nurse.',
+    press_contact: '555-0142',
+  };
+  assert.deepEqual(renderPlainText(layOutRelease('It runs.', details)).split('\n\n'), [
+    'FOR IMMEDIATE RELEASE',
+    'Bus saved',
+    'Riverton, May 4 — It runs.',
+    'About Dana',
+    'A nurse.',
+    'Press contact',
+    '555-0142',
+    '###',
+  ]);
+});
+
+test('without a headline, a first line that has no period is the headline', () => {
+  assert.deepEqual(layOutRelease('Bus saved\n\nIt runs.').slice(1, 3), [
+    { type: 'title', text: 'Bus saved' },
+    { type: 'body', text: 'It runs.' },
+  ]);
+});
+
+test('a first sentence is not taken for a headline', () => {
+  assert.deepEqual(layOutRelease('It runs.\n\nAll night.')[1], {
+    type: 'body',
+    text: 'It runs.\n\nAll night.',
+  });
+});
+
+test('the printed page escapes the user’s text', () => {
+  const { html } = renderPrintPage({
+    blocks: [{ type: 'body', text: '<img src=x>' }],
+    kind: 'reply',
+    title: '<img>',
+  });
+  assert.doesNotMatch(html, /<img/);
+});
+
+test('paper is Letter in the US and A4 in the UK', () => {
+  const getWidth = (country) =>
+    renderPrintPage({ blocks: [], kind: 'reply', title: '', country }).width;
+  assert.deepEqual([getWidth('US'), getWidth('GB')], [612, 595]);
+});
+
+test('a PDF’s name holds no path characters', () => {
+  assert.equal(buildPdfFileName('../Café: 50/50?'), 'Café-50-50.pdf');
+});
+
+for (const [text, expectedCount] of [
+  ['We’re here — all well-rested.\nThanks', 5],
+  ['谢谢大家。你好', 3],
+  ['', 0],
+]) {
+  test(`counts ${expectedCount} spoken words in ${JSON.stringify(text)}`, () => {
+    assert.equal(countSpokenWords(text), expectedCount);
+  });
+}
