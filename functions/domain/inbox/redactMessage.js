@@ -1,7 +1,8 @@
 import { escapeRegExp } from 'es-toolkit/string';
 import { getMessageContent } from './messageContent.js';
 
-const REDACTION = '[…]';
+/** Matches findPlaceholders, so a reply that repeats it cannot be sent. */
+const REDACTION = '[private]';
 const MIN_PHONE_DIGIT_COUNT = 7;
 const STREET_TYPES =
   'street|st|avenue|ave|road|rd|lane|ln|drive|dr|boulevard|blvd|court|ct|terrace|crescent';

@@ -14,11 +14,14 @@ import {
   readRecord,
 } from '../../server/records.js';
 
-/** Nodemailer's codes for failures that precede the transfer of the message. */
-const SETUP_ERROR_CODES = ['EDNS', 'ETLS', 'EAUTH', 'EENVELOPE'];
-
-function isCertainlyUnsent({ responseCode, syscall, code }) {
-  return Boolean(responseCode) || syscall === 'connect' || SETUP_ERROR_CODES.includes(code);
+/** campaignMailer, unlike mailer, reports whether a failed message may still have been accepted. */
+async function sendEmail({ campaignMailer }, email) {
+  const session = campaignMailer.openSession();
+  try {
+    return await session.sendMail(email);
+  } finally {
+    session.close();
+  }
 }
 
 function createReply(message, { id, text, now }) {
@@ -75,7 +78,7 @@ function confirmReply(context, reference, replyId) {
 
 /** Emails `input.text` to a message's sender at most once. Resolves to `{ status, is_repeat }`. */
 export async function sendInboxReply(context, { input, profile, email: accountEmail }) {
-  const { firestore, mailer, logger } = context;
+  const { firestore } = context;
   const { message_id: messageId, text } = input;
   const reference = getCollectionReference(firestore, profile.id, INBOX_MESSAGES).doc(messageId);
   const page = await readRecord(firestore, profile.id, PUBLIC_PAGE, SINGLETON_ID);
@@ -83,14 +86,11 @@ export async function sendInboxReply(context, { input, profile, email: accountEm
   if (isRepeat) return { status: reply.status, is_repeat: true };
 
   const email = buildReplyEmail({ profile, page, scope: message.scope, accountEmail, text });
-  try {
-    await mailer.sendMail({ ...email, to: reply.to });
-  } catch (error) {
-    logger.error('Inbox reply failed', { code: error.code, responseCode: error.responseCode });
-    if (!isCertainlyUnsent(error)) return { status: 'unconfirmed', is_repeat: false };
+  const { outcome, reason } = await sendEmail(context, { ...email, to: reply.to });
+  if (outcome === 'failed' || outcome === 'transient') {
     await releaseClaim(context, reference, reply.id);
-    throw new AppError('reply_failed', `The SMTP transaction failed with code ${error.code}`);
+    throw new AppError('reply_failed', `The reply was not sent: ${reason}`, { reason });
   }
-  await confirmReply(context, reference, reply.id);
-  return { status: 'sent', is_repeat: false };
+  if (outcome === 'sent') await confirmReply(context, reference, reply.id);
+  return { status: outcome, is_repeat: false };
 }

@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { INBOX_MESSAGES } from '../../../functions/domain/inbox/collections.js';
 import { getMessageContent } from '../../../functions/domain/inbox/messageContent.js';
+import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import ConfirmSheet from '../../design/ConfirmSheet.js';
 import IconButton from '../../design/IconButton.js';
 import MenuSheet from '../../design/MenuSheet.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';
-import { useCollectionStore } from '../../hooks/useRecords.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTextActions } from '../../hooks/useTextActions.js';
 import { strings } from '../../i18n/strings.js';
+import { clearReplyHistory } from '../../stores/inbox/replyHistory.js';
 
 const texts = strings.inbox.message;
 
@@ -19,17 +21,18 @@ const texts = strings.inbox.message;
 export default function MessageMenu({ message, senderBlock }) {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const store = useCollectionStore(INBOX_MESSAGES);
+  const workspace = useWorkspace();
   const { copyText } = useTextActions();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
-  function deleteMessage() {
+  const deletion = useAsyncAction(async () => {
     closeSheet();
     navigation.goBack();
-    store.deleteRecords([message.id]);
+    workspace.getStore(INBOX_MESSAGES).deleteRecords([message.id]);
     showSnackbar({ message: texts.deleted });
-  }
+    await clearReplyHistory(workspace, message.id);
+  });
 
   const items = [
     message.entered && {
@@ -74,7 +77,7 @@ export default function MessageMenu({ message, senderBlock }) {
         title={texts.deleteTitle}
         message={texts.deleteMessage}
         confirmLabel={strings.common.delete}
-        onConfirm={deleteMessage}
+        onConfirm={deletion.runAction}
         onClose={closeSheet}
       />
     </>

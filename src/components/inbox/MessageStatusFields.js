@@ -1,16 +1,14 @@
 import { MESSAGE_STATUSES } from '../../../functions/domain/inbox/collections.js';
 import { buildStatusChanges } from '../../../functions/domain/inbox/statusChanges.js';
-import { getCalendarDate } from '../../../functions/domain/time.js';
 import Chip from '../../design/Chip.js';
 import ChipGroup from '../../design/ChipGroup.js';
 import DateField from '../../design/DateField.js';
 import FieldFrame from '../../design/FieldFrame.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { useToday } from '../../hooks/home/useToday.js';
 import { strings } from '../../i18n/strings.js';
 
 export default function MessageStatusFields({ message, onChange }) {
-  const today = getCalendarDate(useNow(), useProfile().time_zone);
+  const { today } = useToday();
 
   function selectStatus(status) {
     if (status !== message.status) onChange(buildStatusChanges(status, today));

@@ -7,6 +7,7 @@ import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSingleton } from '../../hooks/useRecords.js';
 import { strings } from '../../i18n/strings.js';
+import { getReplyTargetKey } from '../../stores/inbox/replyHistory.js';
 import AssistedField from '../assistant/AssistedField.js';
 
 const { reply } = strings.inbox;
@@ -19,7 +20,7 @@ export default function ReplyField({ message, onChangeText }) {
   const sourceText = useMemo(() => redactMessage({ received, entered }), [received, entered]);
   return (
     <AssistedField
-      targetKey={`inbox_reply/${id}`}
+      targetKey={getReplyTargetKey(id)}
       kind="reply"
       label={reply.label}
       placeholder={reply.placeholder}
@@ -28,7 +29,6 @@ export default function ReplyField({ message, onChangeText }) {
       onChangeText={onChangeText}
       maxLength={MAX_MESSAGE_LENGTH}
       scope={scope}
-      brief={reply.brief}
       sourceText={sourceText}
     />
   );

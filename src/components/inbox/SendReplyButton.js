@@ -7,6 +7,7 @@ import Banner from '../../design/Banner.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { strings } from '../../i18n/strings.js';
+import { clearReplyHistory } from '../../stores/inbox/replyHistory.js';
 import GuardedButton from '../common/GuardedButton.js';
 
 const { reply } = strings.inbox;
@@ -35,6 +36,7 @@ export default function SendReplyButton({ message }) {
     // Text that was typed during the call has not been sent, so it stays.
     if (store.getRecord(id)?.reply_draft === text) store.updateRecord(id, { reply_draft: '' });
     showSnackbar({ message: describeOutcome(outcome) });
+    await clearReplyHistory(workspace, id);
   }
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(sendReply, { isErrorInline: true });

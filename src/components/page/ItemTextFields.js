@@ -28,6 +28,7 @@ export default function ItemTextFields({ editor, kind, brief, children }) {
         targetKey={`${kind}/${item.id}`}
         kind={kind}
         brief={brief}
+        sourceText={item.title}
         label={texts.text}
         placeholder={texts.textPlaceholder}
         value={item.text}

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { renderPublicPage } from '../../../functions/domain/page/renderPublicPage.js';
+import { createPageView } from '../../../functions/domain/page/html/createPageView.js';
+import { renderPageView } from '../../../functions/domain/page/renderPublicPage.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import Banner from '../../design/Banner.js';
@@ -27,8 +28,9 @@ export default function SnapshotPreview({ snapshot }) {
   const resources = useAsyncResult(readResources).result;
   const html = useMemo(() => {
     if (resources === null) return null;
-    const records = { ...snapshot, brandKit: snapshot.brand_kit };
-    return renderPublicPage({ ...records, ...resources, pageUrl, now, isPreview: true });
+    return renderPageView(
+      createPageView(snapshot, { ...resources, pageUrl, now, isPreview: true }),
+    );
   }, [snapshot, resources, pageUrl, now]);
 
   if (resources === null) return <LoadingView />;

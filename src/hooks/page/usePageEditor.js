@@ -4,13 +4,12 @@ import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { strings } from '../../i18n/strings.js';
 import { getCurrentPage, savePageChanges } from '../../stores/page/pageRecords.js';
-import { useRecords } from '../useRecords.js';
+import { usePageContent } from '../home/usePageContent.js';
 
-/** `page` is read through useRecords, so typing does not render the screens beneath an editor. */
 export function usePageEditor() {
   const workspace = useWorkspace();
   const showSnackbar = useSnackbar();
-  const [page = PUBLIC_PAGE.defaults] = useRecords(PUBLIC_PAGE);
+  const page = usePageContent();
   const savePage = (changes) => savePageChanges(workspace, changes);
 
   function savePageWithUndo(changes, message) {

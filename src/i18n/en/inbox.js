@@ -63,8 +63,6 @@ export const inbox = {
   reply: {
     label: 'Your reply',
     placeholder: 'Write your answer, or let the assistant draft it from your positions.',
-    brief:
-      'Answer this message personally, as a short private email. Use my positions where they apply, and promise nothing beyond them. Where the message shows […], a private detail was removed: do not repeat that mark, and greet the sender without a name.',
     replyTo: (address) => `They’ll see ${address} as your address, and their answer goes there.`,
     noEmail: 'There’s no email address for this person. Answer another way, then mark it Replied.',
     placeholderLeft: (text) => `Fill in ${text} before you send.`,
@@ -110,6 +108,9 @@ export const inbox = {
     reply_address_missing: 'This message has no email address to reply to.',
     reply_limit_reached: ({ max_count }) =>
       `A message can have ${formatNumber(max_count)} replies. Continue from your own email.`,
-    reply_failed: 'The email wasn’t sent. Your reply is still here, so you can try again.',
+    reply_failed: ({ reason }) =>
+      reason === 'address_rejected'
+        ? 'That email address was refused, so your reply wasn’t sent.'
+        : 'The email wasn’t sent. Your reply is still here, so you can try again.',
   },
 };

@@ -6,15 +6,15 @@ import { redactMessage } from '../../../functions/domain/inbox/redactMessage.js'
 const redactText = (text, name = '') => redactMessage({ received: { name, text } });
 
 const REDACTED_CASES = [
-  ['Write to ruth.c+city@example.org.', 'Write to […].'],
-  ['Call (202) 555-0142 after six', 'Call […] after six'],
-  ['Call +44 20 7946 0958', 'Call […]'],
-  ['Call 555-0142', 'Call […]'],
-  ['Call 202.555.0142 or 202.555.0143', 'Call […] or […]'],
-  ['I am @ruth_c on X', 'I am […] on X'],
-  ['See https://example.org/ruth for photos', 'See […] for photos'],
-  ['I live at 14 Alder Lane', 'I live at […] Alder Lane'],
-  ['My postcode is SW1A 1AA', 'My postcode is […]'],
+  ['Write to ruth.c+city@example.org.', 'Write to [private].'],
+  ['Call (202) 555-0142 after six', 'Call [private] after six'],
+  ['Call +44 20 7946 0958', 'Call [private]'],
+  ['Call 555-0142', 'Call [private]'],
+  ['Call 202.555.0142 or 202.555.0143', 'Call [private] or [private]'],
+  ['I am @ruth_c on X', 'I am [private] on X'],
+  ['See https://example.org/ruth for photos', 'See [private] for photos'],
+  ['I live at 14 Alder Lane', 'I live at [private] Alder Lane'],
+  ['My postcode is SW1A 1AA', 'My postcode is [private]'],
 ];
 for (const [text, expected] of REDACTED_CASES) {
   test(`redacts the contact detail in "${text}"`, () => {
@@ -34,7 +34,10 @@ for (const text of UNCHANGED_TEXTS) {
 }
 
 test('redacts each word of the sender name', () => {
-  assert.equal(redactText('Thanks, JOSÉ (Mr. Núñez)', 'José Núñez'), 'Thanks, […] (Mr. […])');
+  assert.equal(
+    redactText('Thanks, JOSÉ (Mr. Núñez)', 'José Núñez'),
+    'Thanks, [private] (Mr. [private])',
+  );
 });
 
 test('keeps a word that only contains the sender name', () => {
@@ -42,6 +45,7 @@ test('keeps a word that only contains the sender name', () => {
 });
 
 test('redacts any email address', () => {
-  const isRedacted = (email) => redactText(`Write to ${email} today`) === 'Write to […] today';
+  const isRedacted = (email) =>
+    redactText(`Write to ${email} today`) === 'Write to [private] today';
   fc.assert(fc.property(fc.emailAddress(), isRedacted), { seed: 1 });
 });

@@ -85,11 +85,10 @@ test('a reply that the mail server refused can be sent again', async () => {
   assert.deepEqual(await sendReply(), { status: 'sent', is_repeat: false });
 });
 
-test('a reply with an unknown outcome stays unconfirmed and is not sent again', async (testContext) => {
-  const error = Object.assign(new Error('Connection closed unexpectedly'), { code: 'ECONNECTION' });
-  const sendMail = testContext.mock.method(server.context.mailer, 'sendMail', () =>
-    Promise.reject(error),
-  );
+test('a reply with an unknown outcome is not sent again', async (testContext) => {
+  const sendMail = testContext.mock.fn(async () => ({ outcome: 'unconfirmed' }));
+  const session = { sendMail, close: testContext.mock.fn() };
+  testContext.mock.method(server.context.campaignMailer, 'openSession', () => session);
   await sendReply();
   assert.deepEqual(await sendReply(), { status: 'unconfirmed', is_repeat: true });
   assert.equal(sendMail.mock.callCount(), 1);

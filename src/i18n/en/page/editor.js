@@ -61,7 +61,6 @@ export const editor = {
     choosePost: 'Choose a published post',
     searchPosts: 'Search published posts',
     noPosts: 'Posts that you mark as published appear here.',
-    postBrief: (text) => `Turn this post of mine into a short record of what I did:\n${text}`,
     empty: {
       title: 'Show what you’ve done',
       message: 'A meeting you held, a vote you cast or a problem you got fixed.',
@@ -150,7 +149,7 @@ export const editor = {
   },
   conflicts: {
     title: 'Edits from another phone',
-    notice: (count) => `${formatCount(count, 'edit')} from another phone didn’t fit in`,
+    notice: (count) => `We set aside ${formatCount(count, 'edit')} from another phone`,
     compare: 'Compare',
     explanation: 'Two phones changed the same thing. We kept both, so you can choose.',
     current: 'In your editor now',

@@ -1,0 +1,55 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
+import { fillField, openTab, pressControl } from '../jest/interactions.js';
+import { launchSignedInApp } from './support/launchApp.js';
+
+const fetchText = async (url) => (await fetch(url)).text();
+
+async function writePriorities(text) {
+  await pressControl('Priorities');
+  await fillField('Your priorities', text);
+  await pressControl('Done');
+}
+
+/** Publishes from the Page tab and resolves to the page's URL. */
+async function publishPage(services, buttonName) {
+  await pressControl(buttonName);
+  await pressControl('Publish now');
+  await pressControl('Copy link');
+  await pressControl('Done');
+  return services.log.copiedTexts.at(-1);
+}
+
+test('Public page', async () => {
+  const { services } = await launchSignedInApp();
+  await openTab('Page');
+  await writePriorities('Safe streets and buses that run late');
+  const url = await publishPage(services, 'Publish');
+  expect(await fetchText(url)).toContain('Safe streets and buses that run late');
+
+  await pressControl('Unpublish');
+  await pressControl('Unpublish now');
+  await screen.findByText('Your page is offline');
+  const response = await fetch(url);
+  expect(response.status).toBe(404);
+  expect(await response.text()).toMatch(/not found/i);
+});
+
+test('a restored version stays private until it is published', async () => {
+  const records = [
+    { collection: PUBLIC_PAGE, records: [{ id: 'main', priorities: 'First wording' }] },
+  ];
+  const { services } = await launchSignedInApp({ records });
+  await openTab('Page');
+  const url = await publishPage(services, 'Publish');
+  await writePriorities('Second wording');
+  await publishPage(services, 'Publish changes');
+
+  await pressControl('Earlier versions');
+  fireEvent.press((await screen.findAllByText(/0 positions/)).at(-1));
+  await pressControl('Restore this version');
+  await pressControl('Restore');
+  expect(await fetchText(url)).toContain('Second wording');
+  await publishPage(services, 'Publish changes');
+  expect(await fetchText(url)).toContain('First wording');
+});
