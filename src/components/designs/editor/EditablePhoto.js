@@ -61,6 +61,7 @@ function CroppablePhoto({ element, scale, onTap, onCrop }) {
         <PhotoClip element={element} scale={scale}>
           <Animated.Image
             source={{ uri: element.image.uri }}
+            resizeMethod="scale"
             style={[styles.image, getFrameStyle(baseFrame, scale), animatedStyle]}
           />
         </PhotoClip>

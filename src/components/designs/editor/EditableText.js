@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { BLACK, WHITE } from '../../../../functions/domain/brand/colors.js';
 import { useColors } from '../../../design/useColors.js';
 import { useTextGestures } from '../../../hooks/designs/useTextGestures.js';
 import { strings } from '../../../i18n/strings.js';
@@ -27,7 +28,7 @@ export default function EditableText({ isSelected, ...gestureOptions }) {
       >
         <View style={styles.content}>
           <TextContent element={element} scale={scale} />
-          {isSelected && <View style={[styles.outline, { borderColor: element.color }]} />}
+          {isSelected && <View style={styles.outline} />}
         </View>
         {isSelected && (
           <GestureDetector gesture={handleGesture}>
@@ -52,10 +53,13 @@ export default function EditableText({ isSelected, ...gestureOptions }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, pointerEvents: 'none' },
+  // Two tones keep the outline visible on any brand colour or photo.
   outline: {
     position: 'absolute',
     inset: -OUTLINE_OFFSET,
     borderWidth: 1.5,
+    borderColor: WHITE,
+    boxShadow: `0 0 0 1px ${BLACK}`,
     borderRadius: OUTLINE_OFFSET,
   },
   handleTarget: {

@@ -43,6 +43,8 @@ export default function ExportSheet({ scene, editor, exportPng, onClose }) {
     { isErrorInline: true },
   );
   const settingsAction = useAsyncAction(links.openSystemSettings);
+  // The sheet stays open during a capture, so that a second one cannot replace its stage.
+  const isExporting = shareAction.isRunning || saveAction.isRunning;
   const isPermissionDenied = saveAction.error?.code === 'photo_permission_denied';
 
   const footer = (
@@ -73,7 +75,7 @@ export default function ExportSheet({ scene, editor, exportPng, onClose }) {
     </>
   );
   return (
-    <BottomSheet title={text.open} onClose={onClose} footer={footer}>
+    <BottomSheet title={text.open} onClose={() => !isExporting && onClose()} footer={footer}>
       <AppText color="textSecondary">{describeFormat(editor.design.format, country)}</AppText>
       {listWarnings(editor.design, scene).map((message) => (
         <Banner key={message} message={message} />
