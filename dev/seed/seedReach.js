@@ -1,1 +1,50 @@
-export async function seedReach() {}
+import { CAMPAIGNS } from '../../functions/domain/campaigns/collections.js';
+import { loadAudience } from '../../functions/handlers/campaigns/loadAudience.js';
+import { getCampaignReferences } from '../../functions/handlers/campaigns/references.js';
+import { loadEnvelope } from '../../functions/handlers/campaigns/reviewCampaign.js';
+import { buildJob } from '../../functions/handlers/campaigns/sendCampaign.js';
+import { computeAddressHash } from '../../functions/handlers/contacts/suppressions.js';
+import { getCollectionReference, queryRecords } from '../../functions/server/records.js';
+
+/** Gives each scheduled sample campaign its job, and each failure its delivery. */
+export async function seedReach(context, { profile, email }) {
+  const campaigns = await queryRecords(
+    CAMPAIGNS,
+    getCollectionReference(context.firestore, profile.id, CAMPAIGNS),
+  );
+  for (const campaign of campaigns) {
+    const references = getCampaignReferences(context, {
+      profile_id: profile.id,
+      campaign_id: campaign.id,
+    });
+    if (campaign.status === 'scheduled') {
+      const { envelope } = await loadEnvelope(context, {
+        input: { campaign_id: campaign.id },
+        profile,
+        email,
+      });
+      await references.job.set(
+        buildJob({
+          envelope,
+          profile,
+          startTime: new Date(campaign.scheduled_at),
+          recipientSource: 'list',
+        }),
+      );
+    }
+    if (campaign.failed_count === 0) continue;
+    const { recipients } = await loadAudience(context, profile, campaign);
+    for (const contact of recipients.slice(-campaign.failed_count)) {
+      const delivery = {
+        contact_id: contact.id,
+        status: 'failed',
+        reason: 'server_busy',
+        attempt_count: 3,
+        due_at: null,
+      };
+      await references.deliveries
+        .doc(computeAddressHash(context, profile.id, contact.email))
+        .set(delivery);
+    }
+  }
+}

@@ -8,9 +8,16 @@ import { ADDRESS_ROLES, matchColumns } from './contacts/matchColumns.js';
 import { readSheets } from './contacts/readSheets.js';
 
 const MAX_SHOWN_CELL_LENGTH = 80;
-const EXAMPLE_ROW_COUNT = 200;
 
 const shortenCell = (cell = '') => truncateText(cell, MAX_SHOWN_CELL_LENGTH);
+
+/** Files pasted together repeat their header, and a column's sum can look like a phone number. */
+function isPersonRow(cells, headers) {
+  const isTotal =
+    /^(grand |sub ?)?totals?:?$/i.test(cells.find(Boolean)) &&
+    !cells.some((cell) => cell.includes('@'));
+  return !isTotal && !isEqual(cells, headers);
+}
 
 async function readFilledSheets({ bytes, fileName, defaultCountry }) {
   if (bytes.byteLength > MAX_CONTACT_FILE_BYTES) {
@@ -70,8 +77,7 @@ export async function parseContactFile(file) {
   const buildContact = createContactBuilder(roles, file.defaultCountry);
   const result = { contacts: [], rejectedRows: [], incompleteRows: [] };
 
-  // Files that were pasted together repeat their header.
-  for (const { number, cells } of dataRows.filter((row) => !isEqual(row.cells, headers))) {
+  for (const { number, cells } of dataRows.filter((row) => isPersonRow(row.cells, headers))) {
     const { name, contact, problem } = buildContact(cells);
     if (contact) result.contacts.push(contact);
     if (!problem) continue;
@@ -84,11 +90,10 @@ export async function parseContactFile(file) {
     });
   }
 
-  const exampleRows = dataRows.slice(0, EXAMPLE_ROW_COUNT);
   const columns = roles.map((role, index) => ({
     role,
     header: shortenCell(headers[index]),
-    example: shortenCell(exampleRows.find(({ cells }) => cells[index])?.cells[index]),
+    example: shortenCell(dataRows.find(({ cells }) => cells[index])?.cells[index]),
   }));
   return { ...result, columns, sheetName, sheetNames: sheets.map(({ name }) => name) };
 }

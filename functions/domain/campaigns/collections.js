@@ -59,4 +59,6 @@ export const SENDER_SETTINGS = defineCollection({
 
 export const getPostalAddressField = (scope) => `${scope}_postal_address`;
 
+export const getDailyLimit = (profile, channel) => profile[`daily_${channel}_limit`];
+
 export const collections = [CAMPAIGNS, SENDER_SETTINGS];

@@ -1,16 +1,19 @@
+import { MAX_SMS_SEGMENTS } from '../channels/measureChannelText.js';
 import { findSolicitations } from '../roles/findSolicitations.js';
 import { ROLE_TABLE, SCOPE_TABLE } from '../roles/roleTable.js';
+import { getDailyLimit } from './collections.js';
 import { findUnfilledPlaceholders, hasFirstNameField } from './personalize.js';
 import { findLongestNames, measureLongestSms } from './renderSms.js';
 
-function findAudienceBlocker({ list, recipients, dailyLimit }) {
+function findAudienceBlocker({ message, list, recipients, profile }) {
   if (list === null) return { code: 'list_missing' };
   if (list.contact_ids.length === 0) return { code: 'list_empty' };
   if (recipients.length === 0) return { code: 'no_recipients' };
-  return recipients.length > dailyLimit && { code: 'over_daily_limit', limit: dailyLimit };
+  const limit = getDailyLimit(profile, message.channel);
+  return recipients.length > limit && { code: 'over_daily_limit', limit };
 }
 
-function findScopeBlocker({ message: { scope }, role }, text) {
+function findScopeBlocker({ message: { scope }, profile: { role } }, text) {
   if (SCOPE_TABLE[scope].allowsSolicitation) return null;
   if (!ROLE_TABLE[role].scopes.includes(scope)) return { code: 'office_ended' };
   const [solicitation] = findSolicitations(text);
@@ -25,10 +28,16 @@ const CHANNEL_CHECKS = {
     message.postal_address === '' && { code: 'postal_address_missing' },
     findUnfilledPlaceholders(message.disclaimer).length > 0 && { code: 'disclaimer_incomplete' },
   ],
-  sms: ({ message, recipients, isSmsAvailable }) => [
+  sms: ({
+    message,
+    recipients,
+    longestNames = findLongestNames(recipients),
+    isSmsAvailable = true,
+  }) => [
     !isSmsAvailable && { code: 'sms_unconfigured' },
-    measureLongestSms(message, findLongestNames(recipients)).isOverLimit && {
+    measureLongestSms(message, longestNames).isOverLimit && {
       code: 'sms_too_long',
+      limit: MAX_SMS_SEGMENTS,
     },
   ],
 };
@@ -36,7 +45,8 @@ const CHANNEL_CHECKS = {
 /**
  * Lists whatever blocks sending, as `[{ code, text?, limit? }]`.
  *
- * @param review `{ message, list, recipients, role, dailyLimit, isSmsAvailable }`; `list` may be null.
+ * @param review `{ message, list, recipients, profile, isSmsAvailable?, longestNames? }`. `list` may
+ *   be null, and `longestNames` saves recomputing findLongestNames(recipients).
  */
 export function findSendBlockers(review) {
   const { message } = review;

@@ -1,11 +1,12 @@
+import { findPlaceholders } from '../assistant/findPlaceholders.js';
 import { convertToSingleLine } from '../contacts/contactText.js';
 import { MAX_FIRST_NAME_LENGTH } from './collections.js';
 
 export const FIRST_NAME_FIELD = '{first_name}';
 
 const FIRST_NAME_PATTERN = /\{\{? ?first[ _]?name ?\}\}?/gi;
-const PLACEHOLDER_PATTERN = /\[[^[\]\n]{1,80}\]|\{[^{}\n]{1,80}\}|\*\|\w{1,40}\|\*/g;
-const EDITORIAL_MARK_PATTERN = /^\[(sic|\d+|…|\.\.\.)\]$/;
+// A mistyped field, or one pasted from another mailing tool.
+const MERGE_FIELD_PATTERN = /\{[^{}\n]{1,80}\}|\*\|\w{1,40}\|\*/g;
 const TITLE_PATTERN = /^(mr|mrs|ms|mx|miss|dr|prof|rev|sir|hon|cllr|sra?|and|&)\.?$/i;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|esq|ph\.?d|m\.?d|rn|cpa|dds|[mo]be)\.?$/i;
 
@@ -31,6 +32,12 @@ export function fillFirstName(text, firstName) {
 
 /** Returns the placeholders, such as "[date]", that no recipient's data fills. */
 export function findUnfilledPlaceholders(text) {
-  const matches = fillFirstName(text, '').match(PLACEHOLDER_PATTERN) ?? [];
-  return matches.filter((match) => !EDITORIAL_MARK_PATTERN.test(match));
+  const gaps = findPlaceholders(text).map(({ start, end }) => text.slice(start, end));
+  return [...gaps, ...(fillFirstName(text, '').match(MERGE_FIELD_PATTERN) ?? [])];
+}
+
+/** Inserts FIRST_NAME_FIELD at `offset`, after a space where it would touch the preceding word. */
+export function insertFirstNameField(text, offset) {
+  const before = text.slice(0, offset);
+  return `${before}${/\S$/.test(before) ? ' ' : ''}${FIRST_NAME_FIELD}${text.slice(offset)}`;
 }

@@ -1,7 +1,6 @@
+import { getDailyLimit } from '../../domain/campaigns/collections.js';
 import { getCalendarDate } from '../../domain/time.js';
 import { getProfileReference } from '../../server/records.js';
-
-export const getDailyLimit = (profile, channel) => profile[`daily_${channel}_limit`];
 
 function getUsageReference({ firestore, clock }, profile) {
   const today = getCalendarDate(clock.now(), profile.time_zone);

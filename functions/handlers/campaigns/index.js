@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { normalizeCode } from '../../domain/auth/signInCode.js';
 import { FINAL_STATUSES, RESENDABLE_STATUSES } from '../../domain/campaigns/deliveryStatus.js';
-import { HOUR_MS } from '../../domain/time.js';
+import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { defineCallable, idSchema } from '../../server/callable.js';
 import { defineHttpFunction, defineTaskFunction } from '../../server/triggers.js';
 import { enqueueDueCampaigns } from './enqueueDueCampaigns.js';
@@ -14,12 +15,14 @@ import { sendCampaign } from './sendCampaign.js';
 import { sendTestMessage } from './sendTestMessage.js';
 import { SMS_ROUTES } from './smsRoutes.js';
 import { stopCampaign } from './stopCampaign.js';
+import { confirmPhoneCode, requestPhoneCode } from './testPhone.js';
 import { deliverCampaign } from './worker/deliverCampaign.js';
 
 const AUDIENCE_OPTIONS = { memory: '1GiB' };
 
 const campaignSchema = z.object({ campaign_id: idSchema });
 const runSchema = campaignSchema.extend({ run_number: z.int().min(0) });
+const phoneSchema = z.object({ phone: z.e164() });
 const instantSchema = z.iso.datetime().transform((instant) => new Date(instant));
 
 export const functions = {
@@ -45,6 +48,15 @@ export const functions = {
     rateLimit: { maxCount: 30, windowMs: HOUR_MS },
     inputSchema: campaignSchema,
     handler: sendTestMessage,
+  }),
+  requestPhoneCode: defineCallable({
+    rateLimit: { maxCount: 5, windowMs: DAY_MS },
+    inputSchema: phoneSchema,
+    handler: requestPhoneCode,
+  }),
+  confirmPhoneCode: defineCallable({
+    inputSchema: phoneSchema.extend({ code: z.string().max(64).transform(normalizeCode) }),
+    handler: confirmPhoneCode,
   }),
   listDeliveries: defineCallable({
     inputSchema: campaignSchema.extend({

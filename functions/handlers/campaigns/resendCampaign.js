@@ -1,19 +1,17 @@
 import { getCountField } from '../../domain/campaigns/deliveryStatus.js';
-import { AppError } from '../../domain/errors.js';
 import { buildUpdateData } from '../../server/records.js';
 import { readRemainingCount, reserveMessages } from './dailyLimit.js';
 import { enqueueJob, getCampaignReferences, requireCampaign } from './references.js';
 import { loadEnvelope } from './reviewCampaign.js';
 import { buildJob, createDailyLimitError } from './sendCampaign.js';
+import { requireSenderNumber } from './smsRoutes.js';
 
 /** Sends a finished campaign to the recipients in `delivery_status` alone. */
 export async function resendCampaign(context, request) {
   const { input, profile } = request;
   const { envelope } = await loadEnvelope(context, request);
   const { channel } = envelope.message;
-  if (channel === 'sms' && envelope.sender_number === null) {
-    throw new AppError('sms_unconfigured', 'No SMS gateway or sender number is configured');
-  }
+  if (channel === 'sms') requireSenderNumber(context, profile);
   const references = getCampaignReferences(context, envelope);
   const countField = getCountField(input.delivery_status);
   const remainingCount = await readRemainingCount(context, profile, channel);

@@ -1,13 +1,13 @@
 import { BRAND_KIT } from '../../domain/brand/collections.js';
 import { buildMessage } from '../../domain/campaigns/buildMessage.js';
-import { SENDER_SETTINGS } from '../../domain/campaigns/collections.js';
+import { getDailyLimit, SENDER_SETTINGS } from '../../domain/campaigns/collections.js';
 import { findSendBlockers } from '../../domain/campaigns/findSendBlockers.js';
 import { CHANNEL_FIELDS } from '../../domain/contacts/channels.js';
 import { computeContentHash } from '../../domain/hash.js';
 import { PUBLIC_PAGE } from '../../domain/page/collections.js';
 import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
 import { readRecord } from '../../server/records.js';
-import { getDailyLimit, readRemainingCount } from './dailyLimit.js';
+import { readRemainingCount } from './dailyLimit.js';
 import { loadAudience } from './loadAudience.js';
 import { getCampaignReferences, requireCampaign } from './references.js';
 import { getSenderNumber } from './smsRoutes.js';
@@ -40,7 +40,6 @@ export async function buildReview(context, { profile, campaign, envelope }) {
     loadAudience(context, profile, campaign),
     readRemainingCount(context, profile, campaign.channel),
   ]);
-  const dailyLimit = getDailyLimit(profile, campaign.channel);
   const addresses = recipients
     .map((contact) => contact[CHANNEL_FIELDS[campaign.channel].address])
     .sort();
@@ -55,11 +54,10 @@ export async function buildReview(context, { profile, campaign, envelope }) {
       message,
       list,
       recipients,
-      role: profile.role,
-      dailyLimit,
+      profile,
       isSmsAvailable,
     }),
-    daily_limit: dailyLimit,
+    daily_limit: getDailyLimit(profile, campaign.channel),
     remaining_count: remainingCount,
     sms_hours: context.smsHours,
   };

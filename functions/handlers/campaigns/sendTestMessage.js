@@ -4,6 +4,7 @@ import { buildUpdateData } from '../../server/records.js';
 import { openSender } from './openSender.js';
 import { getCampaignReferences } from './references.js';
 import { loadEnvelope } from './reviewCampaign.js';
+import { requireSenderNumber } from './smsRoutes.js';
 
 /** Sends to the account's own address or confirmed number. The caller cannot name another. */
 export async function sendTestMessage(context, request) {
@@ -14,9 +15,7 @@ export async function sendTestMessage(context, request) {
     email: request.email,
     phone: senderSettings.test_phone,
   };
-  if (message.channel === 'sms' && envelope.sender_number === null) {
-    throw new AppError('sms_unconfigured', 'No SMS gateway or sender number is configured');
-  }
+  if (message.channel === 'sms') requireSenderNumber(context, request.profile);
   if (message.channel === 'sms' && owner.phone === null) {
     throw new AppError('phone_unconfirmed', 'A test SMS requires a confirmed test_phone');
   }

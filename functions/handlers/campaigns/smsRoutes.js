@@ -1,5 +1,6 @@
 // A route records that an account texted a phone from a number, so that a reply finds the account.
 
+import { AppError } from '../../domain/errors.js';
 import { computeKeyedHash } from '../../server/keyedHash.js';
 
 export const SMS_ROUTES = 'sms_routes';
@@ -19,6 +20,13 @@ function computeRouteHash(config, { senderNumber, phone }) {
 /** Returns the number that `profile` texts from, or null when it cannot send SMS. */
 export function getSenderNumber({ smsGateway, defaultSmsSenderNumber }, profile) {
   return smsGateway ? (profile.sms_sender_number ?? defaultSmsSenderNumber) : null;
+}
+
+export function requireSenderNumber(context, profile) {
+  const senderNumber = getSenderNumber(context, profile);
+  if (senderNumber === null)
+    throw new AppError('sms_unconfigured', 'No SMS gateway or sender number is configured');
+  return senderNumber;
 }
 
 /** Returns the arguments of the Firestore `set` that stores a route. */

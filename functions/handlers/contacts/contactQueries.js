@@ -1,8 +1,8 @@
 import { Filter } from 'firebase-admin/firestore';
 import { CHANNEL_FIELDS } from '../../domain/contacts/channels.js';
 import { CONTACT_SUMMARY, CONTACTS } from '../../domain/contacts/collections.js';
-import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
-import { buildUpdateData, getCollectionReference } from '../../server/records.js';
+import { getCollectionReference } from '../../server/records.js';
+import { mergeSingleton } from './mergeSingleton.js';
 
 export function getContactsReference({ firestore }, profileId) {
   return getCollectionReference(firestore, profileId, CONTACTS);
@@ -20,17 +20,12 @@ export async function countDocuments(query) {
   return (await query.count().get()).data().count;
 }
 
-export function updateContactSummary({ firestore, clock }, profileId, changes) {
-  const data = { ...changes, id: SINGLETON_ID, profile_id: profileId, is_deleted: false };
-  return getCollectionReference(firestore, profileId, CONTACT_SUMMARY)
-    .doc(SINGLETON_ID)
-    .set(buildUpdateData(clock.now(), data), { merge: true });
-}
-
 export async function refreshConsentedCount(context, profileId) {
   const channelFilters = Object.values(CHANNEL_FIELDS).map(({ consent, optOut }) =>
     Filter.and(Filter.where(consent, '==', true), Filter.where(optOut, '==', false)),
   );
   const query = getContactsReference(context, profileId).where(Filter.or(...channelFilters));
-  await updateContactSummary(context, profileId, { consented_count: await countDocuments(query) });
+  await mergeSingleton(context, profileId, CONTACT_SUMMARY, {
+    consented_count: await countDocuments(query),
+  });
 }

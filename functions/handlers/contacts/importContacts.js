@@ -3,7 +3,12 @@ import { chunk, union } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { CHANNEL_FIELDS, listAddresses } from '../../domain/contacts/channels.js';
-import { CONTACT_LISTS, CONTACTS, MAX_LIST_SIZE } from '../../domain/contacts/collections.js';
+import {
+  CONTACT_LISTS,
+  CONTACT_SUMMARY,
+  CONTACTS,
+  MAX_LIST_SIZE,
+} from '../../domain/contacts/collections.js';
 import { AppError } from '../../domain/errors.js';
 import {
   buildCreateData,
@@ -13,11 +18,8 @@ import {
 } from '../../server/records.js';
 import { addToList } from './addToList.js';
 import { buildImportPlan } from './buildImportPlan.js';
-import {
-  getContactsReference,
-  refreshConsentedCount,
-  updateContactSummary,
-} from './contactQueries.js';
+import { getContactsReference, refreshConsentedCount } from './contactQueries.js';
+import { mergeSingleton } from './mergeSingleton.js';
 import { buildOptOutData, computeAddressHash, getSuppressionReference } from './suppressions.js';
 
 const BATCH_SIZE = 250;
@@ -118,7 +120,7 @@ export async function importContacts(context, request) {
       ),
     );
     progress.written_count += batches.flat().length;
-    await updateContactSummary(context, profileId, { import_progress: progress });
+    await mergeSingleton(context, profileId, CONTACT_SUMMARY, { import_progress: progress });
   }
 
   if (listReference) {

@@ -24,7 +24,9 @@ export function extractEmail(cell) {
 /** Returns the first valid number in a cell that may hold several, or null. */
 export function extractPhone(cell, country) {
   if (cell.length > MAX_ADDRESS_CELL_LENGTH) return null;
-  for (const part of cell.split(/:::|[,;|\n]| \/ | or /)) {
+  // A spreadsheet's number format adds thousands separators.
+  const text = /^\d{1,3}(,\d{3})+$/.test(cell) ? cell.replaceAll(',', '') : cell;
+  for (const part of text.split(/:::|[,;|\n]| \/ | or /)) {
     const phone = normalizePhone(part, country);
     if (phone) return phone;
   }

@@ -30,7 +30,7 @@ function readCard(card) {
     joinValues(listProperties(card, 'fn').slice(0, 1)),
     firstName,
     lastName,
-    joinValues(listProperties(card, 'email')),
+    joinValues(listProperties(card, 'email')).replace(/\s/g, ''),
     joinValues(voiceNumbers.filter((property) => /cell|iphone/.test(getTypes(property)))),
     joinValues(voiceNumbers),
     joinValues(listProperties(card, 'categories')).replace(/\b(myContacts|starred)\b/g, ''),

@@ -1,3 +1,8 @@
+/** `stubPickedContact` sets what `pickContact` returns; until then the user cancels. */
 export function createFakeContactPicker() {
-  return {};
+  let pickedContact = null;
+  return {
+    stubPickedContact: (contact) => (pickedContact = contact),
+    pickContact: async () => pickedContact,
+  };
 }
