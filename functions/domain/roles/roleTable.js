@@ -26,7 +26,13 @@ export const ROLE_TABLE = {
   both: {
     scopes: ['campaign', 'official'],
     dateFields: ['election_date', 'term_start_date', 'term_end_date'],
-    transitions: { won: 'official', advanced: 'both', lost: 'official', leave_office: 'candidate' },
+    transitions: {
+      won: 'official',
+      advanced: 'both',
+      lost: 'official',
+      run_again: 'both',
+      leave_office: 'candidate',
+    },
   },
 };
 

@@ -7,7 +7,6 @@ import { useStepSaver } from '../../hooks/plan/useStepSaver.js';
 import { strings } from '../../i18n/strings.js';
 import DatesSheet from '../roles/DatesSheet.js';
 import StepItem from './StepItem.js';
-import StepMenu from './StepMenu.js';
 import StepSheet from './StepSheet.js';
 
 /** Lists `sections`, `[{ id, title, steps }]`, with everything that a step can do. */
@@ -15,7 +14,6 @@ export default function StepSections({ sections, planId, today }) {
   const saveStep = useStepSaver(planId);
   const showSnackbar = useSnackbar();
   const { openStepTarget } = useStepNavigation();
-  const [menuStep, setMenuStep] = useState(null);
   const [editedStep, setEditedStep] = useState(null);
   const [isEditingDates, setIsEditingDates] = useState(false);
 
@@ -51,19 +49,11 @@ export default function StepSections({ sections, planId, today }) {
               today={today}
               onPress={() => openStep(step)}
               onToggle={() => toggleStep(step)}
-              onOpenMenu={() => setMenuStep(step)}
+              onOpenMenu={() => setEditedStep(step)}
             />
           ))}
         </ListSection>
       ))}
-      {menuStep && (
-        <StepMenu
-          step={menuStep}
-          planId={planId}
-          onEdit={() => setEditedStep(menuStep)}
-          onClose={() => setMenuStep(null)}
-        />
-      )}
       {editedStep && (
         <StepSheet step={editedStep} planId={planId} onClose={() => setEditedStep(null)} />
       )}

@@ -9,6 +9,7 @@ import { useStepSaver } from '../../hooks/plan/useStepSaver.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
 import FormSheet from '../home/FormSheet.js';
+import StepActions from './StepActions.js';
 
 const text = strings.plan;
 
@@ -21,6 +22,8 @@ export default function StepSheet({ step, planId, onClose }) {
   const form = useForm({ defaultValues: { ...textValues, due_date: step.dueDate } });
   const { control } = form;
   const ownStepTitle = step.id ? text.editStep : text.addStep;
+  // An action closes the sheet, which would discard unsaved changes.
+  const hasActions = !form.formState.isDirty && Boolean(step.id);
 
   function handleSave(values) {
     saveStep(step, values);
@@ -29,7 +32,7 @@ export default function StepSheet({ step, planId, onClose }) {
 
   return (
     <FormSheet
-      title={isOwnStep ? ownStepTitle : text.moveStep}
+      title={isOwnStep ? ownStepTitle : step.title}
       form={form}
       onSave={handleSave}
       onClose={onClose}
@@ -51,7 +54,7 @@ export default function StepSheet({ step, planId, onClose }) {
           />
         </>
       ) : (
-        <AppText color="textSecondary">{step.title}</AppText>
+        <AppText color="textSecondary">{step.note}</AppText>
       )}
       <FormField
         component={DateField}
@@ -59,6 +62,7 @@ export default function StepSheet({ step, planId, onClose }) {
         name="due_date"
         label={text.dueDateLabel}
       />
+      {hasActions && <StepActions step={step} planId={planId} onClose={onClose} />}
     </FormSheet>
   );
 }

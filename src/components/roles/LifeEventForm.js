@@ -24,6 +24,7 @@ export default function LifeEventForm({ type }) {
   const form = useForm({ defaultValues });
   const { heading, message, confirm } = text.lifeEvents[type];
   const { office, ...dates } = defaultValues;
+  const pastNames = type === 'leave_office' ? ['term_end_date'] : [];
   const ConfirmButton = changesRole || shouldUnpublish ? GuardedButton : Button;
 
   const footer = (
@@ -56,7 +57,8 @@ export default function LifeEventForm({ type }) {
       <DateFields
         control={form.control}
         names={Object.keys(dates)}
-        requiredNames={['election_date']}
+        requiredNames={['election_date', ...pastNames]}
+        pastNames={pastNames}
         today={today}
       />
       {hasPageChoice && (

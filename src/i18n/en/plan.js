@@ -42,7 +42,6 @@ export const plan = {
   doneCheckbox: (title) => `Done: ${title}`,
   addStep: 'Add a step',
   editStep: 'Edit step',
-  moveStep: 'Move to another day',
   skipStep: 'Skip this step',
   restoreStep: 'Put back in the plan',
   addToCalendar: 'Put on the calendar',

@@ -39,6 +39,7 @@ export const roles = {
   },
   dateProblems: {
     required: 'Choose a date.',
+    in_future: 'Choose today or an earlier day.',
     election_in_past: 'Choose today or a later day.',
     election_too_far: `Choose a day within ${MAX_RUNWAY_YEARS} years.`,
     term_ends_before_start: 'Choose a day after your first day in office.',
@@ -68,8 +69,8 @@ export const roles = {
       done: 'Your positions are now commitments',
     },
     advanced: {
-      title: 'I’m through to another round',
-      subtitle: 'A runoff, or the election after a primary',
+      title: 'I made the next round',
+      subtitle: 'A runoff or a general election',
       heading: 'On to the next round',
       message:
         'You’ll get a new plan for the days that are left. Publish your page again to show the new date.',
@@ -78,7 +79,7 @@ export const roles = {
     },
     lost: {
       title: 'I didn’t win',
-      subtitle: 'Thank people and decide about your page',
+      subtitle: 'Thank people and wrap up',
       heading: 'Running took courage',
       message:
         'Everything you built stays here. We’ll start a thank-you post for you to make your own.',

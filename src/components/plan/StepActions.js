@@ -1,5 +1,6 @@
 import { PLAN_STEPS } from '../../../functions/domain/plan/collections.js';
-import MenuSheet from '../../design/MenuSheet.js';
+import ListGroup from '../../design/ListGroup.js';
+import ListItem from '../../design/ListItem.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { useStepNavigation } from '../../hooks/plan/useStepNavigation.js';
 import { useStepSaver } from '../../hooks/plan/useStepSaver.js';
@@ -8,12 +9,12 @@ import { strings } from '../../i18n/strings.js';
 
 const text = strings.plan;
 
-export default function StepMenu({ step, planId, onEdit, onClose }) {
+/** The actions in a step's sheet. Each calls `onClose` first. */
+export default function StepActions({ step, planId, onClose }) {
   const saveStep = useStepSaver(planId);
   const showSnackbar = useSnackbar();
   const deleteWithUndo = useUndoableDelete(PLAN_STEPS);
   const { findStepEvent, openStepEvent } = useStepNavigation();
-  const isOwnStep = step.templateId === null;
   const restoreStep = () => saveStep(step, { status: null });
 
   function skipStep() {
@@ -25,31 +26,42 @@ export default function StepMenu({ step, planId, onEdit, onClose }) {
     });
   }
 
-  const items = [
-    isOwnStep
-      ? { icon: 'create-outline', title: text.editStep, onPress: onEdit }
-      : { icon: 'time-outline', title: text.moveStep, onPress: onEdit },
+  const actions = [
     {
       icon: 'calendar-outline',
       title: findStepEvent(step) ? text.openInCalendar : text.addToCalendar,
-      onPress: () => openStepEvent(step),
+      runAction: () => openStepEvent(step),
     },
     step.status === 'open' && {
       icon: 'remove-circle-outline',
       title: text.skipStep,
-      onPress: skipStep,
+      runAction: skipStep,
     },
     step.status === 'skipped' && {
       icon: 'arrow-undo-outline',
       title: text.restoreStep,
-      onPress: restoreStep,
+      runAction: restoreStep,
     },
-    isOwnStep && {
+    step.templateId === null && {
       icon: 'trash-outline',
       tone: 'error',
       title: strings.common.delete,
-      onPress: () => deleteWithUndo([step.id], text.stepDeleted),
+      runAction: () => deleteWithUndo([step.id], text.stepDeleted),
     },
   ];
-  return <MenuSheet title={step.title} items={items} onClose={onClose} />;
+  return (
+    <ListGroup>
+      {actions.filter(Boolean).map(({ runAction, ...item }) => (
+        <ListItem
+          key={item.title}
+          {...item}
+          trailing={null}
+          onPress={() => {
+            onClose();
+            runAction();
+          }}
+        />
+      ))}
+    </ListGroup>
+  );
 }
