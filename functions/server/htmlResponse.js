@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { renderNoticePage } from '../domain/page/html/noticePage.js';
 
 function buildContentSecurityPolicy(document) {
@@ -10,28 +10,34 @@ function buildContentSecurityPolicy(document) {
     `style-src 'sha256-${createHash('sha256').update(styleSheet).digest('base64')}'`,
     "img-src 'self' data:",
     "font-src 'self'",
+    // Auditing tools fetch robots.txt in the page's context. No script can run to use this.
+    "connect-src 'self'",
     "form-action 'self'",
     "base-uri 'none'",
     "frame-ancestors 'none'",
   ].join('; ');
 }
 
-/** Sends the result of renderDocument. No cache may keep it, so unpublishing is immediate. */
-export function sendHtmlDocument(request, response, document, status = 200) {
+/** Prepares the result of renderDocument for sending. Cloud Functions compresses nothing itself. */
+export function encodeHtmlDocument(document) {
+  return { policy: buildContentSecurityPolicy(document), gzipBytes: gzipSync(document) };
+}
+
+/** No cache may keep the response, so unpublishing takes effect at the next request. */
+export function sendEncodedDocument(request, response, { policy, gzipBytes }, status = 200) {
   response.status(status).set({
     'Content-Type': 'text/html; charset=utf-8',
-    'Content-Security-Policy': buildContentSecurityPolicy(document),
+    'Content-Security-Policy': policy,
     'Cache-Control': 'no-store',
     'Referrer-Policy': 'strict-origin',
     'X-Content-Type-Options': 'nosniff',
     Vary: 'Accept-Encoding',
   });
-  // Cloud Functions does not compress responses.
-  if (!request.acceptsEncodings('gzip')) return response.end(document);
-  return response.set('Content-Encoding', 'gzip').end(gzipSync(document));
+  if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').end(gzipBytes);
+  else response.end(gunzipSync(gzipBytes));
 }
 
 /** Sends a small branded page. `notice` is the argument of renderNoticePage. */
 export function sendNoticePage(request, response, { status, ...notice }) {
-  sendHtmlDocument(request, response, renderNoticePage(notice), status);
+  sendEncodedDocument(request, response, encodeHtmlDocument(renderNoticePage(notice)), status);
 }

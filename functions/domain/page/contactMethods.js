@@ -2,7 +2,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { isValidEmail, normalizeEmail } from '../email.js';
 import { formatWebUrl, parseWebUrl, trimPastedText } from './webUrl.js';
 
-const MAX_CONTACT_LENGTH = 500;
+export const MAX_CONTACT_LENGTH = 500;
 const HANDLE_PATTERN = /^@?([\p{L}\p{N}_][\p{L}\p{N}_.-]*)$/u;
 
 /** A profile's URL is `https://<hosts[0]><profilePath><handle>`. */

@@ -6,15 +6,14 @@ import { buildPageSnapshot } from './publication.js';
 import { CONTENT_STYLES } from './styles/content.js';
 import { PREVIEW_STYLES, PRINT_STYLES } from './styles/print.js';
 
-/** Renders the result of buildPageSnapshot. `options` are those of createPageView. */
-export function renderSnapshot(snapshot, options) {
-  const view = createPageView(snapshot, options);
-  const layout = getLayout(snapshot.page.layout);
+/** Renders the result of createPageView. */
+export function renderPageView(view) {
+  const layout = getLayout(view.page.layout);
   return renderDocument({
     locale: view.locale,
     title: view.summary.title,
     siteName: view.name,
-    brandKit: snapshot.brand_kit,
+    brandKit: view.brandKit,
     fontUrl: view.fontUrl,
     styles: [CONTENT_STYLES, layout.styles, view.isPreview ? PREVIEW_STYLES : PRINT_STYLES],
     head: renderMetadata(view),
@@ -32,5 +31,5 @@ export function renderSnapshot(snapshot, options) {
 export function renderPublicPage({ profile, page, brandKit, events, now: instant, ...options }) {
   const now = new Date(instant);
   const snapshot = buildPageSnapshot({ profile, page, brandKit, events, now });
-  return renderSnapshot(snapshot, { ...options, now });
+  return renderPageView(createPageView(snapshot, { ...options, now }));
 }

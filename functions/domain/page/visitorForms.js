@@ -1,8 +1,17 @@
 // The forms that visitors fill in. One description serves both the HTML and the server's checks.
 
-import { MAX_MESSAGE_LENGTH } from '../inbox/collections.js';
+import { MAX_MESSAGE_LENGTH, MAX_SENDER_NAME_LENGTH } from '../inbox/collections.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
 
-export const MAX_VISITOR_NAME_LENGTH = 80;
+export const FORM_RATE_LIMITS = {
+  /** For one form on one page from one network address, which a room of people may share. */
+  caller: { maxCount: 20, windowMs: 10 * MINUTE_MS },
+  page: { maxCount: 500, windowMs: HOUR_MS },
+  /** Confirmation emails to one address, from all pages. */
+  recipient: { maxCount: 5, windowMs: DAY_MS },
+};
+export const CONFIRMATION_LIFETIME_HOURS = 48;
+export const MAX_FORM_BYTES = 100_000;
 export const MAX_REPORT_LENGTH = 2000;
 export const HELP_OPTIONS = ['canvass', 'calls', 'sign', 'events'];
 
@@ -13,7 +22,7 @@ const describeNameField = (strings) => ({
   name: 'name',
   label: strings.forms.name,
   isRequired: true,
-  maxLength: MAX_VISITOR_NAME_LENGTH,
+  maxLength: MAX_SENDER_NAME_LENGTH,
   autocomplete: 'name',
 });
 

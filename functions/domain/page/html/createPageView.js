@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
 import { getBrandFont } from '../../brand/fonts.js';
+import { getCalendarDate } from '../../time.js';
 import { getPageLocale } from '../locale.js';
 import { getPageImageIds } from '../pageImages.js';
 import { summarizeContent } from '../pageSummary.js';
@@ -30,7 +31,7 @@ export function createPageView(snapshot, options) {
   const fontPath = `${pagePath}/fonts/${getBrandFont(snapshot.brand_kit.font).id}.woff2`;
   return {
     ...content,
-    now,
+    today: getCalendarDate(now, snapshot.profile.time_zone),
     locale,
     pageUrl,
     pagePath,

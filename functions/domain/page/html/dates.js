@@ -19,8 +19,8 @@ export function formatPageDate(value, { locale, format, timeZone = 'UTC' }) {
 }
 
 /** Formats a calendar date with its weekday, and with its year unless that is the current one. */
-export function formatUpcomingDate(calendarDate, { locale, now }) {
-  const isCurrentYear = calendarDate.startsWith(String(now.getUTCFullYear()));
+export function formatUpcomingDate(calendarDate, { locale, today }) {
+  const isCurrentYear = calendarDate.slice(0, 4) === today.slice(0, 4);
   return formatPageDate(calendarDate, {
     locale,
     format: isCurrentYear ? 'weekday' : 'weekdayWithYear',

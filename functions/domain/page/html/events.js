@@ -2,20 +2,19 @@ import { html } from 'hono/html';
 import { getEventDates } from '../../calendar/eventTimes.js';
 import { formatPageDate, formatUpcomingDate } from './dates.js';
 import { renderCollapsibleList, renderItemTitle } from './lists.js';
-import { renderParagraphs } from './paragraphs.js';
 
 function formatEventPeriod(event, view) {
   const { firstDate, lastDate } = getEventDates(event, event.time_zone);
   const [startDay, endDay] = [firstDate, lastDate].map((date) => formatUpcomingDate(date, view));
   const isMultiDay = lastDate > firstDate;
   if (event.is_all_day) {
-    return isMultiDay ? `${startDay} – ${endDay}` : `${startDay} · ${view.strings.events.allDay}`;
+    return isMultiDay ? `${startDay} – ${endDay}` : `${startDay}\n${view.strings.events.allDay}`;
   }
   const [startTime, endTime] = [event.starts_at, event.ends_at].map((instant) =>
     formatPageDate(instant, { locale: view.locale, format: 'time', timeZone: event.time_zone }),
   );
-  if (isMultiDay) return `${startDay}, ${startTime} – ${endDay}, ${endTime}`;
-  return `${startDay} · ${startTime === endTime ? startTime : `${startTime} – ${endTime}`}`;
+  if (isMultiDay) return `${startDay}, ${startTime} –\n${endDay}, ${endTime}`;
+  return `${startDay}\n${startTime === endTime ? startTime : `${startTime} – ${endTime}`}`;
 }
 
 function renderEvent(event, view) {
@@ -27,8 +26,8 @@ function renderEvent(event, view) {
     <div class="date" aria-hidden="true">${month}<b>${Number(firstDate.slice(8))}</b></div>
     <div>
       ${renderItemTitle(event.title)}
-      <time datetime="${event.starts_at}">${formatEventPeriod(event, view)}</time>
-      ${renderParagraphs(event.location)}
+      <time class="text" datetime="${event.starts_at}">${formatEventPeriod(event, view)}</time>
+      ${event.location && html`<p>${event.location}</p>`}
       <a href="${calendarPath}" aria-label="${linkText}: ${event.title}">${linkText}</a>
     </div>
   </li>`;

@@ -46,17 +46,18 @@ function renderCivicBody(view) {
     ${renderMain(view, sections)} ${renderFooter(view)}`;
 }
 
+function renderEditorialHero(view) {
+  const photo = renderPhoto(view);
+  const parts = [renderVoteRequest(view), renderHeadline(view), renderCallsToAction(view)];
+  const text = parts.some(Boolean) && html`<div class="hero-text">${parts}</div>`;
+  return (photo || text) && html`<div class="hero">${photo}${text}</div>`;
+}
+
 function renderEditorialBody(view) {
   const sections = listContentSections(view);
   return html`<header>
       <div class="masthead">${renderLogo(view)}${renderIdentity(view)}</div>
-      ${renderNavigation(view, sections)}
-      <div class="hero">
-        ${renderPhoto(view)}
-        <div class="hero-text">
-          ${renderVoteRequest(view)} ${renderHeadline(view)} ${renderCallsToAction(view)}
-        </div>
-      </div>
+      ${renderNavigation(view, sections)} ${renderEditorialHero(view)}
     </header>
     ${renderMain(view, sections)} ${renderFooter(view)}`;
 }

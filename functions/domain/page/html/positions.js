@@ -1,4 +1,5 @@
 import { html } from 'hono/html';
+import { summarizeCommitments } from '../../commitments/commitments.js';
 import { isBlank } from '../../text.js';
 import { renderActionDate } from './actions.js';
 import { renderItemTitle } from './lists.js';
@@ -7,13 +8,12 @@ import { renderParagraphs } from './paragraphs.js';
 /** Bounds the page's size: every position may name every action. */
 const MAX_BACKING_ACTION_COUNT = 5;
 
-function renderProgress(positions, strings) {
-  const totalCount = positions.filter(({ status }) => status !== null).length;
+function renderProgress(page, strings) {
+  const { counts, totalCount } = summarizeCommitments(page);
   if (totalCount === 0) return null;
-  const deliveredCount = positions.filter(({ status }) => status === 'delivered').length;
   return html`<label class="progress">
-    ${strings.commitments.progress(deliveredCount, totalCount)}
-    <progress value="${deliveredCount}" max="${totalCount}"></progress>
+    ${strings.commitments.progress(counts.delivered, totalCount)}
+    <progress value="${counts.delivered}" max="${totalCount}"></progress>
   </label>`;
 }
 
@@ -45,7 +45,7 @@ export function renderPositions({ page, locale, strings }) {
   const items = page.positions.map((position) =>
     renderPosition(position, { page, locale, strings, actionsById }),
   );
-  return html`${page.is_progress_shown && renderProgress(page.positions, strings)}
+  return html`${page.is_progress_shown && renderProgress(page, strings)}
     <ul class="positions">
       ${items}
     </ul>`;

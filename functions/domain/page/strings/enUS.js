@@ -66,6 +66,7 @@ export const enUS = {
       summary: 'Nothing was sent yet. Check the marked fields.',
       required: 'Fill in this field.',
       tooLong: (maxLength) => `Use ${maxLength} characters or fewer.`,
+      tooLarge: 'That’s far too long to send. Go back in your browser and shorten it.',
       email: 'Enter an email address like name@example.org.',
       phone: 'Enter a phone number with its area code.',
       phoneRequired: 'Enter your number to get text messages.',

@@ -69,6 +69,7 @@ export const es = {
       summary: 'Aún no se ha enviado nada. Revisa los campos marcados.',
       required: 'Completa este campo.',
       tooLong: (maxLength) => `Usa ${maxLength} caracteres como máximo.`,
+      tooLarge: 'Es demasiado largo para enviarlo. Vuelve atrás en tu navegador y acórtalo.',
       email: 'Escribe una dirección como nombre@example.org.',
       phone: 'Escribe un número de teléfono con su prefijo.',
       phoneRequired: 'Escribe tu número para recibir mensajes de texto.',

@@ -169,6 +169,7 @@ export const BANNER_STYLES = css`
       flex: 1;
     }
     .buttons .button {
+      --main-button-width: auto;
       flex: initial;
     }
   }

@@ -2,6 +2,11 @@ import { css } from './css.js';
 
 /** What the three layouts share. */
 export const CONTENT_STYLES = css`
+  body {
+    display: grid;
+    grid-template-rows: auto 1fr auto;
+    min-height: 100vh;
+  }
   ul {
     padding: 0;
     list-style: none;
@@ -32,6 +37,9 @@ export const CONTENT_STYLES = css`
   nav a:hover {
     text-decoration: underline;
   }
+  .hero-text {
+    max-width: 100%;
+  }
   .photo {
     flex: none;
     height: auto;
@@ -53,6 +61,11 @@ export const CONTENT_STYLES = css`
     font-weight: var(--heading-weight);
     line-height: 1.3;
   }
+  .region,
+  .headline,
+  .form-section h2 + p {
+    text-wrap: balance;
+  }
   .election {
     letter-spacing: 0.08em;
     text-transform: uppercase;
@@ -65,6 +78,9 @@ export const CONTENT_STYLES = css`
   }
   .buttons .button {
     flex: auto;
+  }
+  .buttons .button:first-child:nth-last-child(3) {
+    flex-basis: var(--main-button-width, 100%);
   }
   .buttons .button + .button {
     background: none;

@@ -160,6 +160,7 @@ export const EDITORIAL_STYLES = css`
       justify-content: start;
     }
     .buttons .button {
+      --main-button-width: auto;
       flex: initial;
     }
     .actions li {

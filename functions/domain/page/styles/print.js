@@ -16,6 +16,10 @@ export const PRINT_STYLES = css`
       --section-gap: 1.25rem;
       font-size: 10pt;
     }
+    body {
+      display: block;
+      min-height: 0;
+    }
     header nav,
     .buttons,
     main .form-section,

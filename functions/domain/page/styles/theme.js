@@ -1,9 +1,11 @@
-import { ensureContrast } from '../../brand/colors.js';
+import { ensureContrast, pickReadableColor } from '../../brand/colors.js';
 
 const WARM_BACKGROUND = '#FBF8F2';
 
 /** Returns the CSS custom properties. Every value is derived, so none holds text from a user. */
 function buildThemeProperties(theme, font) {
+  // A readable second colour suits the brand better than a darkened yellow or pastel.
+  const brandText = pickReadableColor([theme.primary, theme.accent, theme.primaryText], theme.tint);
   return {
     primary: theme.primary,
     'on-primary': theme.onPrimary,
@@ -18,7 +20,7 @@ function buildThemeProperties(theme, font) {
     border: theme.border,
     text: theme.text,
     muted: theme.mutedText,
-    'primary-text': ensureContrast(theme.primaryText, WARM_BACKGROUND),
+    'primary-text': ensureContrast(brandText, WARM_BACKGROUND),
     'heading-font': font.cssStack,
     'heading-weight': font.headingWeight,
   };

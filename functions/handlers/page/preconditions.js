@@ -1,0 +1,28 @@
+import { ASSETS } from '../../domain/brand/collections.js';
+import { AppError } from '../../domain/errors.js';
+import { computeReviewHash } from '../../domain/page/publication.js';
+import { findPublishBlockers } from '../../domain/page/publishChecks.js';
+import { getCollectionReference, parseRecord } from '../../server/records.js';
+
+export function requireReviewedContent(content, reviewHash) {
+  if (computeReviewHash(content) === reviewHash) return;
+  throw new AppError('page_changed', 'review_hash does not match the stored records');
+}
+
+export function requirePublishable(snapshot) {
+  const blockers = findPublishBlockers(snapshot);
+  if (blockers.length === 0) return;
+  throw new AppError('page_blocked', `Publishing is blocked: ${blockers.join(', ')}`, { blockers });
+}
+
+export async function requireAssets({ firestore, reader, profileId }, assetIds) {
+  const assets = getCollectionReference(firestore, profileId, ASSETS);
+  for (const assetId of assetIds) {
+    // A "/" would make the id a path.
+    const reference = assets.doc(encodeURIComponent(assetId));
+    const [asset] = await reader.getAll(reference, { fieldMask: ['is_deleted'] });
+    if (parseRecord(ASSETS, asset) === null) {
+      throw new AppError('page_image_missing', `No asset has the id ${assetId}`);
+    }
+  }
+}

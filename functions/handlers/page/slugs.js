@@ -1,0 +1,108 @@
+// slugs/{slug} marks a slug as used. It names no one, so it outlives the account and the slug is
+// never given to another person. published_pages/{slug} says whose it is.
+
+import { randomInt } from 'node:crypto';
+import { range } from 'es-toolkit/math';
+import { AppError } from '../../domain/errors.js';
+import {
+  findSlugProblem,
+  getPageUrl,
+  MAX_SLUG_COUNT,
+  normalizeSlug,
+  suggestSlug,
+} from '../../domain/page/slug.js';
+import { buildUpdateData, getProfileReference } from '../../server/records.js';
+import {
+  getPublishedPageReference,
+  PUBLISHED_PAGES,
+  readPageState,
+  writePageStatus,
+} from './publishedPages.js';
+
+const getReservationReference = (firestore, slug) => firestore.collection('slugs').doc(slug);
+
+/** `reader` is a transaction or `firestore` itself. */
+async function isSlugAvailable({ firestore, reader, profileId }, slug) {
+  const [reservation, publication] = await reader.getAll(
+    getReservationReference(firestore, slug),
+    getPublishedPageReference(firestore, slug),
+    { fieldMask: ['profile_id'] },
+  );
+  return !reservation.exists || publication.get('profile_id') === profileId;
+}
+
+/** Returns `slug`, or else `slug` with the first free numeric suffix. */
+export async function findAvailableSlug(lookup, slug) {
+  const suffixes = [...range(2, 10), randomInt(100, 1000), randomInt(1e7, 1e8)];
+  for (const candidate of [slug, ...suffixes.map((suffix) => `${suggestSlug(slug)}-${suffix}`)]) {
+    if (await isSlugAvailable(lookup, candidate)) return candidate;
+  }
+  throw new Error(`Every suffix tried for slug ${slug} is taken`);
+}
+
+function parseSlug(input) {
+  const slug = normalizeSlug(input);
+  const problem = findSlugProblem(slug);
+  if (problem) throw new AppError('slug_invalid', `slug is ${problem}`, { problem });
+  return slug;
+}
+
+/** Returns `input` as a slug, or throws 'slug_invalid' or 'slug_taken'. */
+export async function requireAvailableSlug(lookup, input) {
+  const slug = parseSlug(input);
+  const suggestion = await findAvailableSlug(lookup, slug);
+  if (suggestion !== slug)
+    throw new AppError('slug_taken', `slug ${slug} is taken`, { suggestion });
+  return slug;
+}
+
+/** The caller writes published_pages/{slug} in the same transaction. */
+export function assignSlug({ firestore, clock }, transaction, profileId, slug) {
+  transaction.set(getReservationReference(firestore, slug), { is_reserved: true });
+  transaction.update(
+    getProfileReference(firestore, profileId),
+    buildUpdateData(clock.now(), { slug }),
+  );
+}
+
+export async function checkPageSlug({ firestore, config }, { input, uid }) {
+  const slug = parseSlug(input.slug);
+  const suggestion = await findAvailableSlug(
+    { firestore, reader: firestore, profileId: uid },
+    slug,
+  );
+  const url = getPageUrl(config.publicBaseUrl, suggestion);
+  return { is_available: suggestion === slug, suggestion, url };
+}
+
+export function changePageSlug(context, { input, uid }) {
+  const { firestore, config } = context;
+  return firestore.runTransaction(async (transaction) => {
+    const state = await readPageState(firestore, transaction, uid);
+    const lookup = { firestore, reader: transaction, profileId: uid };
+    const slug = await requireAvailableSlug(lookup, input.slug);
+    const { docs } = await transaction.get(
+      firestore.collection(PUBLISHED_PAGES).where('profile_id', '==', uid).select(),
+    );
+    const earlierDocuments = docs.filter(({ id }) => id !== slug);
+    if (earlierDocuments.length >= MAX_SLUG_COUNT) {
+      throw new AppError('slug_limit_reached', `A profile may hold ${MAX_SLUG_COUNT} slugs`, {
+        max_count: MAX_SLUG_COUNT,
+      });
+    }
+
+    const url = getPageUrl(config.publicBaseUrl, slug);
+    assignSlug(context, transaction, uid, slug);
+    transaction.set(getPublishedPageReference(firestore, slug), {
+      ...state.publication,
+      profile_id: uid,
+    });
+    for (const { ref } of earlierDocuments) {
+      transaction.set(ref, { profile_id: uid, redirect_slug: slug });
+    }
+    if (state.publication?.snapshot_json) {
+      writePageStatus(context, transaction, state, { published_url: url });
+    }
+    return { slug, url };
+  });
+}
