@@ -4,6 +4,7 @@ import { DRAFTS } from '../../functions/domain/drafts/collections.js';
 import { sortByRecency } from '../../functions/domain/drafts/groupDrafts.js';
 import { DEFAULT_DETAILS, MAX_DETAIL_LENGTHS } from '../../functions/domain/drafts/longForm.js';
 import { PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
+import { parseContactMethod } from '../../functions/domain/page/contactMethods.js';
 import { formatCalendarDate } from '../i18n/format.js';
 import { useToday } from './home/useToday.js';
 import { useProfile } from './useProfile.js';
@@ -23,7 +24,10 @@ function findLastRelease(store, draft) {
 function buildPressContact(profile, page) {
   const values = page.contacts
     .filter(({ type }) => PRESS_CONTACT_TYPES.includes(type))
-    .map(({ value }) => value);
+    .map(
+      ({ type, value }) =>
+        parseContactMethod(value, { type, country: profile.country })?.label ?? value,
+    );
   const lines = values.length > 0 ? [profile.display_name, ...values] : [];
   return truncateAtSentence(lines.join('\n'), MAX_DETAIL_LENGTHS.press_contact);
 }

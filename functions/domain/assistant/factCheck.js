@@ -32,9 +32,20 @@ export function trackTypedClaims(document) {
   return trackModelClaims({ ...document, typed_claims: [] }, [document.body], []);
 }
 
+/** `excerpt` names the mark: a figure with the word that it counts, or a quotation's content. */
+function buildMark(documentText, { start, end, type }) {
+  const text = documentText.slice(start, end);
+  const countedWord = documentText.slice(end, end + 30).match(/^ \p{Ll}{4,}/u)?.[0] ?? '';
+  const excerpts = {
+    figure: text + countedWord,
+    quotation: text.slice(1, -1).replace(/[,.]$/, ''),
+  };
+  return { start, end, type, text, excerpt: excerpts[type] ?? text };
+}
+
 /**
- * Returns what needs review in `text`: `[{ start, end, type, text }]` by position. `type` is a
- * claim's, 'placeholder' or 'solicitation'.
+ * Returns what needs review in `text`: `[{ start, end, type, text, excerpt }]` by position.
+ * `type` is a claim's, 'placeholder' or 'solicitation'.
  *
  * @param trustedClaims The typed and confirmed claims, which `sourceIndex` must include too.
  */
@@ -51,7 +62,7 @@ export function findMarks(text, { modelClaims, trustedClaims, sourceIndex, scope
     ...solicitations.map((span) => ({ ...span, type: 'solicitation' })),
   ]
     .sort((first, second) => first.start - second.start)
-    .map(({ start, end, type }) => ({ start, end, type, text: text.slice(start, end) }));
+    .map((span) => buildMark(text, span));
 }
 
 /** Moves `marks` found in `previousText` across one edit, and drops those that it changed. */

@@ -1,3 +1,4 @@
+import { normalizeWording } from '../assistant/claims/quotations.js';
 import { isBlank } from '../text.js';
 import { getFooter } from './footer.js';
 
@@ -49,6 +50,12 @@ export function layOutDocument(draft, authorName, labels) {
   ]
     .filter(({ text }) => !isBlank(text))
     .map(({ type, text }) => ({ type, text: text.trim() }));
+}
+
+export function isQuoteMissing({ body, details }) {
+  return (
+    !isBlank(details.quote) && !normalizeWording(body).includes(normalizeWording(details.quote))
+  );
 }
 
 export function renderPlainText(blocks) {

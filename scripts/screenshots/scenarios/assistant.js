@@ -12,7 +12,7 @@ export async function captureScreens(preview) {
   await pressControl('Back');
 
   await pressControl(/^Keep the late Route 12/);
-  await waitForText('Check “1,400”');
+  await waitForText('Check “1,400 riders”');
   await captureScreen('04-text');
   await pressControl('Bolder · 1 credit');
   await findControl('Undo rewrite').waitFor();

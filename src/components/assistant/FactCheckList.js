@@ -11,12 +11,10 @@ const text = strings.assistant.factCheck;
 const COLLAPSED_MARK_COUNT = 3;
 const MAX_EXCERPT_LENGTH = 80;
 
-function describeMark(mark) {
-  const content =
-    mark.type === 'quotation' ? mark.text.slice(1, -1).replace(/[,.]$/, '') : mark.text;
-  const excerpt =
-    content.length > MAX_EXCERPT_LENGTH ? `${truncateText(content, MAX_EXCERPT_LENGTH)}…` : content;
-  return (text[mark.type] ?? text.claim)(excerpt);
+function describeMark({ type, excerpt }) {
+  const describeExcerpt = text[type] ?? text.claim;
+  const isTooLong = excerpt.length > MAX_EXCERPT_LENGTH;
+  return describeExcerpt(isTooLong ? `${truncateText(excerpt, MAX_EXCERPT_LENGTH)}…` : excerpt);
 }
 
 /** One line for each distinct mark, with the action that clears it. */

@@ -1,10 +1,15 @@
 import { getDraftTitle } from '../../../functions/domain/drafts/draftTitle.js';
+import {
+  layOutDocument,
+  renderPlainText,
+} from '../../../functions/domain/drafts/layOutDocument.js';
 import { findVariant } from '../../../functions/domain/drafts/variants.js';
 import ListGroup from '../../design/ListGroup.js';
 import ListItem from '../../design/ListItem.js';
 import SectionLabel from '../../design/SectionLabel.js';
 import { useCampaignNavigation } from '../../hooks/campaigns/useCampaignNavigation.js';
 import { useDesignNavigation } from '../../hooks/designs/useDesignNavigation.js';
+import { useProfile } from '../../hooks/useProfile.js';
 import { strings } from '../../i18n/strings.js';
 
 const text = strings.drafts.publish;
@@ -14,6 +19,11 @@ export default function ReuseActions({ draft }) {
   const { startDesign } = useDesignNavigation();
   const { startCampaign } = useCampaignNavigation();
   const { kind, body, scope } = draft;
+  const authorName = useProfile().display_name;
+  const emailBody =
+    kind === 'press_release'
+      ? renderPlainText(layOutDocument(draft, authorName, strings.drafts.longForm.release))
+      : body;
   const smsVariant = findVariant(draft, 'sms');
   return (
     <>
@@ -30,7 +40,12 @@ export default function ReuseActions({ draft }) {
           icon="mail-outline"
           title={text.sendEmail}
           onPress={() =>
-            startCampaign({ channel: 'email', subject: getDraftTitle(draft), body, scope })
+            startCampaign({
+              channel: 'email',
+              subject: getDraftTitle(draft),
+              body: emailBody,
+              scope,
+            })
           }
         />
         {smsVariant && (

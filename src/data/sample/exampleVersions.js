@@ -72,7 +72,7 @@ const EXAMPLES = {
   'housing-grants': {
     openings: [
       'New grants can help small cities turn empty offices into affordable apartments.',
-      'We have neighbors looking for homes and offices sitting empty. A new grant could bring the two together.',
+      'We have neighbors looking for homes and offices sitting empty. A new grant could bring them together.',
       'Know an empty office that would make good apartments? There’s a new grant for that.',
     ],
     closing: 'Applications close in June. Riverton should be ready.',

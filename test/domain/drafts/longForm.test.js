@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
 import {
+  isQuoteMissing,
   layOutDocument,
   renderPlainText,
 } from '../../../functions/domain/drafts/layOutDocument.js';
@@ -50,6 +51,14 @@ test('a first sentence is not taken for a headline', () => {
     type: 'body',
     text: 'It runs.\n\nAll night.',
   });
+});
+
+test('isQuoteMissing compares words, not punctuation', () => {
+  const details = { quote: 'We won.' };
+  const results = ['“We won,” she said.', 'She won.'].map((body) =>
+    isQuoteMissing({ body, details }),
+  );
+  assert.deepEqual(results, [false, true]);
 });
 
 test('the printed page escapes the user’s text', () => {

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { layOutDocument } from '../../../../functions/domain/drafts/layOutDocument.js';
+import {
+  isQuoteMissing,
+  layOutDocument,
+} from '../../../../functions/domain/drafts/layOutDocument.js';
 import { isBlank } from '../../../../functions/domain/text.js';
 import AppText from '../../../design/AppText.js';
 import Banner from '../../../design/Banner.js';
 import Card from '../../../design/Card.js';
 import ListGroup from '../../../design/ListGroup.js';
 import ListItem from '../../../design/ListItem.js';
+import { SPACING } from '../../../design/tokens.js';
 import { useProfile } from '../../../hooks/useProfile.js';
 import { strings } from '../../../i18n/strings.js';
 import DocumentActions from './DocumentActions.js';
@@ -14,7 +18,7 @@ const { release, teleprompter } = strings.drafts.longForm;
 const BLOCK_PROPS = {
   overline: { variant: 'overline', color: 'textSecondary' },
   title: { variant: 'title' },
-  heading: { variant: 'bodyStrong' },
+  heading: { variant: 'bodyStrong', style: { marginTop: SPACING.md } },
   body: { numberOfLines: 30 },
   note: { variant: 'caption', color: 'textSecondary', align: 'center' },
 };
@@ -30,6 +34,13 @@ export default function FinishedDocument({ draft, selectStep }) {
           message={release.contactMissing}
           actionLabel={strings.common.add}
           onAction={() => selectStep('idea')}
+        />
+      )}
+      {isQuoteMissing(draft) && (
+        <Banner
+          message={release.quoteMissing}
+          actionLabel={strings.common.edit}
+          onAction={() => selectStep('text')}
         />
       )}
       {draft.kind === 'speech' && (

@@ -67,10 +67,11 @@ export const longForm = {
     releaseLine: 'FOR IMMEDIATE RELEASE',
     about: (name) => `About ${name}`,
     contact: 'Press contact',
+    quoteMissing: 'The quote from your brief isn’t in the text.',
     contactMissing: 'Reporters need someone to call. Add a press contact.',
   },
   teleprompter: {
-    hint: 'Scrolls at your pace and keeps the screen on',
+    hint: 'Scrolls at your speaking pace',
     open: 'Open teleprompter',
     close: 'Close teleprompter',
     start: 'Start',
