@@ -114,7 +114,7 @@ test('shows an event at its local time', () => {
   });
   assert.match(
     renderPage({ page: { locale: 'en-GB' }, events: [event] }),
-    /28 March\n09:00 – 10:30/,
+    /28 March\n0?9:00 – 10:30/,
   );
 });
 

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import { after, test } from 'node:test';
+import { promisify } from 'node:util';
+import { EMULATOR_ENVIRONMENT } from '../../../dev/environment.js';
 import { buildReviewInput } from '../../../dev/seed/seedPage.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
 import { MAX_VERSION_COUNT } from '../../../functions/domain/page/publication.js';
-import { setPageTakedown } from '../../../functions/handlers/page/unpublishPage.js';
 import {
   createPageOwner,
   createPageServer,
@@ -144,9 +146,21 @@ test('sends a strict policy, no cookie and no permission to cache', async () => 
   assert.equal(headers.get('set-cookie'), null);
 });
 
+function runTakedownCommand(...commandArguments) {
+  const env = {
+    ...EMULATOR_ENVIRONMENT,
+    GOOGLE_CLOUD_PROJECT: server.context.auth.app.options.projectId,
+  };
+  return promisify(execFile)(
+    process.execPath,
+    ['scripts/operator/takeDownPage.js', ...commandArguments],
+    { env },
+  );
+}
+
 test('a page that is taken down cannot be published again, even under a new slug', async () => {
   const owner = await createPublishedPage(server);
-  await setPageTakedown(server.context, { slug: owner.slug, isTakenDown: true });
+  await runTakedownCommand(owner.slug);
   await owner.call('unpublishPage');
   await owner.call('changePageSlug', { slug: createUniqueSlug() });
   await assert.rejects(owner.publishPage(), { code: 'page_taken_down' });
@@ -155,8 +169,8 @@ test('a page that is taken down cannot be published again, even under a new slug
 
 test('lifting a takedown lets the owner publish', async () => {
   const owner = await createPublishedPage(server);
-  await setPageTakedown(server.context, { slug: owner.slug, isTakenDown: true });
-  await setPageTakedown(server.context, { slug: owner.slug, isTakenDown: false });
+  await runTakedownCommand(owner.slug);
+  await runTakedownCommand(owner.slug, '--lift');
   await owner.publishPage();
   assert.equal(await fetchStatus(owner.url), 200);
 });

@@ -3,7 +3,7 @@ const DATE_FORMATS = {
   weekday: { weekday: 'long', month: 'long', day: 'numeric' },
   weekdayWithYear: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   month: { month: 'short' },
-  time: { timeStyle: 'short' },
+  time: { hour: 'numeric', minute: '2-digit' },
 };
 
 // Constructing an Intl.DateTimeFormat costs far more than using one.

@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import { summarizeCommitments } from '../../commitments/commitments.js';
+import { listBackingActions, summarizeCommitments } from '../../commitments/commitments.js';
 import { isBlank } from '../../text.js';
 import { renderActionDate } from './actions.js';
 import { renderItemTitle } from './lists.js';
@@ -17,11 +17,10 @@ function renderProgress(page, strings) {
   </label>`;
 }
 
-function renderBackingActions(position, { actionsById, locale, strings }) {
-  const items = position.action_ids
-    .map((id) => actionsById.get(id))
-    .filter((action) => !isBlank(action?.title))
-    .slice(-MAX_BACKING_ACTION_COUNT)
+function renderBackingActions(position, { page, locale, strings }) {
+  const items = listBackingActions(page, position)
+    .filter(({ title }) => !isBlank(title))
+    .slice(0, MAX_BACKING_ACTION_COUNT)
     .map((action) => html`<li>${action.title} ${renderActionDate(action, locale)}</li>`);
   if (items.length === 0) return null;
   return html`<ul class="evidence" aria-label="${strings.commitments.evidence}">
@@ -39,12 +38,10 @@ function renderPosition(position, view) {
   </li>`;
 }
 
-export function renderPositions({ page, locale, strings }) {
+export function renderPositions(view) {
+  const { page, strings } = view;
   if (page.positions.length === 0) return null;
-  const actionsById = new Map(page.actions.map((action) => [action.id, action]));
-  const items = page.positions.map((position) =>
-    renderPosition(position, { page, locale, strings, actionsById }),
-  );
+  const items = page.positions.map((position) => renderPosition(position, view));
   return html`${page.is_progress_shown && renderProgress(page, strings)}
     <ul class="positions">
       ${items}

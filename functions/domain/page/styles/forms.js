@@ -47,6 +47,7 @@ export const FORM_STYLES = css`
     font-size: 0.875rem;
   }
   .error {
+    margin-top: 0.3rem;
     color: #a3201a;
     font-weight: 600;
   }

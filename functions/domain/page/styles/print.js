@@ -12,7 +12,7 @@ export const PRINT_STYLES = css`
       --warm: #fff;
       --on-primary: var(--primary-text);
       --accent-on-primary: var(--primary-text);
-      --gutter: 0;
+      --gutter: 0.75rem;
       --section-gap: 1.25rem;
       font-size: 10pt;
     }

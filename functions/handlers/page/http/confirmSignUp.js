@@ -1,3 +1,4 @@
+import { formatPhone } from '../../../domain/contacts/phone.js';
 import { addConfirmedSupporter } from '../../contacts/addConfirmedSupporter.js';
 import { receiveMessage } from '../../inbox/receiveMessage.js';
 import { getPendingSignUpReference } from '../pendingSignUps.js';
@@ -26,12 +27,14 @@ export async function sendConfirmationForm(context, visit, { token }) {
   const signUp = await readSignUp(getPendingSignUpReference(context, token), visit);
   if (signUp === null) return sendExpiredNotice(visit);
   if (signUp.is_confirmed) return sendConfirmedNotice(visit);
-  const { title, submit } = visit.getView().strings.confirmation;
+  const { profile, strings } = visit.getView();
+  const { title, submit } = strings.confirmation;
+  const phone = signUp.phone && formatPhone(signUp.phone, profile.country);
   return sendPageNotice(visit, {
     title,
     text: [
       `${signUp.email}\n${signUp.email_wording}`,
-      ...(signUp.sms_wording ? [`${signUp.phone}\n${signUp.sms_wording}`] : []),
+      ...(signUp.sms_wording ? [`${phone}\n${signUp.sms_wording}`] : []),
     ],
     form: { submitLabel: submit },
   });

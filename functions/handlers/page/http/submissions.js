@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { normalizePhone } from '../../../domain/contacts/phone.js';
 import { normalizeEmail } from '../../../domain/email.js';
-import { getDisclaimer } from '../../../domain/page/disclaimer.js';
 import {
   CONFIRMATION_LIFETIME_HOURS,
   FORM_RATE_LIMITS,
@@ -26,7 +25,6 @@ function composeConfirmationEmail(view, token) {
       strings.confirmation.emailRequest(name),
       `${pageUrl}/confirm/${token}`,
       strings.confirmation.emailExpiry(CONFIRMATION_LIFETIME_HOURS),
-      getDisclaimer(view),
     ].join('\n\n'),
   };
 }
