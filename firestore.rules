@@ -230,7 +230,7 @@ service cloud.firestore {
 
     match /profiles/{uid}/drafts/{id} {
       function isValid(before, after) {
-        return isWriteOf(before, after, ['kind', 'step', 'status', 'scope', 'title', 'idea', 'body', 'model_body', 'history', 'current_entry_id', 'version_entry_ids', 'held_entry_id', 'model_claims', 'trusted_claims', 'variants', 'purpose', 'tone', 'details', 'source_article_id', 'source_text', 'event_id', 'disclaimer', 'ai_disclosure', 'published_at', 'created_at', 'updated_at', 'is_deleted', 'local_rev', 'writer_device_id', 'writer_base_rev', 'device_revisions'])
+        return isWriteOf(before, after, ['kind', 'step', 'status', 'scope', 'title', 'idea', 'body', 'model_body', 'history', 'current_entry_id', 'version_entry_ids', 'held_entry_id', 'model_claims', 'typed_claims', 'confirmed_claims', 'variants', 'purpose', 'tone', 'details', 'source_article_id', 'source_text', 'event_id', 'disclaimer', 'ai_disclosure', 'published_at', 'created_at', 'updated_at', 'is_deleted', 'local_rev', 'writer_device_id', 'writer_base_rev', 'device_revisions'])
           && after.get('kind', 'post') in ['post', 'speech', 'press_release', 'reply']
           && after.get('step', 'idea') in ['idea', 'text', 'adapt', 'publish']
           && after.get('status', 'draft') in ['draft', 'published', 'archived']
@@ -244,7 +244,8 @@ service cloud.firestore {
           && isList(after.get('version_entry_ids', []), 3)
           && (after.get('held_entry_id', null) == null || isText(after.get('held_entry_id', ''), 128))
           && isList(after.get('model_claims', []), 1000)
-          && isList(after.get('trusted_claims', []), 1000)
+          && isList(after.get('typed_claims', []), 1000)
+          && isList(after.get('confirmed_claims', []), 1000)
           && isList(after.get('variants', []), 5)
           && (after.get('purpose', null) == null || isText(after.get('purpose', ''), 128))
           && (after.get('tone', null) == null || isMap(after.get('tone', {}), 2))

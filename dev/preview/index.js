@@ -8,6 +8,7 @@ import { getDeviceLocale } from '../../src/services/device/locale.js';
 import { INSTALLATION_ID_KEY } from '../../src/services/storage/storageKeys.js';
 import DateTimePicker from './DateTimePicker.js';
 import HtmlView from './HtmlView.js';
+import { accessibility } from './accessibility.js';
 import { contactPicker } from './contactPicker.js';
 import { files } from './files.js';
 import { keepAwake } from './keepAwake.js';
@@ -29,6 +30,7 @@ export function createDeviceServices() {
     appearance: {
       setColorScheme: (scheme) => (document.documentElement.style.colorScheme = scheme ?? ''),
     },
+    accessibility,
     appLifecycle,
     clipboard,
     contactPicker,

@@ -5,11 +5,11 @@ import { COLLECTIONS } from '../../functions/domain/collections.js';
 import { SERVER_FEATURES } from '../../functions/handlers/index.js';
 
 // Firestore truncates an indexed value at 1,500 bytes and limits a document's index entries.
-const MAX_INDEXED_SIZE = 1500;
+const MAX_INDEXED_SIZES = { string: 1500, list: 20 };
 
 function listExemptions({ name, fields }) {
   return Object.entries(fields)
-    .filter(([, { maxSize }]) => maxSize > MAX_INDEXED_SIZE)
+    .filter(([, { type, maxSize }]) => maxSize > MAX_INDEXED_SIZES[type])
     .map(([fieldPath]) => ({ collectionGroup: name, fieldPath, indexes: [] }));
 }
 

@@ -10,7 +10,8 @@ import { useColors } from './useColors.js';
 
 /**
  * A modal panel that Android's back button, the backdrop and the close button dismiss.
- * iOS presents one modal from a parent at a time, so render a second sheet inside the first.
+ * iOS presents one modal from a parent at a time, so render a second sheet inside the first. It
+ * also refuses to present during a dismissal's animation, so the modal has none.
  */
 export default function BottomSheet({ title, isOpen = true, onClose, footer, children }) {
   const colors = useColors();
@@ -19,7 +20,7 @@ export default function BottomSheet({ title, isOpen = true, onClose, footer, chi
   return (
     <Modal
       transparent
-      animationType="fade"
+      animationType="none"
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
@@ -45,12 +46,14 @@ export default function BottomSheet({ title, isOpen = true, onClose, footer, chi
             </AppText>
             <IconButton icon="close" label={strings.common.close} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <View style={styles.body}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            <Snackbar />
+          </View>
           {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
-        <Snackbar />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -59,6 +62,7 @@ export default function BottomSheet({ title, isOpen = true, onClose, footer, chi
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  body: { flexShrink: 1 },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.md },
   title: { flex: 1, fontSize: 22, lineHeight: 28 },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md },

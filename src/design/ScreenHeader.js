@@ -20,7 +20,12 @@ export default function ScreenHeader({ title, overline, onBack, trailing }) {
           </AppText>
         )}
         {Boolean(title) && (
-          <AppText role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={onBack ? 'heading' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
         )}

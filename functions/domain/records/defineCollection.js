@@ -12,6 +12,9 @@ export const SINGLETON_ID = 'main';
  * @param syncStrategy 'fields', 'revision', 'merge', or 'none' for records that stay on the device.
  * @param isServerCreated The owner may update records but not create them.
  * @param writeCondition An additional firestore.rules expression over `before` and `after`.
+ * @param isPulled False for records that are read one by one when needed.
+ * @param listOverriddenFields For 'fields': `(local, server)` returns the fields in which a pull
+ *   beats a pending edit.
  * @param getCopyChanges For 'revision': returns the changes that mark a conflict's loser.
  */
 export function defineCollection({ name, fields, serverFields = {}, ...options }) {

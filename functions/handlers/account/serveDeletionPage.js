@@ -7,7 +7,7 @@ import { PROFILE } from '../../domain/profile/collections.js';
 import { sendNoticePage } from '../../server/htmlResponse.js';
 import { enforceRateLimit, getCallerAddress } from '../../server/rateLimit.js';
 import { readProfile } from '../../server/records.js';
-import { CALLER_RATE_LIMIT, consumeEmailCode, sendEmailCode } from '../auth/emailCodes.js';
+import { CALLER_RATE_LIMIT, consumeCode, sendEmailCode } from '../auth/emailCodes.js';
 import { deleteAccount } from './deleteAccount.js';
 
 const CODE_PURPOSE = 'delete_account';
@@ -76,7 +76,7 @@ async function submitForm(context, request, { email, code }) {
     await sendEmailCode(context, { purpose: CODE_PURPOSE, email, composeMessage });
     return buildCodeNotice(email);
   }
-  await consumeEmailCode(context, { purpose: CODE_PURPOSE, email, code });
+  await consumeCode(context, { purpose: CODE_PURPOSE, address: email, code });
   for (const { uid } of (await context.auth.getUsers([{ email }])).users) {
     // A user who never finished onboarding has no profile.
     const profile = (await readProfile(context.firestore, uid)) ?? { ...PROFILE.defaults, id: uid };

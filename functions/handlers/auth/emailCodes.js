@@ -1,4 +1,4 @@
-// One-time codes that prove control of an email address. Only keyed hashes are stored, and
+// One-time codes that prove control of an email address or a phone number. Only keyed hashes are stored, and
 // `purpose` keeps a code issued for one action from authorising another.
 
 import { randomInt } from 'node:crypto';
@@ -16,21 +16,27 @@ export const ADDRESS_RATE_LIMITS = [
   { maxCount: 20, windowMs: DAY_MS },
 ];
 
-function getCodeReference({ firestore, config }, purpose, email) {
-  return firestore.collection('sign_in_codes').doc(computeKeyedHash(config, purpose, email));
+function getCodeReference({ firestore, config }, purpose, address) {
+  return firestore.collection('sign_in_codes').doc(computeKeyedHash(config, purpose, address));
 }
 
-/** Emails a new code, which replaces any earlier one. `composeMessage(code)` supplies the text. */
-export async function sendEmailCode(context, { purpose, email, composeMessage }) {
+/** Stores and returns a new code, which replaces any earlier one. */
+export async function issueCode(context, { purpose, address }) {
   for (const rateLimit of ADDRESS_RATE_LIMITS) {
-    await enforceRateLimit(context, { name: purpose, subject: email, ...rateLimit });
+    await enforceRateLimit(context, { name: purpose, subject: address, ...rateLimit });
   }
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await getCodeReference(context, purpose, email).set({
-    code_hash: computeKeyedHash(context.config, purpose, email, code),
+  await getCodeReference(context, purpose, address).set({
+    code_hash: computeKeyedHash(context.config, purpose, address, code),
     attempt_count: 0,
     expires_at: new Date(context.clock.now().getTime() + CODE_LIFETIME_MS),
   });
+  return code;
+}
+
+/** `composeMessage(code)` supplies the subject and the text. */
+export async function sendEmailCode(context, { purpose, email, composeMessage }) {
+  const code = await issueCode(context, { purpose, address: email });
   try {
     await context.mailer.sendMail({ to: email, ...composeMessage(code) });
   } catch (error) {
@@ -40,18 +46,18 @@ export async function sendEmailCode(context, { purpose, email, composeMessage })
 }
 
 /** Deletes the stored code when `code` matches; otherwise counts the attempt and throws. */
-export async function consumeEmailCode(context, { purpose, email, code }) {
-  const reference = getCodeReference(context, purpose, email);
+export async function consumeCode(context, { purpose, address, code }) {
+  const reference = getCodeReference(context, purpose, address);
   // The error is returned, not thrown: throwing would roll back the attempt count.
   const error = await context.firestore.runTransaction(async (transaction) => {
     const stored = (await transaction.get(reference)).data();
     if (!stored || stored.expires_at.toDate() <= context.clock.now()) {
-      return new AppError('code_expired', 'No unexpired code exists for this email');
+      return new AppError('code_expired', 'No unexpired code exists for this address');
     }
     if (stored.attempt_count >= MAX_CODE_ATTEMPTS) {
       return new AppError('code_locked', `The code failed ${MAX_CODE_ATTEMPTS} attempts`);
     }
-    if (isSameSecret(computeKeyedHash(context.config, purpose, email, code), stored.code_hash)) {
+    if (isSameSecret(computeKeyedHash(context.config, purpose, address, code), stored.code_hash)) {
       transaction.delete(reference);
       return null;
     }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { consumeEmailCode } from './emailCodes.js';
+import { consumeCode } from './emailCodes.js';
 
 async function findOrCreateUser(auth, email) {
   const [existingUser] = (await auth.getUsers([{ email }])).users;
@@ -10,7 +10,7 @@ async function findOrCreateUser(auth, email) {
 }
 
 export async function verifySignInCode(context, { input }) {
-  await consumeEmailCode(context, { purpose: 'sign_in', ...input });
+  await consumeCode(context, { purpose: 'sign_in', address: input.email, code: input.code });
   const user = await findOrCreateUser(context.auth, input.email);
   return { token: await context.auth.createCustomToken(user.uid) };
 }

@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from './DateTimePicker.js';
 import HtmlView from './HtmlView.js';
+import { accessibility } from './accessibility.js';
 import { appLifecycle } from './appLifecycle.js';
 import { appearance } from './appearance.js';
 import { clipboard } from './clipboard.js';
@@ -27,6 +28,7 @@ export function createDeviceServices(config) {
     clock: { now: () => new Date() },
     network: createNetwork(config),
     appearance,
+    accessibility,
     appLifecycle,
     clipboard,
     contactPicker,

@@ -11,10 +11,10 @@ import { createFakePrinter } from './printer.js';
 import { createFakeQuickActions } from './quickActions.js';
 import { createFakeViewCapture } from './viewCapture.js';
 
-/** A subscribable boolean that starts true; a test changes it with `emit`. */
-function createFakeSignal() {
+/** A subscribable boolean; a test changes it with `emit`. */
+function createFakeSignal(initialValue = true) {
   const listeners = new Set();
-  let currentValue = true;
+  let currentValue = initialValue;
   return {
     subscribe(listener) {
       listeners.add(listener);
@@ -53,6 +53,10 @@ export function createFakeDevice() {
       firstWeekday: 0,
     }),
     network: createFakeSignal(),
+    accessibility: {
+      screenReader: createFakeSignal(false),
+      reducedMotion: createFakeSignal(false),
+    },
     appearance: { setColorScheme: (scheme) => (log.colorScheme = scheme) },
     appLifecycle: createFakeSignal(),
     crashReporter: { reportError: (error) => log.reportedErrors.push(error) },
