@@ -11,6 +11,7 @@ export const MAX_POST_WORD_LIMIT = 1000;
 const MAX_STORED_ID_COUNT = 2000;
 
 export const SAMPLE_KINDS = ['post', 'long'];
+export const RULE_TYPES = ['avoid', 'replace', 'instruction'];
 export const MARK_POLICIES = ['any', 'one', 'never'];
 
 export const STYLE_SAMPLES = defineCollection({
@@ -26,7 +27,7 @@ export const STYLE_SAMPLES = defineCollection({
 export const STYLE_RULES = defineCollection({
   name: 'style_rules',
   fields: {
-    type: field.oneOf(['avoid', 'replace', 'instruction']),
+    type: field.oneOf(RULE_TYPES),
     /** The phrase to avoid or to replace, or the instruction. */
     text: field.text(MAX_INSTRUCTION_LENGTH),
     replacement: field.text(MAX_PHRASE_LENGTH),

@@ -1,6 +1,7 @@
 import { truncateText } from '../../text.js';
 import { MAX_SAMPLE_LENGTH } from '../collections.js';
 
+export const MAX_PASTED_LENGTH = 50_000;
 const MAX_POST_LENGTH = 700;
 const DIVIDER_PATTERN = /^[ \t]*(?:[-*=_]{3,}|[—–][-—–]*)[ \t]*$/m;
 const BLANK_LINE_PATTERN = /\n[^\S\n]*\n/;

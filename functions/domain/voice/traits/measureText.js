@@ -40,6 +40,7 @@ export function measureText(text) {
   const prose = removeAddresses(text);
   return {
     prose,
+    language: lexicon?.language ?? null,
     wordCount: words.length,
     sentenceLengths: sentences.map((entry) => entry.words.length),
     singularCount: lexicon ? countListedWords(words, lexicon.singular) : 0,

@@ -38,7 +38,7 @@ export const rules = {
   replacementLabel: 'Say',
   replacementPlaceholder: 'neighbors',
   swap: ({ text, replacement }) => `“${replacement},” not “${text}”`,
-  edit: (text) => `Edit “${text}”`,
+  delete: (text) => `Delete rule “${text}”`,
   learned: 'Learned from your edits',
   deleted: 'Rule deleted',
   discardTitle: 'Discard this change?',

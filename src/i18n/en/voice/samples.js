@@ -34,7 +34,7 @@ export const samples = {
     fromFile: 'Import a text file',
     removeFile: 'Remove file',
     splitParagraphs: 'Each paragraph is its own post',
-    preview: 'What will be added',
+    preview: (position) => `Sample ${position}`,
     more: (count) => `and ${formatNumber(count)} more`,
     confirm: (count) => (count > 1 ? `Add ${formatCount(count, 'sample')}` : 'Add sample'),
     emptyReason: 'Paste or import a text first.',
@@ -50,7 +50,6 @@ export const samples = {
   questions: {
     title: 'Three quick questions',
     start: 'Answer three questions',
-    startHint: 'Nothing to paste? Your answers will do.',
     introduction: 'Answer the way you’d tell a neighbor. Two or three sentences each is plenty.',
     prompts: [
       'Why did you get into public life?',
