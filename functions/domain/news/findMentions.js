@@ -36,6 +36,8 @@ const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff]/
 const WORD_CHARACTER = '[\\p{L}\\p{N}]';
 const WORD_SEPARATOR = '(?:\\s+|-)';
 const INITIAL_SEPARATOR = '(?:\\.\\s*|\\s+)';
+// Each optional initial doubles the pattern's backtracking, so only the first few are optional.
+const MAX_OPTIONAL_WORD_INDEX = 5;
 
 function foldCharacter(character) {
   return character
@@ -70,21 +72,20 @@ function maskNonProse(text) {
 }
 
 function buildNamePattern(name) {
-  const words = foldText(name)
-    .split(/[\s.,-]+/)
-    .filter(Boolean);
+  const foldedName = foldText(name);
+  const words = foldedName.split(/[\s.,-]+/).filter(Boolean);
   if (words.length === 0) return null;
   if (UNSPACED_SCRIPT.test(words[0])) return words.map(escapeRegExp).join('\\s*');
 
   const isMiddleInitial = (word, index) =>
-    word.length === 1 && index > 0 && index < words.length - 1;
+    word.length === 1 && index > 0 && index < Math.min(words.length - 1, MAX_OPTIONAL_WORD_INDEX);
   const anyInitials = words.some(isMiddleInitial) ? '' : `(?:\\p{L}${INITIAL_SEPARATOR}){0,2}`;
   const parts = words.map((word, index) => {
     const literal = escapeRegExp(word);
     if (index === words.length - 1) return literal;
     if (isMiddleInitial(word, index)) return `(?:${literal}${INITIAL_SEPARATOR})?`;
     // "St. John" and "King, Jr." match with and without their punctuation.
-    const punctuation = /[.,]/.test(name) ? '[.,]?' : '';
+    const punctuation = new RegExp(`${literal}[.,]`).test(foldedName) ? '[.,]?' : '';
     const separator = word.length === 1 ? INITIAL_SEPARATOR : punctuation + WORD_SEPARATOR;
     return literal + separator + anyInitials;
   });

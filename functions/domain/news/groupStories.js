@@ -2,7 +2,7 @@
 // stories, found through an index of title words, so the time is linear in the article count.
 
 import { DAY_MS } from '../time.js';
-import { countSharedWords } from './words.js';
+import { countSharedWords, extractKeywords } from './words.js';
 
 const MAX_STORY_SPAN_MS = 3 * DAY_MS;
 const MAX_STORIES_PER_WORD = 12;
@@ -22,7 +22,8 @@ function isSameStory(entry, other) {
     return entry.article.title === other.article.title;
   return (
     computeSimilarity(entry.titleWords, other.titleWords) >= MIN_TITLE_SIMILARITY ||
-    computeSimilarity(entry.words, other.words) >= MIN_TEXT_SIMILARITY
+    computeSimilarity(extractKeywords(entry.leadText), extractKeywords(other.leadText)) >=
+      MIN_TEXT_SIMILARITY
   );
 }
 
@@ -39,7 +40,7 @@ function findGroup(entry, groupsByWord) {
   return null;
 }
 
-/** Takes `{ article, publishedMs, titleWords, words }` entries and returns arrays of them. */
+/** Takes `{ article, publishedMs, titleWords, leadText }` entries and returns arrays of them. */
 export function groupStories(entries) {
   const groups = [];
   const groupsByWord = new Map();
@@ -54,10 +55,10 @@ export function groupStories(entries) {
     const group = [entry];
     groups.push(group);
     for (const word of entry.titleWords) {
-      groupsByWord.set(
-        word,
-        [...(groupsByWord.get(word) ?? []), group].slice(-MAX_STORIES_PER_WORD),
-      );
+      if (!groupsByWord.has(word)) groupsByWord.set(word, []);
+      const wordGroups = groupsByWord.get(word);
+      wordGroups.push(group);
+      if (wordGroups.length > MAX_STORIES_PER_WORD) wordGroups.shift();
     }
   }
   return groups;

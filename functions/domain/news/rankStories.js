@@ -45,7 +45,8 @@ function matchesPosition(position, { titleWords, words }) {
 
 function analyzeArticle(article, interests, now) {
   const titleWords = extractKeywords(article.title);
-  const words = extractKeywords(`${article.title} ${article.text.slice(0, LEAD_LENGTH)}`);
+  const leadText = `${article.title} ${article.text.slice(0, LEAD_LENGTH)}`;
+  const words = extractKeywords(leadText);
   const topics = interests.topics.filter(({ isMatch }) => isMatch(words));
   const mainTopic = topics.find(({ isMatch }) => isMatch(titleWords)) ?? topics[0];
   const position = interests.positions.find((candidate) =>
@@ -66,7 +67,7 @@ function analyzeArticle(article, interests, now) {
     article,
     publishedMs,
     titleWords,
-    words,
+    leadText,
     topics: topics.map(({ name }) => name),
     reason: reasons[0],
     score: recency * sumBy(reasons, ({ type }) => REASON_WEIGHTS[type]),

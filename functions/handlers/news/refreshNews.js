@@ -23,6 +23,8 @@ async function refreshProfile(context, profile, loadFeed) {
       source,
       feed: await loadFeed(source.url),
     });
+    // Another process is fetching this feed for the first time.
+    if (status === 'pending') await scheduleRefresh(context, profile.id, MINUTE_MS);
     return { isSelectionStale: (status === 'dead') !== (source.status === 'dead') };
   };
   for (let round = 0; round < MAX_REPLACEMENT_ROUNDS; round += 1) {
@@ -42,10 +44,12 @@ function scheduleRefresh({ firestore, clock }, profileId, delayMs) {
 
 /** Pull-to-refresh. */
 export async function refreshNews(context, { profile }) {
-  await Promise.all([
-    scheduleRefresh(context, profile.id, REFRESH_INTERVAL_MS),
-    refreshProfile(context, profile, createFeedLoader(context, { maxAgeMs: MANUAL_MAX_AGE_MS })),
-  ]);
+  await scheduleRefresh(context, profile.id, REFRESH_INTERVAL_MS);
+  await refreshProfile(
+    context,
+    profile,
+    createFeedLoader(context, { maxAgeMs: MANUAL_MAX_AGE_MS }),
+  );
   return {};
 }
 

@@ -31,6 +31,6 @@ export async function captureScreens({
   await pressControl('Show on my public page', 'switch');
   await captureScreen('06-new-event');
   await pressControl('Save event');
-  await waitForText('8 events saved');
+  await waitForText('Update your page?');
   await captureScreen('07-publish');
 }

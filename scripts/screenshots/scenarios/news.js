@@ -10,6 +10,13 @@ export async function captureScreens({
 }) {
   const pressText = (text) => page.getByText(text).filter({ visible: true }).last().click();
   await signIn();
+  const ticker = page.getByRole('button', { name: /Valley Radio|Riverton Courier/ });
+  await ticker.dragTo(ticker, {
+    sourcePosition: { x: 240, y: 40 },
+    targetPosition: { x: 60, y: 40 },
+    steps: 8,
+  });
+  await captureScreen('00-ticker');
   await openTab('News');
   await waitForText('Market Hall');
   await captureScreen('01-feed');
@@ -43,4 +50,10 @@ export async function captureScreens({
   await pressControl('Feed', 'tab');
   await pressControl('Search');
   await captureScreen('08-offline');
+
+  await setOffline(false);
+  await openTab('Home');
+  await pressControl('New post');
+  await waitForText('Suggested for you');
+  await captureScreen('09-topics');
 }

@@ -10,10 +10,10 @@ import { useDraftNavigation } from '../../hooks/useDraftNavigation.js';
 import { describeEvent } from '../../i18n/formatEventTime.js';
 import { strings } from '../../i18n/strings.js';
 
-const { actions, editor } = strings.calendar;
+const { actions } = strings.calendar;
 
 /** The header actions of a stored event. */
-export default function EventMenu({ event, onDraftLinked, onDelete }) {
+export default function EventMenu({ event, onDraftLinked }) {
   const workspace = useWorkspace();
   const { startDraft } = useDraftNavigation();
   const { startDesign } = useDesignNavigation();
@@ -47,7 +47,6 @@ export default function EventMenu({ event, onDraftLinked, onDelete }) {
       onPress: () =>
         startDesign({ source: 'event', title: event.title, event, scope: event.scope }),
     },
-    { icon: 'trash-outline', tone: 'error', title: editor.delete, onPress: onDelete },
   ];
   return (
     <>

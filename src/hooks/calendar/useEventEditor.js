@@ -9,26 +9,23 @@ import {
 } from '../../../functions/domain/calendar/eventForm.js';
 import { getCalendarDate } from '../../../functions/domain/time.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { strings } from '../../i18n/strings.js';
 import { useProfile } from '../useProfile.js';
 import { useCollectionStore } from '../useRecords.js';
 import { useScope } from '../useScope.js';
-import { useUndoableDelete } from '../useUndoableDelete.js';
 
 const text = strings.calendar.editor;
 
 /**
  * The form for `event` or, when that is null, for a new event from `values` on `date`.
- * `changedIds` is null until a save or deletion, and then lists the events that it changed.
+ * `outcome` is null until a save or deletion, and then holds the changed `events` and the
+ * `snackbar` to show when the editor closes.
  */
 export function useEventEditor({ event, values, date }) {
   const { clock, createId } = useServices();
   const profile = useProfile();
   const { scope } = useScope();
   const store = useCollectionStore(EVENTS);
-  const showSnackbar = useSnackbar();
-  const deleteWithUndo = useUndoableDelete(EVENTS);
   const timeZone = profile.time_zone;
   const [initialForm] = useState(() =>
     buildEventForm(event ?? { ...EVENTS.defaults, scope, ...values }, {
@@ -38,7 +35,7 @@ export function useEventEditor({ event, values, date }) {
   );
   const form = useForm({ defaultValues: initialForm, mode: 'onChange' });
   const [includesLater, setIncludesLater] = useState(false);
-  const [changedIds, setChangedIds] = useState(null);
+  const [outcome, setOutcome] = useState(null);
   const laterEvents = event ? listLaterOccurrences(store.getRecords(), event) : [];
   const targetEvents = includesLater ? [event, ...laterEvents] : [event];
 
@@ -49,14 +46,17 @@ export function useEventEditor({ event, values, date }) {
         ? buildEventChanges(targetEvents, { form: formValues, initialForm, timeZone })
         : buildNewEvents(formValues, { timeZone, seriesId: createId() }),
     );
-    showSnackbar({ message: text.saved(savedEvents.length) });
-    setChangedIds(savedEvents.map(({ id }) => id));
+    setOutcome({ events: savedEvents, snackbar: { message: text.saved(savedEvents.length) } });
   }
 
   function deleteEvent() {
-    const ids = targetEvents.map(({ id }) => id);
-    deleteWithUndo(ids, text.deleted(ids.length));
-    setChangedIds(ids);
+    const events = store.deleteRecords(targetEvents.map(({ id }) => id));
+    const snackbar = {
+      message: text.deleted(events.length),
+      actionLabel: strings.common.undo,
+      onAction: () => store.restoreRecords(events),
+    };
+    setOutcome({ events, snackbar });
   }
 
   return {
@@ -64,7 +64,7 @@ export function useEventEditor({ event, values, date }) {
     laterCount: laterEvents.length,
     includesLater,
     setIncludesLater,
-    changedIds,
+    outcome,
     submitForm: form.handleSubmit(saveEvent),
     deleteEvent,
   };

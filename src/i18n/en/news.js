@@ -9,7 +9,7 @@ export const news = {
   search: 'Search news',
   closeSearch: 'Close search',
   refresh: 'Check for news',
-  offline: 'You’re offline. These stories were saved earlier.',
+  offline: 'You’re offline. Showing saved stories.',
   loading: 'Finding news for your area',
   otherOutlets: (source, count) => (count > 0 ? `${source} and ${count} more` : source),
   mentionsYou: 'Mentions you',

@@ -12,6 +12,7 @@ import Button from '../../design/Button.js';
 import DiscardGuard from '../../design/DiscardGuard.js';
 import ListGroup from '../../design/ListGroup.js';
 import Screen from '../../design/Screen.js';
+import { useSnackbar } from '../../design/SnackbarProvider.js';
 import StatusView from '../../design/StatusView.js';
 import ToggleItem from '../../design/ToggleItem.js';
 import { useEventEditor } from '../../hooks/calendar/useEventEditor.js';
@@ -23,11 +24,17 @@ const text = strings.calendar.editor;
 
 function EventEditor({ eventId, values, date }) {
   const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
   const event = useRecord(EVENTS, eventId);
   const editor = useEventEditor({ event, values, date });
-  const { form, changedIds } = editor;
+  const { form, outcome } = editor;
   const { isDirty } = form.formState;
-  const isFinished = changedIds !== null;
+  const isFinished = outcome !== null;
+
+  function closeEditor() {
+    showSnackbar(outcome.snackbar);
+    navigation.goBack();
+  }
 
   if (eventId && event === null && !isDirty && !isFinished) {
     return (
@@ -40,7 +47,6 @@ function EventEditor({ eventId, values, date }) {
     <EventMenu
       event={event}
       onDraftLinked={(draftId) => form.resetField('draft_id', { defaultValue: draftId })}
-      onDelete={editor.deleteEvent}
     />
   );
   return (
@@ -65,9 +71,10 @@ function EventEditor({ eventId, values, date }) {
       {!eventId && <RepeatFields control={form.control} />}
       <VisibilityField control={form.control} />
       <LinkFields control={form.control} />
+      {event && <Button variant="destructive" label={text.delete} onPress={editor.deleteEvent} />}
       <DiscardGuard isActive={isDirty && !isFinished} {...text.discard} />
       {isFinished && (
-        <PublishEventSheet eventIds={changedIds} onClose={() => navigation.goBack()} />
+        <PublishEventSheet eventIds={outcome.events.map(({ id }) => id)} onClose={closeEditor} />
       )}
     </Screen>
   );

@@ -92,3 +92,7 @@ test('quotes the title when only it has the name', () => {
     'Ann Lee wins',
   );
 });
+
+test('finishes for a name of 35 initials', () => {
+  assert.deepEqual(findMentions(`Al ${'a '.repeat(20)}Roe`, [`Al ${'a '.repeat(35)}Lee`]), []);
+});

@@ -1,0 +1,57 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { startFeedServer } from '../fakes/startFeedServer.js';
+import { fillField, openTab, pressControl } from '../jest/interactions.js';
+import { buildHeadlineRecords, HEADLINES, swipeTicker } from '../jest/newsTicker.js';
+import { runServerAction } from '../support/runServerAction.js';
+import { launchSignedInApp } from './support/launchApp.js';
+
+const STORY_PAGE = `<html><body><article>
+  <p>The footbridge will reopen in May. Dana Reyes pressed for the repair. It cost $90,000.</p>
+  <p>${'Neighbors on both banks, who lost their shortest way to school, welcomed the news. '.repeat(6)}</p>
+</article></body></html>`;
+
+let site;
+beforeAll(async () => {
+  site = await startFeedServer();
+});
+afterAll(() => site.close());
+
+test('Ticker', async () => {
+  const { services } = await launchSignedInApp({ records: buildHeadlineRecords() });
+  // Auto-scroll is held until the swipe is checked, so only the swipe can bring the next headline.
+  services.accessibility.reducedMotion.emit(true);
+  await screen.findByText(HEADLINES[0]);
+  swipeTicker(-120);
+  expect(await screen.findByText(HEADLINES[1])).toBeOnTheScreen();
+
+  services.accessibility.reducedMotion.emit(false);
+  expect(await screen.findByText(HEADLINES[2])).toBeOnTheScreen();
+});
+
+test('From a feed to a mention, a summary and a drafted reply', async () => {
+  const link = site.stubPage('/footbridge', STORY_PAGE);
+  const feedUrl = site.stubFeed('/feed', [
+    { title: 'Footbridge to reopen', text: 'Dana Reyes pressed for the repair.', link },
+  ]);
+  // The development catalogue has no outlet in New Zealand, so this feed is the only source.
+  const { uid } = await launchSignedInApp({ profile: { country: 'NZ' } });
+  await openTab('News');
+  await pressControl('News sources');
+  await fillField('Add your local paper', feedUrl);
+  await pressControl('Add source');
+  await screen.findByText('Test Gazette');
+  await pressControl('Back');
+
+  await pressControl('Mentions · 1', 'tab');
+  await pressControl(/Footbridge to reopen/);
+  await pressControl('Summarize · 1 credit');
+  expect(await screen.findByText('It cost $90,000.')).toBeVisible();
+
+  await pressControl('Draft a reply');
+  await pressControl('Draft · 1 credit');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Reply text')).toHaveDisplayValue(/footbridge/i),
+  );
+  const [draft] = await runServerAction('readCollection', { path: `profiles/${uid}/drafts` });
+  expect(draft).toMatchObject({ kind: 'reply', source_text: expect.stringContaining(link) });
+});
