@@ -7,6 +7,7 @@ import { captureRef } from 'react-native-view-shot';
 import { ASSETS, BRAND_KIT } from '../../functions/domain/brand/collections.js';
 import { DESIGNS } from '../../functions/domain/designs/collections.js';
 import { getLayer } from '../../functions/domain/designs/layers.js';
+import { DRAFTS } from '../../functions/domain/drafts/collections.js';
 import { fillField, openTab, pressControl } from '../../test/jest/interactions.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
 import { photos } from '../services/device/photos.js';
@@ -163,6 +164,18 @@ describe('editor', () => {
     ).toBeLessThan(0.5);
   });
 
+  test('a pinch stores the photo’s zoom', async () => {
+    const { backend } = await openEditor({ hasSamples: true });
+    fireGestureHandler(await waitFor(() => getByGestureTestId('pinch-photo')), [
+      { scale: 1 },
+      { scale: 1 },
+      { scale: 2 },
+    ]);
+    const listZooms = () =>
+      backend.server.listRecords(DESIGNS).map((design) => getLayer(design, 'image').zoom);
+    await waitFor(() => expect(listZooms()).toContain(2));
+  });
+
   test('text on a design ignores the system’s text size', async () => {
     await openEditor();
     expect(within(screen.getByTestId('editor-canvas')).getByText('Meet Dana')).toHaveProp(
@@ -181,6 +194,21 @@ describe('editor', () => {
       expect(services.backend.server.readData(ASSETS, assetId)?.data).toBe(btoa('photo')),
     );
   });
+});
+
+test('Make an image fills the templates with a post’s words', async () => {
+  const post = {
+    id: 'post',
+    step: 'publish',
+    title: 'Night bus',
+    body: 'Keep the night bus. #Transit',
+  };
+  await renderLocalApp({ records: [{ collection: DRAFTS, records: [post] }] });
+  await openTab('Create');
+  fireEvent.press(await screen.findByText('Night bus'));
+  await pressControl('Make an image');
+  await pressControl('Quote template');
+  expect(await screen.findByLabelText('Edit text: Keep the night bus.')).toBeOnTheScreen();
 });
 
 describe('saved designs', () => {

@@ -1,6 +1,8 @@
 import { minBy } from 'es-toolkit/array';
+import { PUBLIC_PAGE } from '../page/collections.js';
 import { parseContactMethod } from '../page/contactMethods.js';
 import { describePage } from '../page/pageSummary.js';
+import { getPageScope } from '../page/publication.js';
 import { countDaysBetween, getCalendarDate } from '../time.js';
 import { extractExcerpt } from './extractExcerpt.js';
 
@@ -42,6 +44,11 @@ export const formatDisplayUrl = (url) => url.replace(/^https?:\/\/(www\.)?/, '')
 export const getPublishedUrl = (page) =>
   (page.status === 'published' && page.published_url) || null;
 
+/** Office material must not promote a campaign page: its address, headline or contact methods. */
+export function canPromotePage({ profile, page, scope }) {
+  return scope === 'campaign' || getPageScope({ profile, page }) === 'official';
+}
+
 /**
  * Returns what templates are filled with. All of it comes from the user's own records.
  *
@@ -50,6 +57,8 @@ export const getPublishedUrl = (page) =>
 export function collectDesignFacts({ profile, page, events, scope, subject = {}, now }) {
   const today = getCalendarDate(now, profile.time_zone);
   const electionDate = profile.election_date >= today ? profile.election_date : null;
+  const promotedPage = canPromotePage({ profile, page, scope }) ? page : PUBLIC_PAGE.defaults;
+  const findLabel = (type) => findContactLabel({ profile, page: promotedPage }, type);
   const positions = page.positions.filter(({ title }) => title);
   const delivered = positions.filter(({ status }) => status === 'delivered');
   const commitment = subject.source === 'commitment' ? subject : delivered.at(-1);
@@ -64,16 +73,14 @@ export function collectDesignFacts({ profile, page, events, scope, subject = {},
     town: profile.region.split(',')[0].trim(),
     electionDate,
     daysUntilElection: electionDate && countDaysBetween(today, electionDate),
-    statement: extractExcerpt(subjectText) || page.headline,
+    statement: extractExcerpt(subjectText) || promotedPage.headline,
     positionTitles: positions.map(({ title }) => title),
     deliveredCount: delivered.length,
     commitment: commitment && { title: commitment.title, text: extractExcerpt(commitment.text) },
     event: subject.event ?? findNextEvent(events, { scope, now }),
     officeHours: subject.event ?? findNextEvent(events, { scope, now, type: 'office_hours' }),
-    phone: findContactLabel({ profile, page }, 'phone'),
-    email: findContactLabel({ profile, page }, 'email'),
-    website:
-      findContactLabel({ profile, page }, 'website') ||
-      formatDisplayUrl(getPublishedUrl(page) ?? ''),
+    phone: findLabel('phone'),
+    email: findLabel('email'),
+    website: findLabel('website') || formatDisplayUrl(getPublishedUrl(promotedPage) ?? ''),
   };
 }

@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../design/tokens.js';
 
 const MIN_COLUMN_WIDTH = 220;
+// A thumbnail is a whole design, so only about one row is drawn ahead of the viewport.
+const DRAW_DISTANCE = 120;
 const CELL_PADDING = SPACING.md / 2;
 const LIST_PADDING = SPACING.lg - CELL_PADDING;
 
@@ -14,6 +16,7 @@ export default function DesignGrid({ renderCell, minColumnCount = 2, ...listProp
   return (
     <FlashList
       numColumns={columnCount}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponentStyle={styles.cell}

@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
 import { BRAND_KIT } from '../../../functions/domain/brand/collections.js';
 import { getInitials } from '../../../functions/domain/brand/getInitials.js';
-import { getPublishedUrl } from '../../../functions/domain/designs/collectDesignFacts.js';
+import {
+  canPromotePage,
+  getPublishedUrl,
+} from '../../../functions/domain/designs/collectDesignFacts.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
 import { getDisclaimer } from '../../../functions/domain/page/disclaimer.js';
 import { strings } from '../../i18n/strings.js';
@@ -15,15 +18,17 @@ export function useDesignResources(scope) {
   const [brandKit] = useSingleton(BRAND_KIT);
   const initials = getInitials(profile.display_name);
   const disclaimer = getDisclaimer({ profile, page, scope });
-  const pageUrl = getPublishedUrl(page);
+  const isPagePromotable = canPromotePage({ profile, page, scope });
+  const pageUrl = isPagePromotable ? getPublishedUrl(page) : null;
   return useMemo(
     () => ({
       brandKit,
       initials,
       disclaimer,
       pageUrl,
+      isPagePromotable,
       qrCodeCaption: strings.designs.qrCodeCaption,
     }),
-    [brandKit, initials, disclaimer, pageUrl],
+    [brandKit, initials, disclaimer, pageUrl, isPagePromotable],
   );
 }

@@ -94,6 +94,7 @@ export const designs = {
     qrCode: 'QR code',
     qrCodeHint: 'It opens your public page.',
     qrCodeNeedsPrint: 'For cards and posters.',
+    qrCodeIsCampaign: 'Official designs don’t link to your campaign page.',
     qrCodeNeedsPage: 'Publish your page first.',
   },
   export: {

@@ -42,7 +42,9 @@ export default function TemplateGalleryScreen({ navigation, route }) {
     >
       <Column gap="xs">
         <DesignThumbnail design={design} width={width} />
-        <AppText variant="label">{design.title}</AppText>
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {design.title}
+        </AppText>
       </Column>
     </Touchable>
   );

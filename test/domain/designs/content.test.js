@@ -47,6 +47,22 @@ test('a template that asks for votes is a campaign design in the official scope 
   assert.equal(buildDesign('vote', { scope: 'official' }).scope, 'campaign');
 });
 
+test('an official design does not promote a campaign page', () => {
+  const page = {
+    ...PUBLIC_PAGE.defaults,
+    scope: 'campaign',
+    status: 'published',
+    published_url: 'https://example.org/p/priya',
+    headline: 'Four more years',
+  };
+  const { statement, website } = collectFacts({
+    profile: buildSampleProfile('both', now),
+    page,
+    scope: 'official',
+  });
+  assert.deepEqual([statement, website], ['', '']);
+});
+
 test('an empty profile fills every template without "undefined" or "null"', () => {
   for (const { id } of TEMPLATES) {
     const { layers } = buildDesign(id, { profile: PROFILE.defaults });

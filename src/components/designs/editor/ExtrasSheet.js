@@ -15,6 +15,12 @@ import { strings } from '../../../i18n/strings.js';
 
 const text = strings.designs.extras;
 
+function findQrCodeBlocker(isPrint, { isPagePromotable, pageUrl }) {
+  if (!isPrint) return text.qrCodeNeedsPrint;
+  if (!isPagePromotable) return text.qrCodeIsCampaign;
+  return pageUrl ? null : text.qrCodeNeedsPage;
+}
+
 function LayerToggle({ editor, layerId, title, hint, disabledReason }) {
   return (
     <ToggleItem
@@ -30,7 +36,7 @@ function LayerToggle({ editor, layerId, title, hint, disabledReason }) {
 export default function ExtrasSheet({ editor, resources, onClose }) {
   const { isPrint } = FORMATS[editor.design.format];
   const disclaimer = getLayer(editor.design, DISCLAIMER_LAYER_ID);
-  const qrCodeReason = isPrint ? !resources.pageUrl && text.qrCodeNeedsPage : text.qrCodeNeedsPrint;
+
   return (
     <BottomSheet
       title={text.title}
@@ -49,7 +55,7 @@ export default function ExtrasSheet({ editor, resources, onClose }) {
           layerId={QR_CODE_LAYER_ID}
           title={text.qrCode}
           hint={text.qrCodeHint}
-          disabledReason={qrCodeReason}
+          disabledReason={findQrCodeBlocker(isPrint, resources)}
         />
         <LayerToggle
           editor={editor}
