@@ -3,9 +3,12 @@ import { EVENTS } from '../../functions/domain/calendar/collections.js';
 import { DRAFTS } from '../../functions/domain/drafts/collections.js';
 import { AppError } from '../../functions/domain/errors.js';
 import { MAX_POSITION_COUNT, PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
+import { buildPageSnapshot } from '../../functions/domain/page/publication.js';
 import { fillField, openTab, pressControl } from '../../test/jest/interactions.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
+import { buildSampleProfile } from '../data/sample/profile.js';
 
+const NOW = new Date('2027-03-10T15:00:00Z');
 const buses = { id: 'buses', title: 'Night buses', text: 'Keep Route 12.' };
 const rents = { id: 'rents', title: 'Fair rents', text: '' };
 const checkPageSlug = ({ slug }) => ({ is_available: true, suggestion: slug });
@@ -72,6 +75,21 @@ test('the guide resumes at the first empty section', async () => {
   await pressControl('Continue setup');
 
   expect(await screen.findByText('What matters most?')).toBeVisible();
+});
+
+test('publishing from the guide returns to the Page tab', async () => {
+  const publishPage = () => ({ url: 'https://example.org/p/dana-reyes', version_id: 'v1' });
+  await openPageTab({
+    page: { bio: 'A nurse.', priorities: 'Buses.', positions: [buses] },
+    functions: { publishPage },
+  });
+  await pressControl('Continue setup');
+  await pressControl('Continue');
+  await pressControl('Review and publish');
+  await pressControl('Publish now');
+  await pressControl('Done');
+
+  expect(await screen.findByRole('heading', { name: 'Public page' })).toBeVisible();
 });
 
 test('positions are reordered with labelled buttons', async () => {
@@ -175,6 +193,34 @@ test('the review shows a free address when the suggested one is taken', async ()
   await pressControl('Publish');
 
   expect(await screen.findByRole('button', { name: /\/p\/dana-reyes-2/ })).toBeVisible();
+});
+
+test('a typed address is saved as its slug', async () => {
+  const changePageSlug = jest.fn(() => ({}));
+  await openPageTab({ functions: { changePageSlug } });
+  await pressControl('Layout and address');
+  await pressControl('Page address');
+  await fillField('The end of your address', 'José Núñez');
+  await pressControl('Use this address');
+
+  await screen.findByText('Address saved');
+  expect(changePageSlug).toHaveBeenCalledWith({ slug: 'jose-nunez' });
+});
+
+test('unpublished changes are counted offline', async () => {
+  const snapshot = buildPageSnapshot({ profile: buildSampleProfile('candidate', NOW), now: NOW });
+  const { network } = await openPageTab({
+    page: { status: 'published', published_version_id: 'v1', bio: 'A nurse.' },
+    functions: { getPublishedPage: () => ({ snapshot }) },
+    services: { clock: { now: () => NOW } },
+  });
+  await screen.findByText('1 change isn’t published yet');
+  network.emit(false);
+  await pressControl('Priorities');
+  await fillField('Your priorities', 'Safe streets');
+  await pressControl('Done');
+
+  expect(await screen.findByText('2 changes aren’t published yet')).toBeVisible();
 });
 
 test('the review explains a publication that the server refused', async () => {

@@ -53,3 +53,25 @@ test('a restored version stays private until it is published', async () => {
   await publishPage(services, 'Publish changes');
   expect(await fetchText(url)).toContain('First wording');
 });
+
+test('a public event is published without the other edits', async () => {
+  const { services } = await launchSignedInApp();
+  await openTab('Page');
+  const url = await publishPage(services, 'Publish');
+  await writePriorities('Unfinished thought');
+
+  await openTab('Reach');
+  await pressControl('Calendar', 'tab');
+  fireEvent.press((await screen.findAllByText('Add event'))[0]);
+  await fillField('Title', 'Bus rally');
+  await pressControl(/^Repeat/);
+  await pressControl(/^Every \w+day$/, 'radio');
+  fireEvent(await screen.findByLabelText('Show on my public page'), 'valueChange', true);
+  await pressControl('Save event');
+  await pressControl('Publish this change');
+  await screen.findByText('Your page is up to date');
+
+  const html = await fetchText(url);
+  expect(html).toContain('Bus rally');
+  expect(html).not.toContain('Unfinished thought');
+});

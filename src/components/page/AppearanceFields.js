@@ -35,11 +35,9 @@ function LayoutOption({ layout, theme, isSelected, onPress }) {
       <View style={[styles.thumbnail, { borderColor }]}>
         <LayoutThumbnail layout={layout} theme={theme} />
       </View>
-      <Row gap="xs" justify="center" wrap>
+      <Row gap="xs">
         {isSelected && <Icon name="checkmark-circle" color="primary" size={16} />}
-        <AppText variant="label" maxFontSizeMultiplier={1.2}>
-          {name}
-        </AppText>
+        <AppText variant="label">{name}</AppText>
       </Row>
     </Card>
   );
@@ -53,7 +51,7 @@ export default function AppearanceFields() {
   const theme = deriveBrandTheme(brandKit.colors);
   return (
     <>
-      <Row role="radiogroup" aria-label={texts.fields.layout} align="stretch">
+      <Row role="radiogroup" aria-label={texts.fields.layout} align="stretch" wrap>
         {PAGE_LAYOUTS.map((layout) => (
           <LayoutOption
             key={layout}
@@ -83,6 +81,12 @@ export default function AppearanceFields() {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, padding: 6, borderWidth: 2 },
-  thumbnail: { aspectRatio: 3 / 4, borderRadius: RADII.small, borderWidth: 1, overflow: 'hidden' },
+  option: { flexGrow: 1, alignItems: 'center', padding: 6, borderWidth: 2 },
+  thumbnail: {
+    width: 72,
+    height: 96,
+    borderRadius: RADII.small,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
 });

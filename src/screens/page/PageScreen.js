@@ -3,9 +3,9 @@ import CollectionBoundary from '../../components/common/CollectionBoundary.js';
 import ConnectionBanner from '../../components/common/ConnectionBanner.js';
 import ConflictBanner from '../../components/page/ConflictBanner.js';
 import PageGroupList from '../../components/page/PageGroupList.js';
-import PageMenu from '../../components/page/PageMenu.js';
 import PageSetupCard from '../../components/page/PageSetupCard.js';
 import PageStatusCard from '../../components/page/PageStatusCard.js';
+import PublicationActions from '../../components/page/PublicationActions.js';
 import Banner from '../../design/Banner.js';
 import Button from '../../design/Button.js';
 import Row from '../../design/Row.js';
@@ -57,7 +57,7 @@ function PageOverview({ navigation }) {
       )}
       {isSetupOffered && <PageSetupCard page={page} />}
       <PageGroupList page={page} changes={unpublishedChanges} />
-      <PageMenu isPublished={isPublished} />
+      <PublicationActions isPublished={isPublished} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import ListItem from '../../design/ListItem.js';
 import { strings } from '../../i18n/strings.js';
 import UnpublishSheet from './UnpublishSheet.js';
 
-export default function PageMenu({ isPublished }) {
+export default function PublicationActions({ isPublished }) {
   const navigation = useNavigation();
   const [isUnpublishing, setIsUnpublishing] = useState(false);
   return (
