@@ -6,7 +6,23 @@ import { buildJob } from '../../functions/handlers/campaigns/sendCampaign.js';
 import { computeAddressHash } from '../../functions/handlers/contacts/suppressions.js';
 import { getCollectionReference, queryRecords } from '../../functions/server/records.js';
 
-/** Gives each scheduled sample campaign its job, and each failure its delivery. */
+async function seedDeliveries(context, { profile, campaign, references }) {
+  const { recipients } = await loadAudience(context, profile, campaign);
+  const batch = context.firestore.batch();
+  recipients.forEach((contact, index) => {
+    const result =
+      index < campaign.sent_count
+        ? { status: 'sent', reason: null, attempt_count: 1 }
+        : { status: 'failed', reason: 'server_busy', attempt_count: 3 };
+    const reference = references.deliveries.doc(
+      computeAddressHash(context, profile.id, contact.email),
+    );
+    batch.set(reference, { ...result, contact_id: contact.id, due_at: null });
+  });
+  await batch.commit();
+}
+
+/** Gives the scheduled sample campaign its job, and the one that can be sent again its deliveries. */
 export async function seedReach(context, { profile, email }) {
   const campaigns = await queryRecords(
     CAMPAIGNS,
@@ -32,19 +48,6 @@ export async function seedReach(context, { profile, email }) {
         }),
       );
     }
-    if (campaign.failed_count === 0) continue;
-    const { recipients } = await loadAudience(context, profile, campaign);
-    for (const contact of recipients.slice(-campaign.failed_count)) {
-      const delivery = {
-        contact_id: contact.id,
-        status: 'failed',
-        reason: 'server_busy',
-        attempt_count: 3,
-        due_at: null,
-      };
-      await references.deliveries
-        .doc(computeAddressHash(context, profile.id, contact.email))
-        .set(delivery);
-    }
+    if (campaign.failed_count > 0) await seedDeliveries(context, { profile, campaign, references });
   }
 }

@@ -6,11 +6,11 @@ const MESSAGE_NOUN = '(texts?|txts?|messages?|msgs?|sms|spam)';
 const CONTACT_VERB = '(text|txt|messag|msg|contact|spamm?|bother|harass)(e|ing)?';
 
 const STOP_KEYWORD_PATTERN =
-  /^((i said|reply|no) )?((stop( ?all| it)?|s t o p|quit|end|revoke|opt ?out|cancel|unsub(scribe)?|remove|alto|baja|parar|arret) ?)+(to (opt out|end|quit|stop))?$/;
+  /^((i said|reply|no) )?((stop( ?all| it)?|s t o p|quit|end|revoke|opt ?out|cancel|unsub(scribe)?|remove|alto|baja|parar|arret) ?)+((to|2) ?(opt out|end|quit|stop))?$/;
 
 /** Wording that revokes consent wherever it stands in a clause. */
 const STOP_PHRASE_PATTERNS = [
-  `\\b(stop|quit|cease|dont|do not|never)( ever)? ${CONTACT_VERB}( (me|us|this|my|again|anymore)\\b|$)`,
+  `\\b(stop|quit|cease|dont|do not|never)( ever)?( (call|email)(ing)?( me)? (and|or))? ${CONTACT_VERB}( (me|us|this|my|again|anymore)\\b|$)`,
   `\\b(stop|quit) sending( (me|us|these|this)\\b|$)`,
   `\\b(stop|end|cancel|no more|dont want|do not want|no longer (want|wish)|dont send|do not send)( (to|get|receive|sending|with|me|the|these|those|your|all|any|more|anymore|further|political))* ${MESSAGE_NOUN}\\b`,
   '\\b(take|get) (me|us|my (number|name)|this number) off( of)?($|( \\w+){0,3} (lists?|texts)\\b)',
@@ -18,7 +18,7 @@ const STOP_PHRASE_PATTERNS = [
   '\\b(remove|delete|lose) (my|this) (phone )?number\\b',
   '\\bunsubscribe\\b|\\bopt (me|us) out\\b',
   `\\b(i|id|we) (want|would like|like|wish) to (opt ?out|be removed|stop)($| (of|from|getting|receiving)( \\w+){0,2} (lists?|${MESSAGE_NOUN})\\b)`,
-  '\\b(revoke|withdraw) (my )?consent\\b',
+  '\\b(revoke|withdraw) (my )?consent\\b|^i (dont|do not) consent$',
   '\\bleave me alone\\b|\\bwrong number$',
 ].map((source) => new RegExp(source));
 
@@ -31,6 +31,7 @@ function normalizeWords(text) {
 }
 
 function isStopClause(clause) {
+  if (/^(dont|do not|never) (stop|unsubscribe|remove|take)\b/.test(clause)) return false;
   return (
     STOP_KEYWORD_PATTERN.test(clause) ||
     STOP_PHRASE_PATTERNS.some((pattern) => pattern.test(clause))
@@ -46,7 +47,10 @@ export function parseSmsKeyword(text) {
   const plainText = normalizeForSearch((text ?? '').normalize('NFKC')).replace(/['\0\p{Cf}]/gu, '');
   const words = normalizeWords(plainText);
   const clauses = plainText.split(/[.,;!?\n]| [-–—] /).map(normalizeWords);
-  if ([words, ...clauses].some(isStopClause)) return 'stop';
+  // Capitals that set STOP apart from the rest mark it as the keyword.
+  const startsWithKeyword =
+    /^\s*STOP (I|[A-Z][a-z]+)\b/.test(text) && !/^stop (the|this|that|by)\b/.test(words);
+  if (startsWithKeyword || [words, ...clauses].some(isStopClause)) return 'stop';
   if (/^(start|yes|unstop|opt ?in|(re)?subscribe)$/.test(words)) return 'start';
   return /^(help|info)$/.test(words) ? 'help' : null;
 }

@@ -18,7 +18,7 @@ import { stopCampaign } from './stopCampaign.js';
 import { confirmPhoneCode, requestPhoneCode } from './testPhone.js';
 import { deliverCampaign } from './worker/deliverCampaign.js';
 
-const AUDIENCE_OPTIONS = { memory: '1GiB' };
+const AUDIENCE_OPTIONS = { memory: '1GiB', concurrency: 4 };
 
 const campaignSchema = z.object({ campaign_id: idSchema });
 const runSchema = campaignSchema.extend({ run_number: z.int().min(0) });

@@ -3,17 +3,12 @@ import { union } from 'es-toolkit/array';
 import { CONTACT_LISTS, CONTACTS, MAX_CONTACT_COUNT } from '../../domain/contacts/collections.js';
 import { mergeTags, normalizeName } from '../../domain/contacts/contactText.js';
 import { AppError } from '../../domain/errors.js';
-import {
-  buildCreateData,
-  buildUpdateData,
-  getCollectionReference,
-  parseRecord,
-} from '../../server/records.js';
+import { buildCreateData, buildUpdateData, getCollectionReference } from '../../server/records.js';
 import { addToList } from './addToList.js';
 import {
-  buildAddressQuery,
   countDocuments,
   getContactsReference,
+  lockContactsWithAddress,
   refreshConsentedCount,
 } from './contactQueries.js';
 import { buildOptOutData, getSuppressionReference } from './suppressions.js';
@@ -30,12 +25,8 @@ const SIGN_UP_LISTS = {
 };
 
 async function findMatchingContacts(context, transaction, { profileId, scope, email, phone }) {
-  async function queryContacts(channel, address) {
-    const { docs } = await transaction.get(
-      buildAddressQuery(context, { profileId, channel, address }),
-    );
-    return docs.map((snapshot) => parseRecord(CONTACTS, snapshot));
-  }
+  const queryContacts = (channel, address) =>
+    lockContactsWithAddress(context, transaction, { profileId, channel, address });
   const emailMatches = await queryContacts('email', email);
   if (emailMatches.length > 0 || !phone) return emailMatches;
   // The phone is unverified, so typing someone's number must not move them into another scope.
@@ -91,6 +82,7 @@ export async function addConfirmedSupporter(context, supporter) {
 
   const result = await firestore.runTransaction(async (transaction) => {
     const now = clock.now();
+    // Every sign-up locks its list first, so two for one address cannot both find no contact.
     const listSnapshots = await transaction.getAll(
       ...lists.map(({ id }) => listsReference.doc(id)),
     );

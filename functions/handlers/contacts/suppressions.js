@@ -3,8 +3,12 @@
 
 import { CHANNEL_FIELDS } from '../../domain/contacts/channels.js';
 import { computeKeyedHash } from '../../server/keyedHash.js';
-import { buildUpdateData, getProfileReference } from '../../server/records.js';
-import { buildAddressQuery, refreshConsentedCount } from './contactQueries.js';
+import { buildUpdateData, getProfileReference, readProfile } from '../../server/records.js';
+import {
+  getContactsReference,
+  lockContactsWithAddress,
+  refreshConsentedCount,
+} from './contactQueries.js';
 
 export function computeAddressHash({ config }, profileId, address) {
   return computeKeyedHash(config, 'address', profileId, address.toLowerCase()).slice(0, 32);
@@ -32,32 +36,37 @@ export function buildOptOutData(source, now) {
   return { opt_out_source: source, opted_out_at: source && now.toISOString() };
 }
 
-/** Sets the opt-out source to `resolveSource(storedSource)`. Resolves to whether that changed it. */
-async function updateOptOut(context, { profileId, channel, address }, resolveSource) {
-  const { firestore, clock } = context;
-  const reference = getSuppressionReference(context, profileId, address);
-  const { optOut } = CHANNEL_FIELDS[channel];
-  const isChanged = await firestore.runTransaction(async (transaction) => {
-    const [profile, suppression] = await transaction.getAll(
-      getProfileReference(firestore, profileId),
-      reference,
-    );
-    if (!profile.exists) return false;
-    const storedSource = suppression.get('opt_out_source') ?? null;
-    const source = resolveSource(storedSource);
-    if (source === null && storedSource === null) return false;
-    const { docs } = await transaction.get(
-      buildAddressQuery(context, { profileId, channel, address }),
-    );
-    const isOptedOut = source !== null;
-    for (const contact of docs.filter((snapshot) => snapshot.get(optOut) !== isOptedOut)) {
-      transaction.update(contact.ref, buildUpdateData(clock.now(), { [optOut]: isOptedOut }));
-    }
-    if (source === storedSource) return false;
-    transaction.set(reference, buildOptOutData(source, clock.now()), { merge: true });
-    return true;
+/** Copies the stored suppression's state to the opt-out flag of every contact with the address. */
+async function updateContactFlags(context, target, suppressionReference) {
+  const { optOut } = CHANNEL_FIELDS[target.channel];
+  const contactsReference = getContactsReference(context, target.profileId);
+  const changedCount = await context.firestore.runTransaction(async (transaction) => {
+    const isOptedOut = Boolean((await transaction.get(suppressionReference)).get('opt_out_source'));
+    const contacts = await lockContactsWithAddress(context, transaction, target);
+    const staleContacts = contacts.filter((contact) => contact[optOut] !== isOptedOut);
+    const data = buildUpdateData(context.clock.now(), { [optOut]: isOptedOut });
+    staleContacts.forEach(({ id }) => transaction.update(contactsReference.doc(id), data));
+    return staleContacts.length;
   });
-  if (isChanged) await refreshConsentedCount(context, profileId);
+  if (changedCount > 0) await refreshConsentedCount(context, target.profileId);
+}
+
+/**
+ * Sets the opt-out source to `resolveSource(storedSource)`, and resolves to whether that changed it.
+ * The suppression commits first and alone, because it is what stops a delivery.
+ */
+async function updateOptOut(context, target, resolveSource) {
+  const { firestore, clock } = context;
+  if ((await readProfile(firestore, target.profileId)) === null) return false;
+  const reference = getSuppressionReference(context, target.profileId, target.address);
+  const { source, isChanged } = await firestore.runTransaction(async (transaction) => {
+    const storedSource = (await transaction.get(reference)).get('opt_out_source') ?? null;
+    const newSource = resolveSource(storedSource);
+    if (newSource !== storedSource)
+      transaction.set(reference, buildOptOutData(newSource, clock.now()), { merge: true });
+    return { source: newSource, isChanged: newSource !== storedSource };
+  });
+  if (isChanged || source !== null) await updateContactFlags(context, target, reference);
   return isChanged;
 }
 

@@ -1,7 +1,10 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { MAX_UNPACKED_FILE_BYTES } from '../../domain/contacts/collections.js';
 import { AppError } from '../../domain/errors.js';
+
+const MAX_GRID_CELL_COUNT = 10_000_000;
+const FILLED_CELL_PATTERN = /\sr=["']([A-Z]+)(\d+)["'][^<>/]{0,200}>/g;
 
 /** Unpacks no more than each entry declares, so a false size cannot get past the limit either. */
 function unpackWithinLimit(bytes) {
@@ -20,11 +23,32 @@ function unpackWithinLimit(bytes) {
   });
 }
 
+/** The reader allocates every cell up to a sheet's last one, so one distant cell would exhaust memory. */
+function requireBoundedGrid(name, bytes) {
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const [, letters, digits] of strFromU8(bytes).matchAll(FILLED_CELL_PATTERN)) {
+    rowCount = Math.max(rowCount, Number(digits));
+    columnCount = Math.max(
+      columnCount,
+      [...letters].reduce((number, letter) => 26 * number + letter.charCodeAt(0) - 64, 0),
+    );
+  }
+  if (rowCount * columnCount > MAX_GRID_CELL_COUNT) {
+    throw new AppError(
+      'contact_file_unpacked_too_large',
+      `${name} spans ${rowCount} rows and ${columnCount} columns`,
+    );
+  }
+}
+
 const formatCell = (value) => (value instanceof Date ? value.toISOString() : String(value ?? ''));
 
 /** Resolves to `[{ name, table }]`, one entry a sheet, in which every cell is text. */
 export async function readWorkbook(bytes) {
-  const archive = Buffer.from(zipSync(unpackWithinLimit(bytes), { level: 0 }));
+  const files = unpackWithinLimit(bytes);
+  Object.entries(files).forEach(([name, content]) => requireBoundedGrid(name, content));
+  const archive = Buffer.from(zipSync(files, { level: 0 }));
   const sheets = await readExcelFile(archive);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,

@@ -13,7 +13,7 @@ export async function captureScreens({
   await pressControl(/^What I heard/);
   await captureScreen('02-report');
   await pressControl('Failed: 2');
-  await waitForText('Still busy');
+  await waitForText('still busy');
   await captureScreen('03-failures');
   await pressControl('Back');
   await pressControl('Back');

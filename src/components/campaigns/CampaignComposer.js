@@ -54,9 +54,10 @@ export default function CampaignComposer({ campaign, isStored, storeCampaign, up
     navigation.navigate('CampaignPreview', { campaignId: campaign.id });
   }
 
-  const reviewAction = useAsyncAction(async () =>
-    setReview(await callWithCampaign('reviewCampaign')),
-  );
+  const reviewAction = useAsyncAction(async () => {
+    showSnackbar(null);
+    setReview(await callWithCampaign('reviewCampaign'));
+  });
   const testAction = useAsyncAction(async () => {
     const { address } = await callWithCampaign('sendTestMessage');
     showSnackbar({ message: text.test.sent(address) });

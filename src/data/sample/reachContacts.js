@@ -1,9 +1,8 @@
 import { normalizeForSearch } from '../../../functions/domain/text.js';
 import { DAY_MS } from '../../../functions/domain/time.js';
 
-// The lengths share no factor, so every pairing below CONTACT_COUNT is distinct.
 const FIRST_NAMES =
-  'Aisha Andre Beatriz Ben Carmen Caleb Dolores Devon Elena Felix Grace Hassan Inès Jamal June Kenji Lucía Miles Nadia Omar Paula Quinn Renée Sam Tessa Uri Vera Walt Ximena Yusuf Zoë Alice Bruno Clara Dev Edith Farah Gus Hana Ivan Joan Kofi Lena Mateo Nell Oscar Pia'.split(
+  'Aisha Andre Beatriz Ben Carmen Caleb Dolores Devon Elena Felix Grace Hassan Inès Jamal June Kenji Lucía Miles Nadia Omar Paula Quinn Renée Sam Tessa Uri Vera Walt Ximena Yusuf Zoë Alice Bruno Clara Dev Edith Farah Gus Hana Ivan Joan Kofi Lena Mateo Nell Oscar Pia Adrian Amara Arturo Bao Bernice Camille Carl Chidi Daniela Desmond Eli Emeka Esther Fatima Frank Gabriel Gloria Harold Hiro Imani Isaac Javier Josie Karim Keisha Leo Lorraine Malik Maya Mei Nico Noor Olga Pedro Rafael Ravi Ruth Sofia Stan Tariq Thea Victor Wendy Xavier Yara Zach Ann'.split(
     ' ',
   );
 const LAST_NAMES =
@@ -13,12 +12,11 @@ const LAST_NAMES =
 const TAG_INTERVALS = { Volunteer: 2, 'Yard sign': 5, Transit: 4, Eastside: 3 };
 const OFFICE_TAG_INTERVALS = { 'Block captain': 2, Parks: 5, Transit: 4, Eastside: 3 };
 const CONSENT_SOURCES = ['page', 'paper_form', 'in_person'];
-const CONTACT_COUNT = 94;
 
 /** @param getScope Returns the scope of the contact at an index. */
 export function buildSampleContacts(now, getScope) {
-  return Array.from({ length: CONTACT_COUNT }, (_, index) => {
-    const name = `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`;
+  return FIRST_NAMES.map((firstName, index) => {
+    const name = `${firstName} ${LAST_NAMES[index % LAST_NAMES.length]}`;
     const isEvery = (interval) => index % interval === interval - 1;
     const scope = getScope(index);
     const tagIntervals = Object.entries(

@@ -31,7 +31,7 @@ const SHARED_REASONS = {
   stopped: 'You stopped the campaign',
   sender_rejected: 'Rostrum’s sender was refused. Contact support',
   message_rejected: 'The message was refused',
-  server_busy: 'Still busy after 3 tries',
+  server_busy: 'Server still busy after 3 tries',
   server_unreachable: 'No connection after 3 tries',
   connection_lost: 'The connection dropped mid-send',
   interrupted: 'Sending was interrupted',

@@ -12,8 +12,9 @@ export function trackConsentedCount(workspace) {
 
   function updateCount() {
     const { status, isPulled } = contacts.state.getState();
-    // Before the first pull, this device knows only the contacts that it created.
-    const hasAllContacts = status === 'ready' && (isPulled || contacts.getCursor() !== null);
+    // A count taken in mid-pull, or before any pull, would replace the server's with a lower one.
+    const hasOfflineCopy = !workspace.status.getState().isOnline && contacts.getCursor() !== null;
+    const hasAllContacts = status === 'ready' && (isPulled || hasOfflineCopy);
     if (!hasAllContacts || summaries.state.getState().status !== 'ready') return;
     const count = contacts.getRecords().filter(hasAnyConsent).length;
     if (count !== (summaries.getRecord(SINGLETON_ID)?.consented_count ?? 0)) {

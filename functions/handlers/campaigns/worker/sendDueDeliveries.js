@@ -69,13 +69,17 @@ export async function sendDueDeliveries(context, lease, profile) {
     );
   }
 
-  const recordAndClaim = (candidates) =>
-    claimDeliveries(context, lease, {
+  async function recordAndClaim(candidates) {
+    const results = [...unrecordedResults];
+    const claimResult = await claimDeliveries(context, lease, {
       profile,
       candidates,
-      results: unrecordedResults.splice(0),
+      results,
       progress: takeProgress(),
     });
+    unrecordedResults.splice(0, results.length);
+    return claimResult;
+  }
 
   try {
     while (queue.length > 0 && canContinue()) {
@@ -92,6 +96,7 @@ export async function sendDueDeliveries(context, lease, profile) {
   } finally {
     await Promise.all(activeSends);
     sender.close();
+    // Also after a failed claim, so that known results do not become unconfirmed.
+    await recordAndClaim([]);
   }
-  await recordAndClaim([]);
 }

@@ -13,11 +13,7 @@ export const importFile = {
   introTitle: 'Bring the list you already have',
   introMessage:
     'Use a CSV, Excel or vCard file, such as an export from Google, Outlook, Mailchimp, NationBuilder or NGP VAN.',
-  introPoints: [
-    'You see a preview before anything is added',
-    'Nobody is added twice',
-    'People who unsubscribed stay unsubscribed',
-  ],
+  introPoints: ['You see a preview first', 'Nobody is added twice', 'Unsubscribes are kept'],
   chooseFile: 'Choose a file',
   changeFile: 'Change',
   reading: 'Reading your file',

@@ -1,0 +1,205 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { pick } from 'es-toolkit/object';
+import { RETRY_DELAYS_MS } from '../../../functions/domain/campaigns/deliveryStatus.js';
+import { CONTACTS } from '../../../functions/domain/contacts/collections.js';
+import { HOUR_MS } from '../../../functions/domain/time.js';
+import { buildContact, buildContacts } from '../../support/buildContacts.js';
+import { createSmtpError, startReachServer } from '../../support/createReachServer.js';
+
+/** SMTP options that answer RCPT TO with `getResponseCode(address)`, or accept when that is falsy. */
+function buildRcptOptions(getResponseCode) {
+  return {
+    onRcptTo({ address }, session, callback) {
+      const responseCode = getResponseCode(address);
+      callback(responseCode ? createSmtpError(responseCode) : null);
+    },
+  };
+}
+
+async function assertCampaign(account, expected) {
+  assert.deepEqual(pick(await account.readCampaign(), Object.keys(expected)), expected);
+}
+
+test('sends one message to each distinct consenting address', async (t) => {
+  const server = await startReachServer(t);
+  const account = await server.sendCampaign({
+    contacts: [
+      ...buildContacts(2),
+      buildContact(2, { unsubscribed_email: true }),
+      buildContact(3, { email_consent: false }),
+      buildContact(4, { email: 'person0@example.org' }),
+    ],
+  });
+  assert.deepEqual(server.listRecipients(), ['person0@example.org', 'person1@example.org']);
+  await assertCampaign(account, { status: 'sent', recipient_count: 2, sent_count: 2 });
+});
+
+test('an email has the greeting, the footer, Reply-To and one-click headers', async (t) => {
+  const server = await startReachServer(t);
+  const account = await server.sendCampaign({ contacts: buildContacts(1) });
+  const [{ text, html, from, replyTo, headerLines }] = server.smtp.messages;
+  const [unsubscribeUrl] = text.match(/http\S+/);
+  for (const expected of ['Hi Renée,', 'Paid for by', 'PO Box 312', unsubscribeUrl]) {
+    assert.ok(text.includes(expected) && html.includes(expected), expected);
+  }
+  assert.deepEqual(from.value, [{ name: 'Dana Reyes', address: 'rostrum@example.org' }]);
+  assert.equal(replyTo.text, account.email);
+  assert.deepEqual(
+    headerLines.filter(({ key }) => key.startsWith('list-')).map(({ line }) => line),
+    [`List-Unsubscribe: <${unsubscribeUrl}>`, 'List-Unsubscribe-Post: List-Unsubscribe=One-Click'],
+  );
+});
+
+test('a line break in a name or a subject adds no header', async (t) => {
+  const server = await startReachServer(t);
+  const suffix = '\r\nBcc: other@example.org';
+  await server.sendCampaign({
+    contacts: [buildContact(0, { name: `Ann${suffix}` })],
+    campaign: { subject: `Hi {first_name}${suffix}` },
+    profile: { display_name: `Dana${suffix}` },
+  });
+  assert.deepEqual(server.listRecipients(), ['person0@example.org']);
+  assert.equal(server.smtp.messages[0].headers.has('bcc'), false);
+});
+
+test('a stored email that lists two addresses reaches neither', async (t) => {
+  const server = await startReachServer(t);
+  await server.sendCampaign({
+    contacts: [buildContact(0, { email: 'a@example.org, b@example.org' })],
+  });
+  assert.deepEqual(server.listRecipients(), []);
+});
+
+test('repeated send requests deliver once', async (t) => {
+  const server = await startReachServer(t);
+  const account = await server.createReachAccount({ contacts: buildContacts(3) });
+  const review = await account.callFunction('reviewCampaign');
+  await Promise.all([1, 2].map(() => account.callFunction('sendCampaign', review)));
+  await server.runTasks();
+  await account.callFunction('sendCampaign', review);
+  await server.runAfter(HOUR_MS);
+  assert.equal(server.smtp.messages.length, 3);
+});
+
+test('refuses a campaign that changed after its review', async (t) => {
+  const server = await startReachServer(t);
+  const account = await server.createReachAccount({ contacts: buildContacts(1) });
+  const review = await account.callFunction('reviewCampaign');
+  await account.references.campaign.update({ body: 'Another text' });
+  await assert.rejects(account.callFunction('sendCampaign', review), { code: 'campaign_changed' });
+});
+
+test('refuses an empty list', async (t) => {
+  const server = await startReachServer(t);
+  await assert.rejects(
+    server.sendCampaign(),
+    ({ details }) => details.blocker.code === 'list_empty',
+  );
+});
+
+test('retries a 4xx twice, each time after its delay', async (t) => {
+  let attemptCount = 0;
+  const smtpOptions = buildRcptOptions(() => {
+    attemptCount += 1;
+    return 451;
+  });
+  const server = await startReachServer(t, { smtpOptions });
+  await server.sendCampaign({ contacts: buildContacts(1) });
+  const attemptCounts = [];
+  for (const delayMs of [RETRY_DELAYS_MS[0] - 1, 1, RETRY_DELAYS_MS[1] - 1, 1, HOUR_MS]) {
+    await server.runAfter(delayMs);
+    attemptCounts.push(attemptCount);
+  }
+  assert.deepEqual(attemptCounts, [1, 2, 2, 3, 3]);
+});
+
+test('stays sending while an unreachable server has retries left', async (t) => {
+  const server = await startReachServer(t, {
+    smtpOptions: { onConnect: (session, callback) => callback(createSmtpError(421)) },
+  });
+  const account = await server.sendCampaign({ contacts: buildContacts(2) });
+  await assertCampaign(account, { status: 'sending', failed_count: 0, unconfirmed_count: 0 });
+});
+
+for (const [reason, changes] of Object.entries({
+  no_consent: { email_consent: false },
+  other_scope: { scopes: ['official'] },
+  address_changed: { email: 'new@example.org' },
+  deleted: { is_deleted: true },
+})) {
+  test(`skips a queued delivery with reason ${reason}`, async (t) => {
+    const server = await startReachServer(t, { smtpOptions: buildRcptOptions(() => 451) });
+    const account = await server.sendCampaign({ contacts: buildContacts(1) });
+    await account.writeRecords(CONTACTS, [buildContact(0, changes)]);
+    await server.runAfter(HOUR_MS);
+    const { deliveries } = await account.callFunction('listDeliveries', {
+      delivery_status: 'skipped',
+    });
+    assert.deepEqual(
+      deliveries.map((delivery) => delivery.reason),
+      [reason],
+    );
+  });
+}
+
+test('fails the campaign, and tells the owner, when over half of the messages fail', async (t) => {
+  const server = await startReachServer(t, {
+    smtpOptions: buildRcptOptions((address) => address !== 'person0@example.org' && 550),
+  });
+  const account = await server.sendCampaign({ contacts: buildContacts(3) });
+  await assertCampaign(account, { status: 'failed', sent_count: 1, failed_count: 2 });
+  assert.deepEqual(
+    server.pushes.map(({ body }) => body),
+    ['Sent to 1 of 3. 2 failed.'],
+  );
+});
+
+test('resends to the failed recipients alone', async (t) => {
+  const refusedAddresses = new Set(['person1@example.org']);
+  const server = await startReachServer(t, {
+    smtpOptions: buildRcptOptions((address) => refusedAddresses.has(address) && 550),
+  });
+  const account = await server.sendCampaign({ contacts: buildContacts(2) });
+  refusedAddresses.clear();
+  await account.callFunction('resendCampaign', { run_number: 1, delivery_status: 'failed' });
+  await server.runTasks();
+  assert.deepEqual(server.listRecipients(), ['person0@example.org', 'person1@example.org']);
+  await assertCampaign(account, { status: 'sent', sent_count: 2, failed_count: 0 });
+});
+
+test('a stop in mid-send leaves the remaining recipients unsent', async (t) => {
+  let stopRequest = null;
+  function onRcptTo(address, session, callback) {
+    stopRequest ??= account.callFunction('stopCampaign');
+    stopRequest.then(() => callback());
+  }
+  const server = await startReachServer(t, { smtpOptions: { onRcptTo } });
+  const account = await server.createReachAccount({ contacts: buildContacts(60) });
+  await account.confirmSend();
+  await server.runTasks();
+  const sentCount = server.smtp.messages.length;
+  assert.ok(sentCount < 60);
+  await assertCampaign(account, {
+    is_stopped: true,
+    sent_count: sentCount,
+    stopped_count: 60 - sentCount,
+  });
+});
+
+test('counts earlier campaigns against the daily limit', async (t) => {
+  const server = await startReachServer(t);
+  const account = await server.sendCampaign({
+    contacts: buildContacts(2),
+    profile: { daily_email_limit: 3 },
+  });
+  await account.references.campaign.update({ status: 'draft' });
+  await assert.rejects(account.confirmSend(), { code: 'daily_limit_reached' });
+});
+
+test("a test goes to the account's own address, whatever the request names", async (t) => {
+  const server = await startReachServer(t);
+  const account = await server.createReachAccount({ contacts: buildContacts(2) });
+  await account.callFunction('sendTestMessage', { email: 'other@example.org' });
+  assert.deepEqual(server.listRecipients(), [account.email]);
+});
