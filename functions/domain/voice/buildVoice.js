@@ -14,6 +14,8 @@ export const measureSample = memoize((sample) => measureText(sample.text), {
   cache: new WeakMap(),
 });
 
+const filterByKind = (samples, kind) => samples.filter((sample) => sample.kind === kind);
+
 export function sortSamples(samples) {
   return orderBy(samples, ['created_at', 'id'], ['desc', 'asc']);
 }
@@ -28,7 +30,7 @@ export function buildStyleProfiles(samples) {
   const sortedSamples = sortSamples(samples);
   const getCombinedProfile = once(() => buildProfileFromSamples(sortedSamples));
   const entries = SAMPLE_KINDS.map((kind) => {
-    const kindSamples = sortedSamples.filter((sample) => sample.kind === kind);
+    const kindSamples = filterByKind(sortedSamples, kind);
     const hasOwnProfile =
       kindSamples.length >= MIN_SAMPLES_BY_KIND[kind] && kindSamples.length < samples.length;
     return [kind, hasOwnProfile ? buildProfileFromSamples(kindSamples) : getCombinedProfile()];
@@ -56,10 +58,13 @@ export function buildVoice({
 }
 
 /** Returns the traits of `sampleKind` that the user has not switched off or overruled. */
-export function listActiveTraits({ styleProfiles, settings, rules }, sampleKind) {
+export function listActiveTraits({ samples, styleProfiles, settings, rules }, sampleKind) {
+  // Until long texts have their own profile they borrow that of posts, without its marks.
+  const isBorrowed =
+    sampleKind === 'long' && filterByKind(samples, 'long').length < MIN_SAMPLES_BY_KIND.long;
   const overruledTypes = [
-    ...(settings.emoji_policy === 'never' ? ['emoji', 'frequent_emoji'] : []),
-    ...(settings.hashtag_policy === 'never' ? ['hashtags', 'frequent_hashtag'] : []),
+    ...(isBorrowed || settings.emoji_policy === 'never' ? ['emoji', 'frequent_emoji'] : []),
+    ...(isBorrowed || settings.hashtag_policy === 'never' ? ['hashtags', 'frequent_hashtag'] : []),
     ...(settings.exclamation_policy === 'never' ? ['exclamations'] : []),
     ...(settings.sign_off.trim() && sampleKind === 'post' ? ['closing'] : []),
   ];

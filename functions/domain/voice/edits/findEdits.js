@@ -1,6 +1,6 @@
 // An edit is `{ id, type, phrase?, replacement?, example? }`. Equal edits have equal ids.
 
-import { uniqBy } from 'es-toolkit/array';
+import { intersection, uniqBy } from 'es-toolkit/array';
 import { MAX_PHRASE_LENGTH, MAX_SIGN_OFF_LENGTH } from '../collections.js';
 import { findMarkRanges, MARKS } from '../rules/markViolations.js';
 import { findPhraseRanges } from '../rules/protectedRanges.js';
@@ -10,7 +10,7 @@ import { isFactWord } from './wordClasses.js';
 
 const MAX_SHORTENED_SHARE = 0.75;
 const MAX_SIGN_OFF_WORD_COUNT = 8;
-const DISCLAIMER_PATTERN = /\b(?:paid for|promoted|authori[sz]ed|published) by\b/i;
+const MAX_REUSED_WORD_SHARE = 0.4;
 
 const containsPhrase = (text, phrase) => findPhraseRanges(text, phrase).length > 0;
 const containsMark = (text, type) => findMarkRanges(text, type).length > 0;
@@ -27,25 +27,30 @@ function findShortening({ kind, model_body, body }) {
   return [{ type: kind === 'post' ? 'short_posts' : 'short_texts', wordCount }];
 }
 
+/** A closing that reuses the words of the model's last sentence is an edit of that sentence. */
+function isNewSignOff(closing, modelText, language) {
+  const listWords = (text) => extractWords(normalizePhrase(text));
+  const words = listWords(closing);
+  const modelWords = splitSentences(modelText)
+    .map(listWords)
+    .findLast((list) => list.length > 0);
+  return (
+    closing.length <= MAX_SIGN_OFF_LENGTH &&
+    words.length <= MAX_SIGN_OFF_WORD_COUNT &&
+    splitSentences(closing).every((sentence) => !modelText.includes(sentence)) &&
+    intersection(words, modelWords ?? []).length <= MAX_REUSED_WORD_SHARE * words.length &&
+    // A bare number stays allowed, as in "Ward 3".
+    !words.some((word) => /\D/.test(word) && isFactWord(word, language))
+  );
+}
+
 function findAddedSignOff({ kind, model_body, body }, language) {
   if (kind !== 'post') return [];
-  const lines = body
-    .split('\n')
-    .filter((line) => /\S/.test(line) && !DISCLAIMER_PATTERN.test(line));
-  const lastLine = lines.at(-1)?.trim() ?? '';
-  const sentences = splitSentences(lastLine);
-  const lastKeptIndex = sentences.findLastIndex(
-    (sentence) => model_body.includes(sentence) || countWords(sentence) > MAX_SIGN_OFF_WORD_COUNT,
+  const lastLine = body.trim().split('\n').at(-1).trim();
+  const phrase = [lastLine, splitSentences(lastLine).at(-1)].find((closing) =>
+    isNewSignOff(closing, model_body, language),
   );
-  // A wholly new last line is the sign-off; otherwise only a new last sentence is.
-  const phrase = lastKeptIndex === -1 && lines.length > 1 ? lastLine : sentences.at(-1);
-  const isSignOff =
-    lastKeptIndex < sentences.length - 1 &&
-    phrase.length <= MAX_SIGN_OFF_LENGTH &&
-    !extractWords(normalizePhrase(phrase)).some(
-      (word) => /\D/.test(word) && isFactWord(word, language),
-    );
-  return isSignOff ? [{ type: 'sign_off', phrase }] : [];
+  return phrase ? [{ type: 'sign_off', phrase }] : [];
 }
 
 /** Returns the distinct edits that turned `draft.model_body` into `draft.body`. */

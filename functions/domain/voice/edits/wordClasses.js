@@ -8,8 +8,9 @@ const FACT_WORDS = parseWordList(
   'today tonight tomorrow yesterday morning afternoon evening noon midnight next last pm ' +
     'day days week weeks weekend month months year years hour hours minutes ' +
     'spring summer fall autumn winter north south east west percent half dozen ' +
-    'one two three four five six seven eight nine ten eleven twelve fifteen twenty thirty forty ' +
-    'fifty hundred hundreds thousand thousands million millions billion first second third ' +
+    'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen ' +
+    'sixteen seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety ' +
+    'hundred hundreds thousand thousands million millions billion first second third ' +
     "hoy mañana ayer aujourd'hui demain hier heute morgen gestern hoje amanhã ontem oggi domani",
 );
 

@@ -1,5 +1,6 @@
 // Recognises model output, so that the assistant never learns from itself.
 
+import { uniq } from 'es-toolkit/array';
 import { extractWords, listNgrams, normalizePhrase } from '../tokenize.js';
 
 // Reached by changing about every fifth word, or by writing half of the text anew.
@@ -12,11 +13,9 @@ function listWordNgrams(text) {
 }
 
 /** Returns the texts in `draft` that the model wrote. */
-export function listModelTexts(draft) {
-  const adaptedTexts = draft.variants
-    .filter((variant) => !variant.is_edited && variant.text !== draft.body)
-    .map(({ text }) => text);
-  return draft.model_body === null ? [] : [draft.model_body, ...adaptedTexts];
+export function listModelTexts({ model_body, history }) {
+  const modelEntries = history.filter(({ origin }) => origin !== 'edit');
+  return uniq([model_body, ...modelEntries.map(({ text }) => text)]).filter(Boolean);
 }
 
 /** Returns `isModelOutput(text)`: whether most of the wording of `text` is in `modelTexts`. */
@@ -32,5 +31,5 @@ export function createModelOutputTest(modelTexts) {
 
 /** Returns whether the user wrote the body of `draft`, or substantially edited it. */
 export function isWrittenByUser(draft) {
-  return draft.model_body === null || !createModelOutputTest([draft.model_body])(draft.body);
+  return !createModelOutputTest(listModelTexts(draft))(draft.body);
 }

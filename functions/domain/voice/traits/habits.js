@@ -7,8 +7,9 @@ import { mean } from 'es-toolkit/math';
 const MAX_SHORT_SENTENCE_WORDS = 12;
 const MIN_LONG_SENTENCE_WORDS = 21;
 const MIN_RHYTHM_SENTENCES = 3;
-const MIN_VARIED_LENGTH_RATIO = 3;
-const MAX_EVEN_LENGTH_RATIO = 1.7;
+// Bounds on the coefficient of variation of sentence lengths.
+const MIN_VARIED_VARIATION = 0.5;
+const MAX_EVEN_VARIATION = 0.25;
 
 const USUAL = { minCount: 3, minShare: 0.7 };
 const FREQUENT = { minCount: 3, minShare: 0.4 };
@@ -19,11 +20,13 @@ const compareCounts = (count, otherCount) => (count === otherCount ? null : coun
 const createPatternTest = (pattern) => (measurement) => pattern.test(measurement.prose);
 const hasExclamation = createPatternTest(/[!！]/);
 
-function createRhythmTest(testRatio) {
-  return ({ sentenceLengths }) =>
-    sentenceLengths.length < MIN_RHYTHM_SENTENCES
-      ? null
-      : testRatio(Math.max(...sentenceLengths) / Math.min(...sentenceLengths));
+function createRhythmTest(testVariation) {
+  return ({ sentenceLengths }) => {
+    if (sentenceLengths.length < MIN_RHYTHM_SENTENCES) return null;
+    const meanLength = mean(sentenceLengths);
+    const variance = mean(sentenceLengths.map((length) => (length - meanLength) ** 2));
+    return testVariation(Math.sqrt(variance) / meanLength);
+  };
 }
 
 function createEnglishTest(name, otherName) {
@@ -41,9 +44,12 @@ export const HABITS = {
   },
   varied_rhythm: {
     ...USUAL,
-    testText: createRhythmTest((ratio) => ratio >= MIN_VARIED_LENGTH_RATIO),
+    testText: createRhythmTest((variation) => variation >= MIN_VARIED_VARIATION),
   },
-  even_rhythm: { ...USUAL, testText: createRhythmTest((ratio) => ratio <= MAX_EVEN_LENGTH_RATIO) },
+  even_rhythm: {
+    ...USUAL,
+    testText: createRhythmTest((variation) => variation <= MAX_EVEN_VARIATION),
+  },
   first_person_plural: {
     ...USUAL,
     testText: ({ pluralCount, singularCount }) => compareCounts(pluralCount, singularCount),
