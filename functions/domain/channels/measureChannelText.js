@@ -18,15 +18,22 @@ export const CHANNEL_LIMITS = {
   sms: MAX_SMS_SEGMENTS * SMS_ENCODINGS['GSM-7'].concatenatedSegmentUnits,
 };
 
+// SegmentedMessage takes quadratic time. Past this length, far over the limit, counts are estimates.
+const MAX_SEGMENTED_LENGTH = 1600;
+
 function measureSms(text) {
-  const message = new SegmentedMessage(text);
+  const message = new SegmentedMessage(text.slice(0, MAX_SEGMENTED_LENGTH));
   const { unitBits, concatenatedSegmentUnits } = SMS_ENCODINGS[message.encodingName];
+  const excessLength = Math.max(0, text.length - MAX_SEGMENTED_LENGTH);
+  const length = message.messageSize / unitBits + excessLength;
+  const segmentCount =
+    excessLength > 0 ? Math.ceil(length / concatenatedSegmentUnits) : message.segmentsCount;
   return {
-    length: message.messageSize / unitBits,
+    length,
     limit: MAX_SMS_SEGMENTS * concatenatedSegmentUnits,
     // Not length > limit: a two-unit character that does not fit moves whole to the next segment.
-    isOverLimit: message.segmentsCount > MAX_SMS_SEGMENTS,
-    segmentCount: text === '' ? 0 : message.segmentsCount,
+    isOverLimit: segmentCount > MAX_SMS_SEGMENTS,
+    segmentCount: text === '' ? 0 : segmentCount,
     encoding: message.encodingName,
   };
 }

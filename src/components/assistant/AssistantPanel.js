@@ -51,14 +51,21 @@ export default function AssistantPanel({ assistant, marks, canCheckTypedClaims =
           onUndo={() => assistant.restoreEntry(previousEntry.id)}
         />
       )}
-      <FactCheckList assistant={assistant} marks={marks} />
+      <FactCheckList
+        marks={marks}
+        onConfirm={assistant.confirmClaim}
+        onFill={assistant.fillPlaceholder}
+      />
       <StyleMatchCard
         text={document.body}
         kind={brief.kind}
         sampleKind={TEXT_KINDS[brief.kind].sampleKind}
         onChangeText={assistant.setBody}
       />
-      <RewriteBar assistant={assistant} />
+      <RewriteBar
+        isRunning={assistant.paidRequest.isRunning}
+        onRewrite={assistant.requestRewrite}
+      />
       {(canCheckTypedClaims || document.model_body !== null) && (
         <Row wrap gap="none" justify="center">
           {canCheckTypedClaims && (

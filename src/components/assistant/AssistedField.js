@@ -7,7 +7,6 @@ import AssistantPanel from './AssistantPanel.js';
 import AssistantStatus from './AssistantStatus.js';
 import DraftFieldButton from './DraftFieldButton.js';
 import VersionToolbar from './VersionToolbar.js';
-import { buildHighlights } from './buildHighlights.js';
 
 /**
  * A multi-line field with the whole assistant: drafting, versions, rewrites, history and fact check.
@@ -21,11 +20,11 @@ import { buildHighlights } from './buildHighlights.js';
 export default function AssistedField(props) {
   const { targetKey, kind, scope, brief, sourceText, ...fieldProps } = props;
   const assistant = useFieldAssistant(props);
-  const marks = useMarks(assistant);
+  const { marks, highlights } = useMarks(assistant);
   return (
     <Column key={targetKey}>
       <Column gap="none">
-        <TextField multiline minLines={4} highlights={buildHighlights(marks)} {...fieldProps} />
+        <TextField multiline minLines={4} highlights={highlights} {...fieldProps} />
         {assistant.document.history.length > 0 && <VersionToolbar assistant={assistant} />}
       </Column>
       <AssistantStatus assistant={assistant} />

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { truncateText } from '../../../functions/domain/text.js';
 import Banner from '../../design/Banner.js';
 import Button from '../../design/Button.js';
@@ -18,7 +18,7 @@ function describeMark({ type, excerpt }) {
 }
 
 /** One line for each distinct mark, with the action that clears it. */
-export default function FactCheckList({ assistant, marks, isInitiallyExpanded = false }) {
+function FactCheckList({ marks, onConfirm, onFill, isInitiallyExpanded = false }) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [openPlaceholder, setOpenPlaceholder] = useState(null);
   const distinctMarks = uniqBy(marks, (mark) => mark.text);
@@ -35,7 +35,7 @@ export default function FactCheckList({ assistant, marks, isInitiallyExpanded = 
         onAction: () => setOpenPlaceholder(mark.text),
       };
     }
-    return { actionLabel: text.confirm, onAction: () => assistant.confirmClaim(mark.text) };
+    return { actionLabel: text.confirm, onAction: () => onConfirm(mark.text) };
   }
 
   return (
@@ -54,10 +54,12 @@ export default function FactCheckList({ assistant, marks, isInitiallyExpanded = 
       {openPlaceholder && (
         <PlaceholderSheet
           placeholder={openPlaceholder}
-          onSubmit={(value) => assistant.fillPlaceholder(openPlaceholder, value)}
+          onSubmit={(value) => onFill(openPlaceholder, value)}
           onClose={() => setOpenPlaceholder(null)}
         />
       )}
     </Column>
   );
 }
+
+export default memo(FactCheckList);

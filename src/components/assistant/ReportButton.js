@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import {
   MAX_REPORT_COMMENT_LENGTH,
   REPORT_REASONS,
@@ -19,7 +19,7 @@ import GuardedButton from '../common/GuardedButton.js';
 const text = strings.assistant.report;
 
 /** Sends `modelText` to the operator, with a reason. */
-export default function ReportButton({ kind, modelText }) {
+function ReportButton({ kind, modelText }) {
   const workspace = useWorkspace();
   const showSnackbar = useSnackbar();
   const [isOpen, setIsOpen] = useState(false);
@@ -78,3 +78,5 @@ export default function ReportButton({ kind, modelText }) {
     </>
   );
 }
+
+export default memo(ReportButton);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { MAX_INSTRUCTION_LENGTH, REWRITES } from '../../../functions/domain/assistant/rewrites.js';
 import { isBlank } from '../../../functions/domain/text.js';
 import { getLanguageOptions } from '../../data/localeOptions.js';
@@ -17,17 +17,16 @@ import PaidActionSheet from './PaidActionSheet.js';
 const text = strings.assistant.rewrite;
 const REWRITES_WITH_INPUT = ['translate', 'custom'];
 
-export default function RewriteBar({ assistant }) {
+function RewriteBar({ isRunning, onRewrite }) {
   const { blockReason, guardAction } = useActionGuard({ kind: 'ai', creditCost: 1 });
   const [openRewrite, setOpenRewrite] = useState(null);
   const [instruction, setInstruction] = useState('');
   const [language, setLanguage] = useDeviceValue('translation_language', null);
-  const { requestRewrite, paidRequest } = assistant;
   const closeSheet = () => setOpenRewrite(null);
 
   function selectRewrite(rewrite) {
     if (REWRITES_WITH_INPUT.includes(rewrite)) setOpenRewrite(rewrite);
-    else guardAction(() => requestRewrite({ rewrite }));
+    else guardAction(() => onRewrite({ rewrite }));
   }
 
   return (
@@ -40,7 +39,7 @@ export default function RewriteBar({ assistant }) {
             isSuggestion
             label={text.labels[rewrite]}
             accessibilityLabel={strings.common.withCredits(text.labels[rewrite], 1)}
-            isDisabled={blockReason !== null || paidRequest.isRunning}
+            isDisabled={blockReason !== null || isRunning}
             onPress={() => selectRewrite(rewrite)}
           />
         ))}
@@ -51,7 +50,7 @@ export default function RewriteBar({ assistant }) {
           title={text.labels.translate}
           submitLabel={text.labels.translate}
           disabledReason={language === null && text.languageRequired}
-          onSubmit={() => requestRewrite({ rewrite: 'translate', language })}
+          onSubmit={() => onRewrite({ rewrite: 'translate', language })}
           onClose={closeSheet}
         >
           <SelectField
@@ -68,7 +67,7 @@ export default function RewriteBar({ assistant }) {
           title={text.labels.custom}
           submitLabel={text.submit}
           disabledReason={isBlank(instruction) && text.instructionRequired}
-          onSubmit={() => requestRewrite({ rewrite: 'custom', instruction })}
+          onSubmit={() => onRewrite({ rewrite: 'custom', instruction })}
           onClose={closeSheet}
         >
           <TextField
@@ -85,3 +84,5 @@ export default function RewriteBar({ assistant }) {
     </Column>
   );
 }
+
+export default memo(RewriteBar);

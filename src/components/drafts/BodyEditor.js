@@ -7,12 +7,11 @@ import { strings } from '../../i18n/strings.js';
 import AssistantPanel from '../assistant/AssistantPanel.js';
 import AssistantStatus from '../assistant/AssistantStatus.js';
 import VersionToolbar from '../assistant/VersionToolbar.js';
-import { buildHighlights } from '../assistant/buildHighlights.js';
 
 const { text, kinds } = strings.drafts;
 
 /** A draft's body with the assistant around it. A long text has its toolbar above it, within reach. */
-export default function BodyEditor({ assistant, marks }) {
+export default function BodyEditor({ assistant, marks, highlights }) {
   const { kind, body, history } = assistant.document;
   const isPost = kind === 'post';
   const hasTopToolbar = !isPost && history.length > 0;
@@ -36,7 +35,7 @@ export default function BodyEditor({ assistant, marks }) {
           placeholder={text.placeholder}
           maxLength={MAX_BODY_LENGTH}
           value={body}
-          highlights={buildHighlights(marks)}
+          highlights={highlights}
           onChangeText={assistant.setBody}
         />
         {isPost && (

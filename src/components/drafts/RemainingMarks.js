@@ -8,12 +8,17 @@ import FactCheckList from '../assistant/FactCheckList.js';
 export default function RemainingMarks({ draft, updateDraft }) {
   const assistant = useDraftAssistant(draft, updateDraft);
   const publishedText = draft.variants.map(({ text }) => text).join('\n\n') || draft.body;
-  const marks = useMarks(assistant, publishedText);
+  const { marks } = useMarks(assistant, publishedText);
   if (marks.length === 0) return null;
   return (
     <>
       <SectionLabel>{strings.drafts.publish.checkHeading}</SectionLabel>
-      <FactCheckList assistant={assistant} marks={marks} isInitiallyExpanded />
+      <FactCheckList
+        marks={marks}
+        onConfirm={assistant.confirmClaim}
+        onFill={assistant.fillPlaceholder}
+        isInitiallyExpanded
+      />
     </>
   );
 }

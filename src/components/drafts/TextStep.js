@@ -11,7 +11,7 @@ const { text } = strings.drafts;
 
 export default function TextStep({ draft, updateDraft, selectStep, screenProps }) {
   const assistant = useDraftAssistant(draft, updateDraft);
-  const marks = useMarks(assistant);
+  const { marks, highlights } = useMarks(assistant);
   const isEmpty = isBlank(draft.body);
 
   const footer = (
@@ -22,7 +22,7 @@ export default function TextStep({ draft, updateDraft, selectStep, screenProps }
   );
   return (
     <Screen {...screenProps} footer={footer}>
-      <BodyEditor assistant={assistant} marks={marks} />
+      <BodyEditor assistant={assistant} marks={marks} highlights={highlights} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { confirmClaim, trackTypedClaims } from '../../../functions/domain/assistant/factCheck.js';
 import { acceptHeldEntry, restoreEntry } from '../../../functions/domain/assistant/history.js';
 import { fillPlaceholder } from '../../../functions/domain/drafts/fillPlaceholder.js';
@@ -15,28 +16,39 @@ import { usePaidRequest } from '../usePaidRequest.js';
 export function useAssistant({ targetKey, document, updateDocument, brief, draftId = null }) {
   const { clock } = useServices();
   const paidRequest = usePaidRequest(targetKey);
+  const { startRequest } = paidRequest;
 
-  function startRequest(functionName, input, replaceableBody) {
-    const context = { draft_id: draftId, body: replaceableBody };
-    paidRequest.startRequest({ functionName, input: { ...brief, ...input }, context });
-  }
+  // The actions read their inputs through a ref, so they keep their identity and the components
+  // that take them do not render on each keystroke.
+  const inputsRef = useRef(null);
+  useLayoutEffect(() => {
+    inputsRef.current = { document, updateDocument, brief };
+  });
 
-  return {
-    document,
-    brief,
-    paidRequest,
-    // Only unedited model output may be replaced without asking.
-    requestDraft: () => startRequest('draft', {}, document.model_body),
-    /** `options` is `{ rewrite, instruction?, language? }`. */
-    requestRewrite: (options) =>
-      startRequest('rewrite', { ...options, text: document.body }, document.body),
-    setBody: (body) => updateDocument(() => ({ body })),
-    restoreEntry: (id) => updateDocument((current) => restoreEntry(current, id, clock.now())),
-    acceptHeldEntry: () => updateDocument((current) => acceptHeldEntry(current, clock.now())),
-    dismissHeldEntry: () => updateDocument(() => ({ held_entry_id: null })),
-    confirmClaim: (claimText) => updateDocument((current) => confirmClaim(current, claimText)),
-    checkTypedClaims: () => updateDocument(trackTypedClaims),
-    fillPlaceholder: (placeholder, value) =>
-      updateDocument((current) => fillPlaceholder(current, placeholder, value)),
-  };
+  const actions = useMemo(() => {
+    const getDocument = () => inputsRef.current.document;
+    const applyChanges = (getChanges) => inputsRef.current.updateDocument(getChanges);
+    function callModel(functionName, input, replaceableBody) {
+      const context = { draft_id: draftId, body: replaceableBody };
+      startRequest({ functionName, input: { ...inputsRef.current.brief, ...input }, context });
+    }
+
+    return {
+      // Only unedited model output may be replaced without asking.
+      requestDraft: () => callModel('draft', {}, getDocument().model_body),
+      /** `options` is `{ rewrite, instruction?, language? }`. */
+      requestRewrite: (options) =>
+        callModel('rewrite', { ...options, text: getDocument().body }, getDocument().body),
+      setBody: (body) => applyChanges(() => ({ body })),
+      restoreEntry: (id) => applyChanges((current) => restoreEntry(current, id, clock.now())),
+      acceptHeldEntry: () => applyChanges((current) => acceptHeldEntry(current, clock.now())),
+      dismissHeldEntry: () => applyChanges(() => ({ held_entry_id: null })),
+      confirmClaim: (claimText) => applyChanges((current) => confirmClaim(current, claimText)),
+      checkTypedClaims: () => applyChanges(trackTypedClaims),
+      fillPlaceholder: (placeholder, value) =>
+        applyChanges((current) => fillPlaceholder(current, placeholder, value)),
+    };
+  }, [clock, draftId, startRequest]);
+
+  return { document, brief, paidRequest, ...actions };
 }

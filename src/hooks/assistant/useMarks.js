@@ -13,8 +13,8 @@ import { useDebouncedValue } from '../voice/useDebouncedValue.js';
 const CHECK_DELAY_MS = 400;
 
 /**
- * Returns the fact check's marks in `text`. The check runs after a pause in typing; until then the
- * previous marks move with the text.
+ * Returns the fact check's `marks` in `text`, and the same as TextArea's `highlights`. The check runs
+ * after a pause in typing; until then the previous highlights move with the text.
  */
 export function useMarks({ document, brief }, text = document.body) {
   const { model_claims: modelClaims, typed_claims, confirmed_claims } = document;
@@ -49,5 +49,10 @@ export function useMarks({ document, brief }, text = document.body) {
     () => findMarks(input.text, { modelClaims, trustedClaims, sourceIndex, scope }),
     [input.text, modelClaims, trustedClaims, sourceIndex, scope],
   );
-  return useMemo(() => shiftMarks(marks, input.text, text), [marks, input.text, text]);
+  const highlights = shiftMarks(marks, input.text, text).map(({ start, end, type }) => ({
+    start,
+    end,
+    tone: type === 'solicitation' ? 'error' : 'warning',
+  }));
+  return { marks, highlights };
 }

@@ -51,6 +51,11 @@ test('an SMS within 459 units is over the limit when a split character forces a 
   assert.deepEqual([length, isOverLimit], [459, true]);
 });
 
+test('measures an SMS as long as a whole speech', () => {
+  const { length, segmentCount } = measureChannelText('sms', 'a'.repeat(50_000));
+  assert.deepEqual([length, segmentCount], [50_000, 327]);
+});
+
 test('straightenPunctuation returns typographic text to GSM-7', () => {
   assert.equal(
     measureChannelText('sms', straightenPunctuation('“We’re in” — wait…')).encoding,

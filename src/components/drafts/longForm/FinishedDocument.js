@@ -6,9 +6,8 @@ import {
 import { isBlank } from '../../../../functions/domain/text.js';
 import AppText from '../../../design/AppText.js';
 import Banner from '../../../design/Banner.js';
+import Button from '../../../design/Button.js';
 import Card from '../../../design/Card.js';
-import ListGroup from '../../../design/ListGroup.js';
-import ListItem from '../../../design/ListItem.js';
 import { SPACING } from '../../../design/tokens.js';
 import { useProfile } from '../../../hooks/useProfile.js';
 import { strings } from '../../../i18n/strings.js';
@@ -44,15 +43,12 @@ export default function FinishedDocument({ draft, selectStep }) {
         />
       )}
       {draft.kind === 'speech' && (
-        <ListGroup>
-          <ListItem
-            icon="play-outline"
-            label={teleprompter.open}
-            title={teleprompter.open}
-            subtitle={teleprompter.hint}
-            onPress={() => navigation.navigate('Teleprompter', { draftId: draft.id })}
-          />
-        </ListGroup>
+        <Button
+          variant="secondary"
+          icon="play"
+          label={teleprompter.open}
+          onPress={() => navigation.navigate('Teleprompter', { draftId: draft.id })}
+        />
       )}
       <DocumentActions draft={draft} blocks={blocks} />
       <Card>

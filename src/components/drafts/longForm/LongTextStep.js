@@ -18,7 +18,7 @@ const { longForm, text } = strings.drafts;
 export default function LongTextStep({ draft, updateDraft, selectStep, screenProps }) {
   const scrollViewRef = useRef(null);
   const assistant = useDraftAssistant(draft, updateDraft);
-  const marks = useMarks(assistant);
+  const { marks, highlights } = useMarks(assistant);
   const markCount = new Set(marks.map((mark) => mark.text)).size;
   const isEmpty = isBlank(draft.body);
 
@@ -57,7 +57,7 @@ export default function LongTextStep({ draft, updateDraft, selectStep, screenPro
   );
   return (
     <Screen {...screenProps} footer={footer} scrollProps={{ ref: scrollViewRef }}>
-      <BodyEditor assistant={assistant} marks={marks} />
+      <BodyEditor assistant={assistant} marks={marks} highlights={highlights} />
     </Screen>
   );
 }

@@ -71,7 +71,6 @@ export const longForm = {
     contactMissing: 'Reporters need someone to call. Add a press contact.',
   },
   teleprompter: {
-    hint: 'Scrolls at your speaking pace',
     open: 'Open teleprompter',
     close: 'Close teleprompter',
     start: 'Start',
