@@ -37,7 +37,7 @@ export function publishPage(context, { input, uid }) {
   const shareImageId = input.share_image_id ?? null;
 
   return firestore.runTransaction(async (transaction) => {
-    const lookup = { firestore, reader: transaction, profileId: uid };
+    const lookup = { firestore, config, reader: transaction, profileId: uid };
     const state = await readDraftState(lookup, new Date(input.reviewed_at));
     const { profile, publication, snapshot } = state;
     if (publication?.is_taken_down) {

@@ -1,5 +1,5 @@
-// slugs/{slug} marks a slug as used. It names no one, so it outlives the account and the slug is
-// never given to another person. published_pages/{slug} says whose it is.
+// slugs/{keyed hash} marks a slug as used. It names no one, so it outlives the account and the slug
+// is never given to another person. published_pages/{slug} says whose it is.
 
 import { randomInt } from 'node:crypto';
 import { range } from 'es-toolkit/math';
@@ -11,6 +11,7 @@ import {
   normalizeSlug,
   suggestSlug,
 } from '../../domain/page/slug.js';
+import { computeKeyedHash } from '../../server/keyedHash.js';
 import { buildUpdateData, getProfileReference } from '../../server/records.js';
 import {
   getPublishedPageReference,
@@ -19,16 +20,18 @@ import {
   writePageStatus,
 } from './publishedPages.js';
 
-const getReservationReference = (firestore, slug) => firestore.collection('slugs').doc(slug);
+function getReservationReference({ firestore, config }, slug) {
+  return firestore.collection('slugs').doc(computeKeyedHash(config, 'slug', slug));
+}
 
 /** `reader` is a transaction or `firestore` itself. */
-async function isSlugAvailable({ firestore, reader, profileId }, slug) {
+async function isSlugAvailable({ firestore, config, reader, profileId }, slug) {
   const [reservation, publication] = await reader.getAll(
-    getReservationReference(firestore, slug),
+    getReservationReference({ firestore, config }, slug),
     getPublishedPageReference(firestore, slug),
     { fieldMask: ['profile_id'] },
   );
-  return !reservation.exists || publication.get('profile_id') === profileId;
+  return publication.exists ? publication.get('profile_id') === profileId : !reservation.exists;
 }
 
 /** Returns `slug`, or else `slug` with the first free numeric suffix. */
@@ -57,8 +60,8 @@ export async function requireAvailableSlug(lookup, input) {
 }
 
 /** The caller writes published_pages/{slug} in the same transaction. */
-export function assignSlug({ firestore, clock }, transaction, profileId, slug) {
-  transaction.set(getReservationReference(firestore, slug), { is_reserved: true });
+export function assignSlug({ firestore, config, clock }, transaction, profileId, slug) {
+  transaction.set(getReservationReference({ firestore, config }, slug), { is_reserved: true });
   transaction.update(
     getProfileReference(firestore, profileId),
     buildUpdateData(clock.now(), { slug }),
@@ -68,7 +71,7 @@ export function assignSlug({ firestore, clock }, transaction, profileId, slug) {
 export async function checkPageSlug({ firestore, config }, { input, uid }) {
   const slug = parseSlug(input.slug);
   const suggestion = await findAvailableSlug(
-    { firestore, reader: firestore, profileId: uid },
+    { firestore, config, reader: firestore, profileId: uid },
     slug,
   );
   const url = getPageUrl(config.publicBaseUrl, suggestion);
@@ -79,7 +82,7 @@ export function changePageSlug(context, { input, uid }) {
   const { firestore, config } = context;
   return firestore.runTransaction(async (transaction) => {
     const state = await readPageState(firestore, transaction, uid);
-    const lookup = { firestore, reader: transaction, profileId: uid };
+    const lookup = { firestore, config, reader: transaction, profileId: uid };
     const slug = await requireAvailableSlug(lookup, input.slug);
     const { docs } = await transaction.get(
       firestore.collection(PUBLISHED_PAGES).where('profile_id', '==', uid).select(),
