@@ -16,9 +16,9 @@ const DESCRIBERS = {
     title: 'Publish your page',
     detail: `Give ${nouns.audience} one place to find you`,
   }),
-  audience: ({ missingCount, link }, nouns) => ({
-    title: link.name === 'page_qr_code' ? 'Share your sign-up code' : `Add ${nouns.contact}s`,
-    detail: `${countNoun(missingCount, `more ${nouns.contact}`)} to reach 100`,
+  audience: ({ currentCount, missingCount, link }, nouns) => ({
+    title: link.name === 'page_qr_code' ? 'Share your QR code' : `Add ${nouns.contact}s`,
+    detail: `You have ${currentCount} of ${countNoun(currentCount + missingCount, nouns.contact)}`,
   }),
   content: ({ missingCount, currentCount }) => ({
     title: `Publish ${countNoun(missingCount, 'post')}`,

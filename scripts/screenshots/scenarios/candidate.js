@@ -18,8 +18,8 @@ export async function captureScreens({
   await pressControl('Dates', 'tab');
   await captureScreen('04-dates');
   await pressControl('All steps', 'tab');
-  await pressControl('Add a step');
-  await captureScreen('05-add-step');
+  await pressControl('More actions for Call every supporter');
+  await captureScreen('05-step');
   await pressControl('Close');
   await pressControl('Back');
   await pressControl(/^Campaign health/);

@@ -4,7 +4,7 @@ export async function captureScreens({ captureScreen, signIn, pressControl, wait
   await captureScreen('01-home');
   await pressControl(/commitments delivered/);
   await captureScreen('02-commitments');
-  await pressControl(/Delivered ·/);
+  await pressControl(/Delivered · \d/);
   await captureScreen('03-commitment');
   await pressControl('Record an action');
   await captureScreen('04-record-action');

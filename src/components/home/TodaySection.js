@@ -46,7 +46,7 @@ export default function TodaySection() {
     <>
       <ListSection title={text.heading}>
         {items.map(({ id, ...item }) => (
-          <ListItem key={id} numberOfLines={2} {...item} />
+          <ListItem key={id} {...item} />
         ))}
         {items.length === 0 && (
           <ListItem

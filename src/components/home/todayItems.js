@@ -46,6 +46,7 @@ function listInboxItems({ messages, now, profile, scope, openLink }) {
       icon: 'alarm-outline',
       title: text.followUp(getSenderLabel(message)),
       subtitle: getMessageContent(message).text,
+      numberOfLines: 2,
       onPress: () => openLink({ name: 'inbox_message', params: { messageId: message.id } }),
     })),
     hiddenFollowUpCount > 0 && {

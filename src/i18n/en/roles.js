@@ -61,7 +61,7 @@ export const roles = {
   lifeEvents: {
     won: {
       title: 'I won the office',
-      subtitle: 'Your positions become commitments',
+      subtitle: 'Set up your term',
       heading: 'Congratulations',
       message:
         'Your positions become commitments you can report on. Your page changes the next time you publish it.',

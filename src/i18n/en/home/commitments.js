@@ -45,7 +45,7 @@ export const commitments = {
     dateLabel: 'Date',
     commitmentLabel: 'Commitment it backs',
     noCommitment: 'None',
-    hint: 'Actions appear on your public page the next time you publish it.',
+    hint: 'It goes on your public page when you next publish.',
     dismiss: 'Don’t record this event',
     saved: 'Action recorded',
   },

@@ -102,7 +102,7 @@ export const steps = {
     'Book a small room. A full one feels like momentum.',
   ),
   grow_list: describeStep(
-    'Reach 100 supporters with your sign-up code',
+    'Reach 100 supporters with your QR code',
     'You can only remind the people you can reach.',
   ),
   debate_opening: describeStep(
