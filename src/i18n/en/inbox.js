@@ -38,8 +38,8 @@ export const inbox = {
   message: {
     title: 'Message',
     missing: {
-      title: 'This message is gone',
-      message: 'It may have been deleted on another phone.',
+      title: 'This message isn’t here',
+      message: 'It may still be on its way to this phone, or it was deleted.',
     },
     openInbox: 'Open the inbox',
     status: 'Status',

@@ -13,6 +13,7 @@ import ListGroup from '../../design/ListGroup.js';
 import ListItem from '../../design/ListItem.js';
 import Screen from '../../design/Screen.js';
 import SectionLabel from '../../design/SectionLabel.js';
+import { useSnackbar } from '../../design/SnackbarProvider.js';
 import {
   PUBLICATION_COLLECTIONS,
   usePagePublication,
@@ -30,12 +31,16 @@ function findDisabledReason({ page, checks, isCheckingSlug }) {
 
 function PageReview({ navigation }) {
   const [reviewedAt] = useState(useServices().clock.now);
+  const showSnackbar = useSnackbar();
   const imageRef = useRef(null);
   const { page, isPublished, snapshot, changes, liveQuery } = usePagePublication(reviewedAt);
   const checks = useMemo(() => runReviewChecks(snapshot, reviewedAt), [snapshot, reviewedAt]);
 
   function onPublished(publication) {
-    if (!navigation.isFocused()) return;
+    if (!navigation.isFocused()) {
+      showSnackbar({ message: strings.page.published.title });
+      return;
+    }
     const [tabsRoute] = navigation.getState().routes;
     navigation.reset({ routes: [tabsRoute, { name: 'PagePublished', params: publication }] });
   }
