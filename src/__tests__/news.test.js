@@ -44,6 +44,7 @@ describe('ticker', () => {
 
   test.each([
     ['under a finger', () => getByGestureTestId(TICKER_GESTURE_ID).handlers.onBegin()],
+    ['behind another tab', () => fireEvent.press(screen.getByLabelText('Create'))],
     ['in the background', ({ appLifecycle }) => appLifecycle.emit(false)],
     ['with a screen reader', ({ accessibility }) => accessibility.screenReader.emit(true)],
     ['with reduced motion', ({ accessibility }) => accessibility.reducedMotion.emit(true)],
