@@ -39,6 +39,14 @@ function findFirstValue(cells, extractValue) {
   return null;
 }
 
+function readName(readRole) {
+  const [fullName, firstName, lastName, email] = ['name', 'first_name', 'last_name', 'email'].map(
+    (role) => readRole(role)[0] ?? '',
+  );
+  const nameBeforeAddress = email.match(/^"?([^<@"]+)"?\s?</)?.[1] ?? '';
+  return normalizeName(fullName || `${firstName} ${lastName}`.trim() || nameBeforeAddress);
+}
+
 function readChannelValues(readRole, channel) {
   const { consent, consentRecord, optOut } = CHANNEL_FIELDS[channel];
   // An opt-out column holds a flag or a time, so anything but "no" counts.
@@ -67,13 +75,15 @@ export function createContactBuilder(roles, country) {
 
   return function buildContact(cells) {
     const readRole = (role) => readCells(cells, role);
-    const name = normalizeName(
-      readRole('name')[0] ?? `${readRole('first_name')[0] ?? ''} ${readRole('last_name')[0] ?? ''}`,
-    );
+    const name = readName(readRole);
     const emailCells = readRole('email').filter((cell) => !isMissing(cell));
     const phoneCells = listPhoneCells(cells, roles).filter((cell) => !isMissing(cell));
     const email = findFirstValue(emailCells, extractEmail);
-    const phone = findFirstValue(phoneCells, (cell) => extractPhone(cell, country));
+    // A sign-up sheet often has one column for either kind of address.
+    const phone = findFirstValue(
+      [...phoneCells, ...emailCells.filter((cell) => !cell.includes('@'))],
+      (cell) => extractPhone(cell, country),
+    );
     const problem =
       (!email && emailCells.length > 0 && { reason: 'invalid_email', value: emailCells[0] }) ||
       (!phone && phoneCells.length > 0 && { reason: 'invalid_phone', value: phoneCells[0] });

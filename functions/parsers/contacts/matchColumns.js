@@ -1,129 +1,111 @@
-// Decides what each column of a table holds, by its header or, without one, by its cells.
+// Decides what each column of a table holds: by a known header, then by a word in its header, then
+// by its cells.
 
+import { partition } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { normalizePhone } from '../../domain/contacts/phone.js';
-import { normalizeForSearch } from '../../domain/text.js';
 import { extractEmail } from './cellValues.js';
+import { matchHeader, matchHeaderKeyword } from './matchHeader.js';
 
 const MAX_HEADER_ROW_INDEX = 30;
 const SAMPLE_ROW_COUNT = 50;
-export const ADDRESS_ROLES = ['email', 'mobile', 'phone'];
+const PHONE_ROLES = ['mobile', 'phone'];
+const NAME_ROLES = ['name', 'first_name', 'last_name'];
+export const ADDRESS_ROLES = ['email', ...PHONE_ROLES];
 
-const QUALIFIER =
-  '(preferred|primary|personal|home|work|business|other|main|day|evening|car|company|contact|your|best|supporter|donor|voter|volunteer|member)';
-const EMAIL = '(e?mail|correo( electronico)?|courriel)';
-const SMS = '(sms|texts?|mobile|cell|phone)';
-const OPT_OUT = '(unsub(scribed?)?|opt(ed)? ?out)';
-const PHONE = '(phone|telephone|tel|telefono?|landline)';
-const MOBILE = '(mobile|cell|cellphone|cellular|sms|celular|movil|portable|handy|whatsapp)';
-const NUMBER_SUFFIX = '( (number|no|num|nr|value))?';
-
-/** Each pattern must match a whole normalised header. The first match wins. */
-const HEADER_PATTERNS = [
-  [
-    'name',
-    `(${QUALIFIER} )?((full|display) ?)?name|nombre completo|nom complet|first and last name`,
-  ],
-  ['first_name', `(${QUALIFIER} )?((first|given|fore|f) ?name|first)|nombre|prenom|vorname`],
-  ['last_name', `(${QUALIFIER} )?((last|family|sur|l) ?name|last)|apellidos?|nom|nachname`],
-  ['email', `(${QUALIFIER} ?)*(adresse )?${EMAIL}( ?(address|addr|adresse|value))?`],
-  ['phone_label', `${PHONE} (label|type)`],
-  ['mobile', `(${QUALIFIER} ?)*(${MOBILE}( ?${PHONE})?|${PHONE} ${MOBILE})${NUMBER_SUFFIX}`],
-  ['phone', `(${QUALIFIER} ?)*${PHONE}( ${QUALIFIER})?${NUMBER_SUFFIX}|contact number|phonenumber`],
-  ['tags', 'tags?|tag list|labels|categories|groups?|group membership|activist codes?'],
-  ['scopes', 'rostrum audience'],
-  ...['email', 'sms'].flatMap((channel) =>
-    ['time', 'source', 'wording'].map((part) => [
-      `${channel}_consent_${part}`,
-      `${channel} consent ${part}`,
-    ]),
-  ),
-  ['email_consent', 'email (consent|permission)|(consent|ok|permission) to email|can email'],
-  ['sms_consent', `${SMS} (consent|permission)|(consent|ok|permission) to ${SMS}|can text`],
-  ['all_opt_out', 'do ?not ?contact|(is )?deceased'],
-  ['sms_opt_out', `${OPT_OUT}( of| from)? ${SMS}|${SMS} ${OPT_OUT}|(do ?not|no) ?(text|sms)`],
-  [
-    'email_opt_out',
-    `(email |is )?${OPT_OUT}( of| from)?( (time|at|date|on|emails?))?|(do ?not|no) ?email|clean time`,
-  ],
-  [
-    'sms_status',
-    `${SMS} (opt ?in( status)?|subscribed|(marketing |subscription )status)|sms status`,
-  ],
-  ['email_status', '(email )?(opt(ed)? ?in|subscribed|(marketing |subscription |member )?status)'],
-].map(([role, source]) => [role, new RegExp(`^(${source})$`)]);
-
-/** "E-mail 1 - Value", "PreferredEmail" and "EMAIL_OPT_IN" become lower-case words. */
-function normalizeHeader(header) {
-  return normalizeForSearch(header.slice(0, 100).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
-    .replace(/\((optional|required)\)/, '')
-    .replace(/\P{L}+/gu, ' ')
-    .replace(/\be mail/g, 'email')
-    .trim();
-}
-
-function matchHeader(header) {
-  const words = normalizeHeader(header);
-  return HEADER_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'ignored';
-}
-
-const hasAddress = (cells, country) =>
-  cells.some((cell) => extractEmail(cell) ?? normalizePhone(cell, country));
+const isName = (cell) => /^\p{L}[^\d@]*$/u.test(cell);
+const hasAnyRole = (columns, roles) => columns.some(({ role }) => roles.includes(role));
+const findColumn = (columns, role) => columns.find((column) => column.role === role);
+const isMostly = ({ cells }, isMatch) => cells.filter(isMatch).length > cells.length / 2;
 
 /** Returns the index of the row that names the most columns, or -1 when no row is a header. */
 function findHeaderIndex(rows, country) {
-  const scores = rows
-    .slice(0, MAX_HEADER_ROW_INDEX)
-    .map(({ cells }) =>
-      hasAddress(cells, country)
-        ? 0
-        : cells.filter((cell) => matchHeader(cell) !== 'ignored').length,
-    );
+  let isBelowAddress = false;
+  const scores = rows.slice(0, MAX_HEADER_ROW_INDEX).map(({ cells }) => {
+    if (cells.some((cell) => extractEmail(cell) ?? normalizePhone(cell, country))) {
+      isBelowAddress = true;
+      return 0;
+    }
+    // Below an address, a cell such as "no phone" is data.
+    const keywordScore = isBelowAddress ? 0 : 0.5;
+    return sumBy(cells, (cell) => {
+      if (matchHeader(cell) !== 'ignored') return 1;
+      return matchHeaderKeyword(cell) === 'ignored' ? 0 : keywordScore;
+    });
+  });
   const bestScore = Math.max(0, ...scores);
   return bestScore === 0 ? -1 : scores.indexOf(bestScore);
 }
 
-/** Gives `role` to the first unassigned column in which most filled cells pass `isMatch`. */
-function assignByContent(roles, sampleRows, role, isMatch) {
-  const index = roles.findIndex((currentRole, columnIndex) => {
-    const cells = sampleRows.map((row) => row.cells[columnIndex]).filter(Boolean);
-    return currentRole === 'ignored' && cells.filter(isMatch).length > cells.length / 2;
-  });
-  if (index !== -1) roles[index] = role;
+/** A keyword always marks an opt-out. It marks a name or an address only if no known header did. */
+function assignByKeyword(columns, country) {
+  const phoneCondition = {
+    rivalRoles: PHONE_ROLES,
+    isMatch: (cell) => normalizePhone(cell, country),
+  };
+  const conditions = {
+    name: { rivalRoles: NAME_ROLES, isMatch: isName },
+    first_name: { rivalRoles: ['name', 'first_name'], isMatch: isName },
+    last_name: { rivalRoles: ['name', 'last_name'], isMatch: isName },
+    email: { rivalRoles: ['email'], isMatch: extractEmail },
+    mobile: phoneCondition,
+    phone: phoneCondition,
+  };
+  const [unknownColumns, knownColumns] = partition(columns, ({ role }) => role === 'ignored');
+  for (const column of unknownColumns) {
+    const role = matchHeaderKeyword(column.header);
+    const { rivalRoles, isMatch } = conditions[role] ?? {};
+    if (!isMatch || (!hasAnyRole(knownColumns, rivalRoles) && column.cells.some(isMatch)))
+      column.role = role;
+  }
 }
 
-/** Splits `rows`, each `{ number, cells }`, into `headers` and `dataRows`, and adds each column's role. */
+function assignByContent(columns, { hasHeader, country }) {
+  function assignRole(role, isMatch) {
+    const column = columns.find((candidate) => candidate.role === 'ignored' && isMatch(candidate));
+    if (column) column.role = role;
+  }
+  // Bare digits under an unknown header are more likely an id than a phone number.
+  const isPhone = (cell) => (!hasHeader || /\D/.test(cell)) && normalizePhone(cell, country);
+  if (!hasAnyRole(columns, ['email']))
+    assignRole('email', (column) => isMostly(column, extractEmail));
+  if (!hasAnyRole(columns, PHONE_ROLES))
+    assignRole('phone', (column) => !/fax|pager/i.test(column.header) && isMostly(column, isPhone));
+  if (hasHeader) return;
+
+  assignRole('name', (column) => isMostly(column, isName));
+  const nameColumn = findColumn(columns, 'name');
+  if (nameColumn && isMostly(nameColumn, (cell) => !cell.includes(' '))) {
+    assignRole(
+      'last_name',
+      (column) => column.index === nameColumn.index + 1 && isMostly(column, isName),
+    );
+  }
+}
+
+/** Beside "Surname", "Name" is the given name; beside "Vorname", it is the family name. */
+function resolvePartialName(columns) {
+  const [name, firstName, lastName] = NAME_ROLES.map((role) => findColumn(columns, role));
+  if (!name || /full|display/i.test(name.header)) return;
+  if (lastName && !firstName) name.role = 'first_name';
+  else if (!lastName && /^vorname$/i.test(firstName?.header)) name.role = 'last_name';
+}
+
+/** Splits `rows`, each `{ number, cells }`, into `headers` and `dataRows`, and adds the columns' `roles`. */
 export function matchColumns(rows, country) {
   const headerIndex = findHeaderIndex(rows, country);
   const headers = rows[headerIndex]?.cells ?? [];
   const dataRows = rows.slice(headerIndex + 1);
   const sampleRows = dataRows.slice(0, SAMPLE_ROW_COUNT);
   const columnCount = Math.max(headers.length, ...sampleRows.map(({ cells }) => cells.length));
-  const roles = Array.from({ length: columnCount }, (_, index) =>
-    matchHeader(headers[index] ?? ''),
-  );
-  const lacksRoles = (...names) => !roles.some((role) => names.includes(role));
-
-  // Beside "Surname", "Name" is the given name; beside "Vorname", it is the family name.
-  if (roles.includes('name') && lacksRoles('first_name') && roles.includes('last_name')) {
-    roles[roles.indexOf('name')] = 'first_name';
-  } else if (
-    roles.includes('name') &&
-    lacksRoles('last_name') &&
-    headers.some((header) => /^vorname$/i.test(header))
-  ) {
-    roles[roles.indexOf('name')] = 'last_name';
-  }
-  if (lacksRoles('email')) assignByContent(roles, sampleRows, 'email', extractEmail);
-  if (lacksRoles('mobile', 'phone')) {
-    // Bare digits under an unknown header are more likely an id than a phone number.
-    const isPhone = (cell) =>
-      (headerIndex === -1 || /\D/.test(cell)) && normalizePhone(cell, country);
-    const candidateRows = sampleRows.map(({ cells }) => ({
-      cells: cells.map((cell, index) => (/fax|pager/i.test(headers[index] ?? '') ? '' : cell)),
-    }));
-    assignByContent(roles, candidateRows, 'phone', isPhone);
-  }
-  if (headerIndex === -1)
-    assignByContent(roles, sampleRows, 'name', (cell) => /^\p{L}[^\d@]*$/u.test(cell));
-  return { headers, dataRows, roles };
+  const columns = Array.from({ length: columnCount }, (_, index) => ({
+    index,
+    header: headers[index] ?? '',
+    role: matchHeader(headers[index] ?? ''),
+    cells: sampleRows.map(({ cells }) => cells[index]).filter(Boolean),
+  }));
+  assignByKeyword(columns, country);
+  assignByContent(columns, { hasHeader: headerIndex !== -1, country });
+  resolvePartialName(columns);
+  return { headers, dataRows, roles: columns.map(({ role }) => role) };
 }

@@ -4,6 +4,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { unescapeFormula } from '../../domain/contacts/contactsCsv.js';
 import { AppError } from '../../domain/errors.js';
+import { extractEmail } from './cellValues.js';
 import { matchColumns } from './matchColumns.js';
 import { readVcards } from './readVcards.js';
 import { readWorkbook } from './readWorkbook.js';
@@ -44,7 +45,13 @@ function readDelimitedText(rawText, country) {
       row_number: rowNumber,
     });
   }
-  return convertToRows(data);
+  const rows = convertToRows(data);
+  // A list copied from an email's To line has one person a cell.
+  const parts =
+    rows.length === 1 ? rows[0].cells.flatMap((cell) => cell.split(';')).filter(Boolean) : [];
+  return parts.length > 1 && parts.every(extractEmail)
+    ? convertToRows(parts.map((part) => [part]))
+    : rows;
 }
 
 /** Resolves to `[{ name, rows }]`, with rows as `{ number, cells }`. The content decides the format. */

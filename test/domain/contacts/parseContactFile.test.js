@@ -85,6 +85,11 @@ const SAVED_FORMS = {
     TABLE[2],
     ['Total', '', '', '4055550121', ''],
   ]),
+  'questions as headers': Papa.unparse([
+    ['Your first name?', 'And your last name?', 'Where can we email you?', 'Best phone to call'],
+    ...TABLE.slice(1),
+  ]),
+  'no header': Papa.unparse(TABLE.slice(1)),
   'thousands separators': Papa.unparse(TABLE).replace('2025550111', '"2,025,550,111"'),
   'a workbook with a cover sheet': buildWorkbook(
     renderSheet([['Read me']]),
@@ -100,6 +105,14 @@ test('matches the columns of a file without a header by their cells', async () =
   assert.deepEqual(
     await parsePeople('Inès D’Arcy,202-555-0110,ines@example.org\nTom Peña,202-555-0111,'),
     EXPECTED_PEOPLE,
+  );
+});
+
+test("reads each person in an email's To line", async () => {
+  const people = await parsePeople('Ann Lee <ann@example.org>, Bo Chen <bo@example.org>');
+  assert.deepEqual(
+    people.map(({ name }) => name),
+    ['Ann Lee', 'Bo Chen'],
   );
 });
 
@@ -139,6 +152,9 @@ for (const [header, value, expected] of [
   ['email_opt_in', 'FALSE', true],
   ['do_not_contact', 'true', true],
   ['Status', 'Unsubscribed', true],
+  ['can2_subscription_status', 'unsubscribed', true],
+  ['Unsubscribed from all email', 'true', true],
+  ['Unsubscribe link', 'https://example.org/u', false],
   ['Unsubscribed', 'no', false],
   ['do_not_call', 'true', false],
 ]) {
