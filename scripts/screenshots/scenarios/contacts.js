@@ -15,7 +15,7 @@ export async function captureScreens({
   waitForText,
   openTab,
 }) {
-  await signIn();
+  await signIn({ role: 'both' });
   await openTab('Reach');
   await waitForText('Aisha Okafor');
   await captureScreen('01-contacts');

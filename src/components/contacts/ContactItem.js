@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getInitials } from '../../../functions/domain/brand/getInitials.js';
 import { formatPhone } from '../../../functions/domain/contacts/phone.js';
 import {
@@ -36,6 +36,7 @@ function ContactAvatar({ name }) {
 
 /** A checkbox when `isSelected` is a boolean, and a button otherwise. */
 export default function ContactItem({ contact, country, isSelected, onPress }) {
+  const { fontScale } = useWindowDimensions();
   const isSelectable = isSelected !== undefined;
   const title = getContactLabel(contact);
   const consentKeys = Object.keys(CONSENT_ICONS).filter((key) => CONSENT_FILTERS[key](contact));
@@ -51,7 +52,7 @@ export default function ContactItem({ contact, country, isSelected, onPress }) {
       label={[title, ...consentKeys.map((key) => strings.contacts.consentFilters[key])].join(', ')}
       title={title}
       subtitle={contact.name && (contact.email ?? formatPhone(contact.phone ?? '', country))}
-      numberOfLines={1}
+      numberOfLines={fontScale > 1 ? 2 : 1}
       leading={isSelectable ? checkbox : <ContactAvatar name={contact.name} />}
       trailing={
         <Row gap="xs">

@@ -66,12 +66,14 @@ export default function SelectionBar({ contacts, listId, activeTag, onFinish }) 
 
   return (
     <Row
+      wrap
+      justify="flex-end"
       gap="xs"
       style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <IconButton icon="close" label={strings.common.cancel} onPress={onFinish} />
       <AppText variant="label" aria-live="polite" style={styles.count}>
-        {ids.length === 0 ? text.hint : text.count(ids.length)}
+        {text.count(ids.length)}
       </AppText>
       {ids.length > 0 && (
         <IconButton icon="share-outline" label={text.export} onPress={exportAction.runAction} />
@@ -133,5 +135,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.lg,
   },
-  count: { flex: 1 },
+  count: { flexGrow: 1 },
 });

@@ -1,15 +1,38 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { SELECTABLE_COLUMN_ROLES } from '../../../../functions/domain/contacts/columnRoles.js';
+import AppText from '../../../design/AppText.js';
 import Badge from '../../../design/Badge.js';
 import Button from '../../../design/Button.js';
 import Icon from '../../../design/Icon.js';
-import ListItem from '../../../design/ListItem.js';
 import ListSection from '../../../design/ListSection.js';
 import MenuSheet from '../../../design/MenuSheet.js';
+import Row from '../../../design/Row.js';
+import Touchable from '../../../design/Touchable.js';
+import { SPACING } from '../../../design/tokens.js';
 import { strings } from '../../../i18n/strings.js';
 
 const text = strings.contacts.importFile;
 const getRoleLabel = (role) => text.columnRoles[role] ?? text.consentDetailRole;
+
+/** The badge moves below the header when large text leaves no room beside it. */
+function ColumnItem({ column: { title, example, role }, onPress }) {
+  return (
+    <Touchable label={`${title}: ${getRoleLabel(role)}`} style={styles.item} onPress={onPress}>
+      <Row wrap gap="xs" justify="space-between">
+        <AppText variant="bodyStrong">{title}</AppText>
+        <Badge
+          icon="chevron-down"
+          label={getRoleLabel(role)}
+          tone={role === 'ignored' ? 'neutral' : 'primary'}
+        />
+      </Row>
+      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        {example}
+      </AppText>
+    </Touchable>
+  );
+}
 
 /** Shows what each column was matched to. `onChange` receives the corrected role of every column. */
 export default function ImportColumns({ columns, isInitiallyExpanded, onChange }) {
@@ -36,21 +59,7 @@ export default function ImportColumns({ columns, isInitiallyExpanded, onChange }
     <>
       <ListSection title={text.columnsHeading}>
         {shownColumns.map((column) => (
-          <ListItem
-            key={column.index}
-            label={`${column.title}: ${getRoleLabel(column.role)}`}
-            title={column.title}
-            subtitle={column.example}
-            numberOfLines={1}
-            trailing={
-              <Badge
-                icon="pencil"
-                label={getRoleLabel(column.role)}
-                tone={column.role === 'ignored' ? 'neutral' : 'primary'}
-              />
-            }
-            onPress={() => setEditedColumn(column)}
-          />
+          <ColumnItem key={column.index} column={column} onPress={() => setEditedColumn(column)} />
         ))}
       </ListSection>
       {hiddenCount > 0 && (
@@ -71,3 +80,5 @@ export default function ImportColumns({ columns, isInitiallyExpanded, onChange }
     </>
   );
 }
+
+const styles = StyleSheet.create({ item: { paddingVertical: SPACING.md } });

@@ -7,8 +7,8 @@ import {
 import { truncateText } from '../../../../functions/domain/text.js';
 import AppText from '../../../design/AppText.js';
 import Banner from '../../../design/Banner.js';
-import Button from '../../../design/Button.js';
 import FormField from '../../../design/FormField.js';
+import IconButton from '../../../design/IconButton.js';
 import ListGroup from '../../../design/ListGroup.js';
 import ListItem from '../../../design/ListItem.js';
 import ProgressBar from '../../../design/ProgressBar.js';
@@ -80,7 +80,7 @@ export default function ImportReview({ contactImport, initialListId }) {
       <GuardedButton
         kind="server"
         label={text.submit(contactCount)}
-        isLoading={remapAction.isRunning}
+        isLoading={remapAction.isRunning || pickAction.isRunning}
         disabledReason={contactCount === 0 ? text.nothingToImport : null}
         onPress={submitImport}
       />
@@ -94,13 +94,12 @@ export default function ImportReview({ contactImport, initialListId }) {
           icon="document-text-outline"
           title={upload.file.file_name}
           subtitle={text.rowCount(contactCount + preview.rejected_count)}
-          numberOfLines={1}
+          numberOfLines={2}
           accessory={
-            <Button
-              isCompact
-              variant="text"
+            <IconButton
+              icon="swap-horizontal"
+              color="primary"
               label={text.changeFile}
-              isLoading={pickAction.isRunning}
               isDisabled={importAction.isRunning}
               onPress={pickAction.runAction}
             />

@@ -15,7 +15,7 @@ export const importFile = {
     'Use a CSV, Excel or vCard file, such as an export from Google, Outlook, Mailchimp, NationBuilder or NGP VAN.',
   introPoints: ['You see a preview first', 'Nobody is added twice', 'Unsubscribes are kept'],
   chooseFile: 'Choose a file',
-  changeFile: 'Change',
+  changeFile: 'Choose another file',
   reading: 'Reading your file',
   sheet: 'Sheet',
   rowCount: (count) => formatCount(count, 'row'),
