@@ -19,6 +19,7 @@ import { loadCorpus } from './loadCorpus.js';
 
 const OUTPUT_URL = new URL('../../functions/domain/voice/scoring/background.js', import.meta.url);
 const FOLD_COUNT = 3;
+const ROTATION_COUNT = 5;
 const MASKED_POST_INTERVAL = 4;
 // A level starts at the score that exceeds this share of other authors' texts.
 const LEVEL_QUANTILES = { medium: 0.4, high: 0.8 };
@@ -26,14 +27,14 @@ const LEVEL_QUANTILES = { medium: 0.4, high: 0.8 };
 /** Weights are fitted at `weightTextCount` samples, and level thresholds at each of `textCounts`. */
 const KIND_SETTINGS = {
   post: {
-    maxFeatureCount: 10_000,
+    maxFeatureCount: 8_000,
     lengthExponent: 0.5,
     testCount: 10,
     weightTextCount: 10,
     textCounts: [3, 5, 10, 20, 40],
   },
   long: {
-    maxFeatureCount: 22_000,
+    maxFeatureCount: 25_000,
     lengthExponent: 1,
     testCount: 4,
     weightTextCount: 3,
@@ -47,6 +48,12 @@ function extractAuthorFeatures(records) {
   );
 }
 
+/** Each rotation makes other texts the samples, so the fit depends less on one choice. */
+function rotateTexts(texts, rotationIndex) {
+  const offset = Math.floor((rotationIndex * texts.length) / ROTATION_COUNT);
+  return [...texts.slice(offset), ...texts.slice(0, offset)];
+}
+
 /** Each fold's authors are scored against statistics that were fitted without them. */
 function buildFolds(authors, { maxFeatureCount, lengthExponent }) {
   return range(FOLD_COUNT).flatMap((foldIndex) => {
@@ -54,22 +61,27 @@ function buildFolds(authors, { maxFeatureCount, lengthExponent }) {
     const otherAuthors = authors.filter((author, index) => !isInFold(author, index));
     const statistics = fitStatistics(otherAuthors, maxFeatureCount);
     const background = parseBackground({ ...statistics, lengthExponent });
-    const foldAuthors = authors.filter(isInFold);
-    return [
-      { background, authors: foldAuthors },
-      { background, authors: foldAuthors.map((texts) => texts.toReversed()) },
-    ];
+    return range(ROTATION_COUNT).map((rotationIndex) => ({
+      background,
+      authors: authors.filter(isInFold).map((texts) => rotateTexts(texts, rotationIndex)),
+    }));
   });
 }
 
-/** Scores every author's last `testCount` texts against each author's first `textCount` texts. */
+/** Texts close in date share their subjects, so the test texts are the farthest from the samples. */
+function selectTestTexts(texts, textCount, testCount) {
+  const start = Math.floor((texts.length + textCount - testCount) / 2);
+  return texts.slice(start, start + testCount);
+}
+
+/** Scores `testCount` texts of every author against each author's first `textCount` texts. */
 function runTrials(folds, textCount, testCount) {
   return folds.flatMap(({ background, authors }) =>
     authors.map((author) => {
       const featureCounts = countFeatures(author.slice(0, textCount));
       const model = { background, featureCounts, textCount };
       return authors.flatMap((testAuthor) =>
-        testAuthor.slice(-testCount).map((features) => ({
+        selectTestTexts(testAuthor, textCount, testCount).map((features) => ({
           isOwnText: testAuthor === author,
           scores: FAMILY_NAMES.map((family) => scoreFamily(model, features, family)),
         })),

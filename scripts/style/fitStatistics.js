@@ -9,7 +9,8 @@ import {
 
 // A feature of fewer authors is not an aggregate figure.
 const MIN_AUTHOR_COUNT = 3;
-const RARE_FEATURE_TEXT_COUNT = 1;
+// A feature that is not stored gets this share of the lowest stored rate.
+const RARE_RATE_SHARE = 1 / 6;
 const DEFAULT_CORRELATION = 0.005;
 // A feature's own correlation counts half once it occurs in this many texts.
 const SHRINKAGE_TEXT_COUNT = 30;
@@ -82,7 +83,7 @@ export function fitStatistics(authors, maxFeatureCount) {
     ]);
   return {
     rareFeature: {
-      rate: Number((RARE_FEATURE_TEXT_COUNT / textCount).toPrecision(2)),
+      rate: Number((RARE_RATE_SHARE * features.at(-1).rate).toPrecision(2)),
       priorStrength: 1 / DEFAULT_CORRELATION - 1,
     },
     groups: Object.fromEntries(FAMILY_NAMES.map((family) => [family, listGroups(family)])),

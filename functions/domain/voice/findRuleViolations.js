@@ -5,11 +5,11 @@ import { findPhraseViolations } from './rules/phraseViolations.js';
 import { findPhraseRanges, findProtectedRanges } from './rules/protectedRanges.js';
 import { countWords } from './tokenize.js';
 
-/** A sign-off ends its line, apart from hashtags and links. A disclaimer may follow below it. */
+/** Only hashtags and links may follow a sign-off. */
 function findSignOffRanges(text, signOff) {
-  return findPhraseRanges(text, signOff).filter(
-    ({ end }) => countWords(text.slice(end).split('\n', 1)[0]) === 0,
-  );
+  return findPhraseRanges(text, signOff)
+    .slice(-1)
+    .filter(({ end }) => countWords(text.slice(end)) === 0);
 }
 
 function findPostViolations(text, settings, hasSignOff) {

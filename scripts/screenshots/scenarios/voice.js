@@ -6,6 +6,20 @@ export async function captureScreens(preview) {
   const pressRow = (name) =>
     page.getByRole('button', { name }).filter({ visible: true }).last().click();
   await signIn({ role: 'candidate' });
+  await pressControl('New post');
+  await pressRow(/^Tone for this draft/);
+  await captureScreen('00-tone');
+  await pressControl('Done');
+  await pressControl('Write it myself');
+  await fillField(
+    'Post text',
+    'Neighbors, the pool is closed again. Kids utilize it all summer. We can open it. Tell the stakeholders.',
+  );
+  await waitForText('Compared with');
+  await captureScreen('00-style-match');
+  await pressControl('Back');
+  await pressControl('Back');
+
   await pressControl('Settings');
   await pressRow(/^My voice/);
   await waitForText('Learned from your edits');

@@ -30,7 +30,6 @@ function VoiceOverview() {
     <>
       <TraitsCard voice={voice} />
       <RuleProposals maxCount={MAX_PROPOSAL_COUNT} />
-      <ProfileToneSliders />
       <ListGroup>
         <ListItem
           icon="document-text-outline"
@@ -47,6 +46,7 @@ function VoiceOverview() {
           onPress={() => navigate('VoiceRules')}
         />
       </ListGroup>
+      <ProfileToneSliders />
       <ResetVoiceButton />
     </>
   );

@@ -21,7 +21,11 @@ export function createStyleProfileStore(workspace) {
       if (samples !== latestSamples) return;
       batch.forEach((sample) => measureSample(sample));
     }
-    state.setState({ samples, styleProfiles: buildStyleProfiles(samples) });
+    const styleProfiles = buildStyleProfiles(samples);
+    // Built now, or the first score would build them while the user types.
+    if (samples.length > 0)
+      Object.values(styleProfiles).forEach((profile) => profile.getScoringModel());
+    state.setState({ samples, styleProfiles });
   }
 
   function handleSampleChange() {

@@ -6,7 +6,7 @@ import { isFactWord, isGrammarWord } from './wordClasses.js';
 const MAX_PHRASE_WORD_COUNT = 3;
 // Bounds the diff's quadratic time. A text with more changed words is a rewrite, not an edit.
 const MAX_EDIT_LENGTH = 400;
-const CONTEXT_WORD_COUNT = 2;
+const CONTEXT_WORD_COUNT = 4;
 
 function listTokens(text) {
   const excludedRanges = [...findProtectedRanges(text, []), ...findRanges(text, HASHTAG_PATTERN)];
@@ -47,7 +47,11 @@ function readHunkSide(text, allTokens, { index, count }) {
     Math.max(0, index - CONTEXT_WORD_COUNT),
     index + count + CONTEXT_WORD_COUNT,
   );
-  return { tokens, phrase: sliceText(tokens), excerpt: sliceText(contextTokens) };
+  return {
+    tokens,
+    phrase: sliceText(tokens),
+    excerpt: `…${sliceText(contextTokens).replace(/\s+/g, ' ')}…`,
+  };
 }
 
 function isStylePhrase({ tokens, phrase }, language) {

@@ -4,7 +4,7 @@ import { EMOJI_PATTERN, findRanges, HASHTAG_PATTERN } from '../tokenize.js';
 import { getTextAfter, getTextBefore, overlapsAny } from './protectedRanges.js';
 
 const ALLOWED_COUNTS = { any: Infinity, one: 1, never: 0 };
-const MAX_HASHTAG_RUN_LENGTH = 1000;
+const MAX_WORD_LENGTH = 100;
 // Unicode lists these as emoji, but they are legal marks in ordinary text.
 const TEXT_SYMBOLS = ['©', '®', '™'];
 
@@ -22,10 +22,10 @@ function buildRemoval(text, { start, end }) {
 
 /** A hashtag that is a word of its sentence loses only its "#". */
 function buildHashtagRepair(text, { start, end }) {
-  const removeMarks = (part) => part.replace(HASHTAG_PATTERN, '').replace(EMOJI_PATTERN, '');
-  const before = removeMarks(text.slice(Math.max(0, start - MAX_HASHTAG_RUN_LENGTH), start));
-  const after = removeMarks(text.slice(end, end + MAX_HASHTAG_RUN_LENGTH));
-  const isInSentence = /[\p{L}\p{N},] $/u.test(before) || /^ *(?!http)[^\s]/u.test(after);
+  const before = text.slice(Math.max(0, start - MAX_WORD_LENGTH), start);
+  const followsWord = /(?:^|\s)[^\s#/]*[\p{L}\p{N},] $/u.test(before);
+  const isInSentence =
+    followsWord || /^(?:[.,;:!?'’]| (?!http)[\p{L}\p{N}])/u.test(getTextAfter(text, end));
   return isInSentence ? { start, end: start + 1, text: '' } : buildRemoval(text, { start, end });
 }
 

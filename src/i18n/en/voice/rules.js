@@ -3,7 +3,8 @@ import { formatCount } from '../../format.js';
 
 export const rules = {
   title: 'My rules',
-  introduction: 'Every draft follows these. Names, quotes and links are never changed.',
+  introduction:
+    'The assistant gets these with every draft. Names, quotes and links are never changed.',
   summary: ({ avoid, replace, instruction }) =>
     [
       avoid && `${formatCount(avoid, 'word')} to avoid`,
