@@ -24,8 +24,9 @@ const outputDirectory = `screenshots/${colorScheme}-${flags.width}${textScale ==
 /** Runs in the page. A browser has no system text size, so this enlarges text as AppText caps it. */
 function enlargeText(scale) {
   const getMaxScale = (element, fontSize) => {
-    if (element.closest('a[role=tab], [role=progressbar], [role=img]')) return 1;
-    if (fontSize >= 36) return 1.3;
+    if (element.closest('a[role=tab], [role=progressbar], [role=img], [data-testid=editor-canvas]'))
+      return 1;
+    if (fontSize >= 36 || element.closest('[data-testid=screen-header]')) return 1.3;
     return fontSize >= 22 || element.closest('[role=tab]') ? 1.5 : 2;
   };
   const changes = [...document.querySelectorAll('[dir=auto]:not([data-scaled])')]

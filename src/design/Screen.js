@@ -37,7 +37,10 @@ export default function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
-      style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background, paddingTop: Math.max(insets.top, SPACING.sm) },
+      ]}
     >
       {Boolean(title || handleBack || trailing) && (
         <ScreenHeader title={title} overline={overline} trailing={trailing} onBack={handleBack} />

@@ -9,7 +9,7 @@ import { SPACING } from './tokens.js';
 /** With `onBack` a compact header for a pushed screen; without it a tab's large title. */
 export default function ScreenHeader({ title, overline, onBack, trailing }) {
   return (
-    <Row gap="xs" style={[styles.header, onBack && styles.withBackButton]}>
+    <Row testID="screen-header" gap="xs" style={[styles.header, onBack && styles.withBackButton]}>
       {onBack && (
         <IconButton icon="chevron-back" size={26} label={strings.common.back} onPress={onBack} />
       )}
@@ -24,7 +24,7 @@ export default function ScreenHeader({ title, overline, onBack, trailing }) {
             role="heading"
             variant={onBack ? 'heading' : 'title'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.3}
           >
             {title}
           </AppText>

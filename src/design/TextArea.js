@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { strings } from '../i18n/strings.js';
 import AppText from './AppText.js';
 import { useSnackbar } from './SnackbarProvider.js';
@@ -7,17 +7,17 @@ import { useColors } from './useColors.js';
 
 const NO_HIGHLIGHTS = [];
 
-function renderHighlights({ text, highlights, variant, colors }) {
+function renderHighlights({ text, highlights, colors }) {
   const nodes = [];
   let offset = 0;
   for (const { start, end, tone } of highlights) {
     if (start < offset) continue;
-    const style = [styles.hiddenText, { backgroundColor: colors[TONES[tone].background] }];
+    const style = { backgroundColor: colors[TONES[tone].background] };
     nodes.push(
       text.slice(offset, start),
-      <AppText key={start} variant={variant} style={style}>
+      <Text key={nodes.length} style={style}>
         {text.slice(start, end)}
-      </AppText>,
+      </Text>,
     );
     offset = end;
   }
@@ -54,7 +54,6 @@ export default function TextArea({
         {renderHighlights({
           text: value || (inputProps.placeholder ?? ''),
           highlights,
-          variant,
           colors,
         })}
       </AppText>
