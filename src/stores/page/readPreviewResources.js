@@ -1,14 +1,12 @@
-import { Asset } from 'expo-asset';
 import { getBrandFont } from '../../../functions/domain/brand/fonts.js';
 import { DESIGN_FONT_FAMILIES } from '../../../functions/domain/designs/text/fontFamilies.js';
 import { AppError } from '../../../functions/domain/errors.js';
 import { BRAND_FONT_FILES } from '../../data/brandFontFiles.js';
 import { readAssetDataUri } from '../assets/assets.js';
 
-async function readFontDataUri(workspace, fontId) {
+function readFontDataUri(workspace, fontId) {
   const family = DESIGN_FONT_FAMILIES[getBrandFont(fontId).id].heading;
-  const [{ localUri }] = await Asset.loadAsync(BRAND_FONT_FILES[family]);
-  return `data:font/ttf;base64,${await workspace.services.files.readBase64(localUri)}`;
+  return workspace.services.HtmlView.readFontUrl(BRAND_FONT_FILES[family]);
 }
 
 /**
