@@ -1,5 +1,7 @@
 // Files live in the browser's Cache Storage, and their URIs are data URLs.
 
+import { Asset } from 'expo-asset';
+
 const getPath = ({ name }) => `/files/${encodeURIComponent(name)}`;
 const MIME_TYPES = {
   jpg: 'image/jpeg',
@@ -36,6 +38,7 @@ export const files = {
 
   readBase64: async (uri) =>
     (await readDataUrl(await (await fetch(uri)).blob())).split(',')[1] ?? '',
+  readBundledBase64: (assetModule) => files.readBase64(Asset.fromModule(assetModule).uri),
   readText: async (uri) => (await fetch(uri)).text(),
   deleteFile: async (location) => (await caches.open(location.profileId)).delete(getPath(location)),
   deleteProfileFiles: (profileId) => caches.delete(profileId),

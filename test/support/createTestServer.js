@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import express from 'express';
 import { deleteApp } from 'firebase-admin/app';
-import { LOOPBACK_HOST } from '../../dev/addresses.js';
+import { LOOPBACK_HOST, PORTS } from '../../dev/addresses.js';
 import { createDevFunctions } from '../../dev/functions/createDevFunctions.js';
 import { seedAccount, writeRecords } from '../../dev/seed/seedAccount.js';
 import { convertCallableError } from '../../src/services/firebase/convertErrors.js';
@@ -25,17 +25,22 @@ function createHttpApp() {
   );
 }
 
+/** An emulator started with imported data seeds every new project with it, so clear that. */
+async function createEmptyProject() {
+  const projectId = `demo-${randomUUID().slice(0, 13)}`;
+  const url = `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`Clearing ${projectId} failed with ${response.status}`);
+  return projectId;
+}
+
 /**
  * By default the server has a project of its own, so its data is isolated, and a fake clock.
  * HTTP functions are served at `${baseUrl}/<name>`, which is also its PUBLIC_BASE_URL.
  *
  * @param adapters Replacements for single adapters of the context.
  */
-export async function createTestServer({
-  adapters,
-  settings,
-  projectId = `demo-${randomUUID().slice(0, 13)}`,
-} = {}) {
+export async function createTestServer({ adapters, settings, projectId } = {}) {
   const httpApp = createHttpApp();
   const httpServer = httpApp.listen(0, LOOPBACK_HOST);
   await once(httpServer, 'listening');
@@ -47,7 +52,7 @@ export async function createTestServer({
     ['debug', 'info', 'warn', 'error'].map((level) => [level, createLogMethod(level)]),
   );
   const { functions, getContext, firebaseApp } = createDevFunctions({
-    projectId,
+    projectId: projectId ?? (await createEmptyProject()),
     appName: randomUUID(),
     settings: { PUBLIC_BASE_URL: baseUrl, ...settings },
     overrideAdapters: () => ({ clock: createFakeClock(), logger, ...adapters }),

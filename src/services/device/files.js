@@ -1,5 +1,6 @@
 // Files are addressed by profile and name, because the app's directory moves on iOS updates.
 
+import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -26,6 +27,12 @@ export const files = {
 
   readBase64: (uri) => new File(uri).base64(),
   readText: (uri) => new File(uri).text(),
+
+  /** Reads a file that ships in the app, given what its `import` returned. */
+  async readBundledBase64(assetModule) {
+    const [{ localUri }] = await Asset.loadAsync(assetModule);
+    return files.readBase64(localUri);
+  },
 
   async deleteFile(location) {
     const file = getFile(location);

@@ -19,6 +19,7 @@ export function createFakeFiles() {
     },
     findFileUri: async (location) => (contents.has(getUri(location)) ? getUri(location) : null),
     readBase64: async (uri) => contents.get(uri).toString('base64'),
+    readBundledBase64: async () => Buffer.from('bundled file').toString('base64'),
     readText: async (uri) => contents.get(uri).toString('utf8'),
     deleteFile: async (location) => contents.delete(getUri(location)),
     async deleteProfileFiles(profileId) {
