@@ -7,27 +7,43 @@ import { isBlank } from '../text.js';
 /** Matches between sentences and between lines. It consumes nothing, so the parts rejoin exactly. */
 const SENTENCE_BOUNDARY = /(?<=[.!?]["”)]? )(?=[\p{Lu}¿¡"“])|(?<=\n)|(?=\n)/u;
 
-const hasSolicitation = (text) => findSolicitations(text).length > 0;
+/** Requests are found in the whole text, because a nearby sentence can name a charity. */
+function splitSentences(text) {
+  const requests = findSolicitations(text);
+  const sentences = [];
+  for (const content of text.split(SENTENCE_BOUNDARY)) {
+    const start = sentences.at(-1)?.end ?? 0;
+    const end = start + content.length;
+    const isSoliciting = requests.some((request) => request.start < end && request.end > start);
+    sentences.push({ content, start, end, isSoliciting });
+  }
+  return sentences;
+}
+
+function joinAllowedSentences(sentences) {
+  const allowedSentences = sentences.filter(({ isSoliciting }) => !isSoliciting);
+  return allowedSentences.map(({ content }) => content).join('');
+}
 
 export function findSolicitingSentences(text) {
-  const sentences = text.split(SENTENCE_BOUNDARY).filter(hasSolicitation);
-  return sentences.map((sentence) => sentence.trim());
+  const sentences = splitSentences(text).filter(({ isSoliciting }) => isSoliciting);
+  return sentences.map(({ content }) => content.trim()).filter(Boolean);
 }
 
-function removeSolicitingSentences(text) {
-  if (!hasSolicitation(text)) return text;
-  const sentences = text.split(SENTENCE_BOUNDARY);
-  return sentences.filter((sentence) => !hasSolicitation(sentence)).join('');
+const removeSolicitingSentences = (text) => joinAllowedSentences(splitSentences(text));
+
+/** Checks the title and the text together, as the review before publishing does. */
+function removeItemSolicitations(item) {
+  const sentences = splitSentences(`${item.title}\n${item.text}`);
+  return {
+    ...item,
+    title: joinAllowedSentences(sentences.filter(({ start }) => start < item.title.length)),
+    text: joinAllowedSentences(sentences.filter(({ start }) => start > item.title.length)),
+  };
 }
 
-function removeItemSolicitations(items) {
-  return items
-    .map((item) => ({
-      ...item,
-      title: removeSolicitingSentences(item.title),
-      text: removeSolicitingSentences(item.text),
-    }))
-    .filter(({ title, text }) => !isBlank(title + text));
+function listAllowedItems(items) {
+  return items.map(removeItemSolicitations).filter(({ title, text }) => !isBlank(title + text));
 }
 
 export function removeSolicitations(page) {
@@ -37,7 +53,7 @@ export function removeSolicitations(page) {
     headline: removeSolicitingSentences(page.headline),
     bio: removeSolicitingSentences(page.bio),
     priorities: removeSolicitingSentences(page.priorities),
-    positions: removeItemSolicitations(page.positions),
-    actions: removeItemSolicitations(page.actions),
+    positions: listAllowedItems(page.positions),
+    actions: listAllowedItems(page.actions),
   };
 }

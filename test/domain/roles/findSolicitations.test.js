@@ -14,6 +14,10 @@ const REQUESTS_BY_TYPE = {
     'Join our campaign today.',
     'Help me win a second term.',
     'VOTE FOR ME',
+    'On 7 May, vote Whitfield.',
+    'Give me your first preference on Friday.',
+    'Support my campaign for commissioner.',
+    '#VoteReyes',
     'Vota por mí el 4 de mayo.',
   ],
   money: [
@@ -22,6 +26,9 @@ const REQUESTS_BY_TYPE = {
     'Chip in before midnight.',
     'Please donate.',
     'Donate today!',
+    'Donate to my campaign to keep Riverton moving.',
+    'I saved the hospital. Donate today to help me win.',
+    'Your $25 contribution keeps our campaign on the air.',
     'Come to my fundraiser on Friday.',
     'Dona a nuestra campaña.',
   ],
@@ -38,6 +45,14 @@ const OFFICIAL_SENTENCES = [
   'Thank you for contributing to the discussion.',
   'The vote for US Route 12 repairs passed.',
   'Every dog needs a chip in its ear.',
+  'The food bank’s shelves are empty. Donate today.',
+  'Haz una donación a la Cruz Roja.',
+  'Support our campaign to save the post office.',
+  'Únete a nuestra campaña de vacunación.',
+  'Thank you for voting for me.',
+  'You didn’t elect me to stay quiet.',
+  'Vote Delayed on Zoning Plan',
+  'The state will chip in $2 million for the bridge.',
 ];
 
 for (const [expectedType, sentences] of Object.entries(REQUESTS_BY_TYPE)) {
