@@ -4,11 +4,12 @@ import { DRAFTS } from '../../functions/domain/drafts/collections.js';
 import { HEALTH_SNAPSHOTS } from '../../functions/domain/health/collections.js';
 import { INBOX_MESSAGES } from '../../functions/domain/inbox/collections.js';
 import { PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
-import { PLAN_STEPS } from '../../functions/domain/plan/collections.js';
+import { PLAN_STEPS, PLANS } from '../../functions/domain/plan/collections.js';
 import { createFakeClock } from '../../test/fakes/createFakeClock.js';
 import { fillField, pressControl } from '../../test/jest/interactions.js';
 import { pickDate } from '../../test/jest/pickDate.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
+import { strings } from '../i18n/strings.js';
 
 const NOW = '2027-03-27T16:00:00Z';
 const BIO_STEP = 'Write down why you’re running';
@@ -20,6 +21,11 @@ const renderHome = ({ now = NOW, ...options } = {}) =>
 const buildPage = (values) => ({ collection: PUBLIC_PAGE, records: [{ id: 'main', ...values }] });
 const expectServerRecords = (backend, collection, expected) =>
   waitFor(() => expect(backend.server.listRecords(collection)).toMatchObject(expected));
+
+test('greets a user by first name, not by title', async () => {
+  await renderHome({ profile: { display_name: 'Cllr Siân Whitfield' } });
+  expect(await screen.findByText(/^Good \w+, Siân$/)).toBeVisible();
+});
 
 describe('plan', () => {
   test.each([
@@ -66,6 +72,17 @@ describe('plan', () => {
     await expectServerRecords(backend, EVENTS, [
       { title: BIO_STEP, is_all_day: true, is_public: false },
     ]);
+  });
+
+  test('a step still opens its event after the event is renamed', async () => {
+    await renderHome();
+    await pressControl(`More actions for ${BIO_STEP}`);
+    await pressControl('Put on the calendar');
+    await fillField('Title', 'Writing morning');
+    await pressControl('Save event');
+    await pressControl(`More actions for ${BIO_STEP}`);
+    await pressControl(strings.plan.openInCalendar);
+    expect(await screen.findByDisplayValue('Writing morning')).toBeVisible();
   });
 
   test("adds the user's own step", async () => {
@@ -150,6 +167,16 @@ describe('life events', () => {
     await pickDate('Election day', '2027-04-17');
     await pressControl('Plan the next round');
     expect(await screen.findByRole('button', { name: /^21 days to election day/ })).toBeVisible();
+  });
+
+  test("a winner's Home keeps the steps after the vote", async () => {
+    const plan = { id: 'round-1', round: 1, result: 'won', result_date: '2027-03-27' };
+    await renderHome({
+      role: 'official',
+      profile: { election_date: '2027-03-27' },
+      records: [{ collection: PLANS, records: [plan] }],
+    });
+    expect(await screen.findByText(strings.plan.steps.thank_voters.title)).toBeVisible();
   });
 
   test('losing opens a thank-you draft', async () => {

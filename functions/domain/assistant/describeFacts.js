@@ -31,9 +31,9 @@ function describePage(page, brief) {
 }
 
 /** Returns prompt lines: the date, who the author is, and what on their page bears on `brief`. */
-export function describeFacts({ profile, page, event, today }, brief) {
+export function describeFacts({ profile, page, event, plan, today }, brief) {
   return [
-    ...describeRoleForPrompt({ profile, scope: brief.scope, today }),
+    ...describeRoleForPrompt({ profile, plan, scope: brief.scope, today }),
     wrapData('today', formatFullDate(today)),
     wrapData(
       'author',

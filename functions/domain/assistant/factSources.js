@@ -1,4 +1,5 @@
 import { getClockTime, getEventDates } from '../calendar/eventTimes.js';
+import { listKeyDates } from '../plan/currentPlan.js';
 
 const dateFormatter = new Intl.DateTimeFormat('en-US', {
   timeZone: 'UTC',
@@ -41,9 +42,10 @@ function listPageTexts(page) {
 }
 
 /** Returns the texts that may vouch for a claim. Writing samples are never among them. */
-export function listFactSources({ profile, page, event, today, brief }) {
+export function listFactSources({ profile, page, event, plan, today, brief }) {
   const { minutes, ...details } = brief.details ?? {};
-  const dates = [today, profile.election_date].filter(Boolean).map(formatFullDate);
+  const keyDates = listKeyDates(plan).map(({ date }) => date);
+  const dates = [today, profile.election_date, ...keyDates].filter(Boolean).map(formatFullDate);
   return [
     brief.idea,
     brief.source_text,

@@ -17,6 +17,7 @@ export const EVENTS = defineCollection({
     series_id: field.id(),
     draft_id: field.id(),
     campaign_id: field.id(),
+    plan_step_id: field.id(),
   },
 });
 

@@ -5,7 +5,16 @@ import { addCalendarDays, countDaysBetween, getCalendarDate } from '../time.js';
 import { buildAllDayTimes, convertToInstant, getClockTime, getEventDates } from './eventTimes.js';
 import { listOccurrenceDates } from './repeats.js';
 
-const DETAIL_NAMES = ['scope', 'title', 'type', 'location', 'is_public', 'draft_id', 'campaign_id'];
+const DETAIL_NAMES = [
+  'scope',
+  'title',
+  'type',
+  'location',
+  'is_public',
+  'draft_id',
+  'campaign_id',
+  'plan_step_id',
+];
 const SCHEDULE_NAMES = ['is_all_day', 'start_date', 'start_time', 'end_date', 'end_time'];
 const DEFAULT_CLOCK_TIMES = { start_time: '18:00', end_time: '19:00' };
 

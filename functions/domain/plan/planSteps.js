@@ -14,11 +14,10 @@ export const getStepId = (planId, stepKey) => `${planId}-${stepKey}`;
  */
 export function listPlanSteps({ plan, electionDate, stepRecords, facts }) {
   const phases = schedulePhases(plan, electionDate);
-  const records = stepRecords.filter(({ plan_id }) => plan_id === plan.id);
   const builtInSteps = scheduleSteps(plan, electionDate).map(
     ({ key, template, phaseId, dueDate }) => {
       const id = getStepId(plan.id, key);
-      const record = records.find((candidate) => candidate.id === id);
+      const record = stepRecords.find((candidate) => candidate.id === id);
       const movedDate = record?.due_date;
       const isDoneByData = template.isDone?.(facts, movedDate ?? dueDate) ?? false;
       return {
@@ -32,8 +31,10 @@ export function listPlanSteps({ plan, electionDate, stepRecords, facts }) {
       };
     },
   );
-  const ownSteps = records
+  // An own step from an earlier round carries over when it is due in this one.
+  const ownSteps = stepRecords
     .filter(({ template_id }) => template_id === null)
+    .filter(({ plan_id, due_date }) => plan_id === plan.id || due_date >= plan.start_date)
     .map(({ id, title, note, due_date, status }) => ({
       id,
       templateId: null,

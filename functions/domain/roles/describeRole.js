@@ -1,3 +1,4 @@
+import { listKeyDates } from '../plan/currentPlan.js';
 import { countDaysBetween } from '../time.js';
 import { getCampaignStatus, getOfficeStatus } from './roleStatus.js';
 import { resolveScope, SCOPE_TABLE } from './roleTable.js';
@@ -14,6 +15,13 @@ const OFFICE_LINES = {
 const OFFICIAL_SCOPE_LINE =
   'This is official communication to all residents. Never ask for votes, money or campaign help, and never mention a campaign or an opponent.';
 
+const KEY_DATE_LABELS = {
+  filing_date: 'Deadline for candidates to file',
+  primary_date: 'Primary election',
+  registration_date: 'Deadline to register to vote',
+  early_voting_date: 'First day of early voting',
+};
+
 function describeTerm({ term_start_date, term_end_date }) {
   return [
     term_start_date && `First day in office: ${term_start_date}.`,
@@ -21,9 +29,9 @@ function describeTerm({ term_start_date, term_end_date }) {
   ];
 }
 
-function describeCampaign(profile, today) {
+function describeCampaign({ profile, plan, today }) {
   const electionDate = profile.election_date;
-  if (getCampaignStatus(profile, today) !== 'running') {
+  if (plan?.result || getCampaignStatus(profile, today) !== 'running') {
     return [
       'The campaign is over. Never ask for votes.',
       electionDate && electionDate <= today && `Election day was ${electionDate}.`,
@@ -34,18 +42,23 @@ function describeCampaign(profile, today) {
     electionDate
       ? `Election day is ${electionDate}. Days until then: ${countDaysBetween(today, electionDate)}.`
       : 'The election date is unknown. Never state one.',
+    ...listKeyDates(plan).map(({ name, date }) => `${KEY_DATE_LABELS[name]}: ${date}.`),
   ];
 }
 
-/** Returns prompt lines. They hold dates but none of the user's text, so they need no quoting. */
-export function describeRoleForPrompt({ profile, scope, today }) {
+/**
+ * Returns prompt lines. They hold dates but none of the user's text, so they need no quoting.
+ *
+ * @param plan The latest PLANS record, if any.
+ */
+export function describeRoleForPrompt({ profile, plan, scope, today }) {
   const officeStatus = getOfficeStatus(profile, today);
   const { allowsSolicitation } = SCOPE_TABLE[scope ?? resolveScope(profile.role)];
   return [
     `Today is ${today}.`,
     OFFICE_LINES[officeStatus],
     ...(officeStatus === 'none' ? [] : describeTerm(profile)),
-    ...(allowsSolicitation ? describeCampaign(profile, today) : [OFFICIAL_SCOPE_LINE]),
+    ...(allowsSolicitation ? describeCampaign({ profile, plan, today }) : [OFFICIAL_SCOPE_LINE]),
     'Assume no party, and no voting rule or deadline that the author did not supply.',
   ].filter(Boolean);
 }

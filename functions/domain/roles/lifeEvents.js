@@ -16,6 +16,12 @@ function closePlan(state, result) {
   return { id, round, result, result_date: findVoteDate(state, state.today) };
 }
 
+/** When a primary decides the race, its date becomes `election_date`. */
+function endCampaign(state, result) {
+  const plan = closePlan(state, result);
+  return { profile: { election_date: plan.result_date }, plans: [plan] };
+}
+
 // `state` is `{ profile, page, plan, now, today }`. `getDefaultValues` also selects the profile
 // fields that the event asks for.
 const LIFE_EVENTS = {
@@ -28,8 +34,8 @@ const LIFE_EVENTS = {
       term_end_date: null,
     }),
     buildChanges: (state) => ({
+      ...endCampaign(state, 'won'),
       page: { scope: 'official', positions: convertToCommitments(state.page.positions) },
-      plans: [closePlan(state, 'won')],
     }),
   },
   advanced: {
@@ -44,11 +50,7 @@ const LIFE_EVENTS = {
   lost: {
     isAvailable: hasOpenVote,
     getDefaultValues: () => ({}),
-    // After a lost primary, the campaign ends on the primary's date.
-    buildChanges: (state) => ({
-      profile: { election_date: findVoteDate(state, state.today) },
-      plans: [closePlan(state, 'lost')],
-    }),
+    buildChanges: (state) => endCampaign(state, 'lost'),
   },
   run_again: {
     isAvailable: (state) => ['none', 'finished'].includes(getPlanStage(state)),

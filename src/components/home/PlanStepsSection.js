@@ -8,7 +8,8 @@ import StepSections from '../plan/StepSections.js';
 const text = strings.home;
 const MAX_STEP_COUNT = 3;
 
-export default function PlanStepsSection() {
+/** `title` replaces the heading, which otherwise says whether the steps are due this week. */
+export default function PlanStepsSection({ title }) {
   const { planId, currentSteps, today } = usePlan();
   const openLink = useOpenLink();
   const openSteps = currentSteps.filter(({ status }) => status === 'open');
@@ -16,8 +17,8 @@ export default function PlanStepsSection() {
   const weekSteps = listWeekSteps(openSteps, today);
   const section =
     weekSteps.length > 0
-      ? { title: text.weekSteps, steps: weekSteps.slice(0, MAX_STEP_COUNT) }
-      : { title: text.nextSteps, steps: openSteps.slice(0, 1) };
+      ? { title: title ?? text.weekSteps, steps: weekSteps.slice(0, MAX_STEP_COUNT) }
+      : { title: title ?? text.nextSteps, steps: openSteps.slice(0, 1) };
   return (
     <>
       <StepSections sections={[{ id: 'steps', ...section }]} planId={planId} today={today} />

@@ -4,6 +4,10 @@ import Card from '../../design/Card.js';
 import Column from '../../design/Column.js';
 import Icon from '../../design/Icon.js';
 import Row from '../../design/Row.js';
+import { SPACING } from '../../design/tokens.js';
+
+// Fits a title's longest word at the largest text size. With less room, the texts wrap below.
+const MIN_TEXT_WIDTH = 156;
 
 /** The card at the top of Home. It leads with a `figure` and its `suffix`, or with an `icon`. */
 export default function SummaryCard({ figure, suffix = '', icon, title, subtitle, onPress }) {
@@ -16,24 +20,26 @@ export default function SummaryCard({ figure, suffix = '', icon, title, subtitle
       style={styles.card}
     >
       <Row gap="md">
-        {icon ? (
-          <Icon name={icon} color="onPrimary" size={34} />
-        ) : (
-          <AppText variant="display" color="onPrimary" style={styles.figure}>
-            {figure}
-            <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
-              {suffix}
+        <Row gap="none" flex={1} wrap style={styles.content}>
+          {icon ? (
+            <Icon name={icon} color="onPrimary" size={34} />
+          ) : (
+            <AppText variant="display" color="onPrimary" style={styles.figure}>
+              {figure}
+              <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
+                {suffix}
+              </AppText>
             </AppText>
-          </AppText>
-        )}
-        <Column gap="none" flex={1}>
-          <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="onPrimary">
-            {subtitle}
-          </AppText>
-        </Column>
+          )}
+          <Column gap="none" style={styles.texts}>
+            <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="onPrimary">
+              {subtitle}
+            </AppText>
+          </Column>
+        </Row>
         <Icon name="chevron-forward" color="onPrimary" size={18} />
       </Row>
     </Card>
@@ -42,5 +48,7 @@ export default function SummaryCard({ figure, suffix = '', icon, title, subtitle
 
 const styles = StyleSheet.create({
   card: { minHeight: 84, justifyContent: 'center' },
+  content: { columnGap: SPACING.md },
   figure: { flexShrink: 0 },
+  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
 });

@@ -4,10 +4,12 @@ import { listFactSources } from '../../../functions/domain/assistant/factSources
 import { buildSourceIndex } from '../../../functions/domain/assistant/findUnsupportedClaims.js';
 import { EVENTS } from '../../../functions/domain/calendar/collections.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
+import { PLANS } from '../../../functions/domain/plan/collections.js';
+import { findLatestPlan } from '../../../functions/domain/plan/currentPlan.js';
 import { SINGLETON_ID } from '../../../functions/domain/records/defineCollection.js';
 import { useToday } from '../home/useToday.js';
 import { useProfile } from '../useProfile.js';
-import { useRecord } from '../useRecords.js';
+import { useRecord, useRecords } from '../useRecords.js';
 import { useDebouncedValue } from '../voice/useDebouncedValue.js';
 
 const CHECK_DELAY_MS = 400;
@@ -27,6 +29,7 @@ export function useMarks({ document, brief }, text = document.body) {
   const { today } = useToday();
   const page = useRecord(PUBLIC_PAGE, SINGLETON_ID);
   const event = useRecord(EVENTS, brief.event_id);
+  const plan = findLatestPlan(useRecords(PLANS));
 
   // Typing can change each of these, because the page editor's fields are part of the page.
   const editableInput = useMemo(
@@ -38,11 +41,11 @@ export function useMarks({ document, brief }, text = document.body) {
   // One string, so the index is rebuilt only when a source's content changes.
   const sourceText = useMemo(() => {
     if (modelClaims.length === 0) return '';
-    const sources = listFactSources({ ...input, profile, event, today });
+    const sources = listFactSources({ ...input, profile, event, plan, today });
     // Text that is saved to the page as it arrives must not vouch for itself.
     const otherSources = sources.filter((source) => source.trim() !== input.text.trim());
     return [...otherSources, ...trustedClaims].join('\n\n');
-  }, [input, profile, event, today, modelClaims, trustedClaims]);
+  }, [input, profile, event, plan, today, modelClaims, trustedClaims]);
   const sourceIndex = useMemo(() => buildSourceIndex([sourceText]), [sourceText]);
 
   const marks = useMemo(

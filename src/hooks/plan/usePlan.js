@@ -78,6 +78,7 @@ export function usePlan() {
         : [],
     [plan, electionDate, stepRecords, facts],
   );
+  const isVoteOver = plan.result !== null || today > electionDate;
   return {
     planId: plan.id,
     stage: getPlanStage(state),
@@ -85,8 +86,7 @@ export function usePlan() {
     today,
     steps,
     // Once the vote is over, the earlier steps can no longer help.
-    currentSteps:
-      today > electionDate ? steps.filter((step) => step.phaseId === 'after_vote') : steps,
+    currentSteps: isVoteOver ? steps.filter((step) => step.phaseId === 'after_vote') : steps,
     phaseId: electionDate && findPhaseId(schedulePhases(plan, electionDate), today),
     dayCount: electionDate && countDaysBetween(today, electionDate),
   };

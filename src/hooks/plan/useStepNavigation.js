@@ -22,13 +22,14 @@ export function useStepNavigation() {
   const findStepEvent = (step) =>
     eventStore
       .getRecords()
-      .find(({ title, ends_at }) => title === step.title && ends_at > now.toISOString());
+      .find(({ plan_step_id, ends_at }) => plan_step_id === step.id && ends_at > now.toISOString());
 
   // The event is stored only when the user saves it, so the plan itself adds nothing that scores.
   function openStepEvent(step) {
     const event = findStepEvent(step);
     const values = {
       scope: PLAN_SCOPE,
+      plan_step_id: step.id,
       title: step.title,
       type: step.target?.eventType ?? 'other',
       ...buildAllDayTimes(step.dueDate < today ? today : step.dueDate, profile.time_zone),
@@ -37,14 +38,13 @@ export function useStepNavigation() {
   }
 
   function openStepDraft({ kind, purpose }) {
-    const [draft] = sortByRecency(
-      draftStore
-        .getRecords()
-        .filter((record) => record.kind === kind && record.purpose === purpose)
-        .filter(
-          ({ status, created_at }) => status === 'draft' && created_at >= (plan.started_at ?? ''),
-        ),
-    );
+    const isResumable = (draft) =>
+      draft.kind === kind &&
+      draft.purpose === purpose &&
+      draft.scope === PLAN_SCOPE &&
+      draft.status === 'draft' &&
+      draft.created_at >= (plan.started_at ?? '');
+    const [draft] = sortByRecency(draftStore.getRecords().filter(isResumable));
     if (draft) openDraft(draft);
     else startDraft({ kind, purpose, scope: PLAN_SCOPE });
   }

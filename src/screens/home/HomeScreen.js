@@ -1,3 +1,4 @@
+import { getFirstName } from '../../../functions/domain/campaigns/personalize.js';
 import { INBOX_MESSAGES } from '../../../functions/domain/inbox/collections.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
 import { PLANS } from '../../../functions/domain/plan/collections.js';
@@ -15,6 +16,7 @@ import QuickActions from '../../components/home/QuickActions.js';
 import RecentDraftsSection from '../../components/home/RecentDraftsSection.js';
 import ScopeSwitch from '../../components/home/ScopeSwitch.js';
 import TodaySection from '../../components/home/TodaySection.js';
+import WrapUpSection from '../../components/home/WrapUpSection.js';
 import NewsTicker from '../../components/news/NewsTicker.js';
 import TrialBanner from '../../components/trial/TrialBanner.js';
 import Screen from '../../design/Screen.js';
@@ -53,7 +55,7 @@ export default function HomeScreen() {
   return (
     <Screen
       overline={office}
-      title={text.greeting(now.getHours(), display_name.split(' ')[0])}
+      title={text.greeting(now.getHours(), getFirstName(display_name) ?? display_name)}
       trailing={avatar}
     >
       <TrialBanner />
@@ -68,6 +70,7 @@ export default function HomeScreen() {
       <CollectionBoundary collections={[...HEALTH_COLLECTIONS, INBOX_MESSAGES, PLANS]}>
         <HealthCard />
         <TodaySection />
+        <WrapUpSection />
         <CollectionBoundary collections={collections}>
           <ScopeSection />
         </CollectionBoundary>

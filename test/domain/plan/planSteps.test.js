@@ -16,6 +16,7 @@ import { steps as stepTexts } from '../../../src/i18n/en/plan/steps.js';
 
 const NOW = new Date('2027-03-01T12:00:00Z');
 const TEMPLATES = Object.values(STEP_TEMPLATES).flatMap(Object.entries);
+const SECOND_ROUND = { id: 'round-2', start_date: '2027-02-01' };
 const NO_RECORDS = {
   brandKits: [],
   samples: [],
@@ -121,9 +122,14 @@ test('a moved step joins the phase of its new date', () => {
   assert.equal(findStep('announce', { stepRecords }).phaseId, 'get_out_the_vote');
 });
 
-test('omits own steps of another round', () => {
-  const stepRecords = [{ id: 'own', plan_id: 'round-2', title: 'Signs', due_date: '2027-03-01' }];
-  assert.equal(findStep(null, { stepRecords }), undefined);
+test('omits an own step that was due before this round', () => {
+  const stepRecords = [{ id: 'own', title: 'Signs', due_date: '2027-01-31' }];
+  assert.equal(findStep(null, { plan: SECOND_ROUND, stepRecords }), undefined);
+});
+
+test('keeps an own step of an earlier round that is due in this one', () => {
+  const stepRecords = [{ id: 'own', title: 'Signs', due_date: '2027-03-01' }];
+  assert.equal(findStep(null, { plan: SECOND_ROUND, stepRecords }).title, 'Signs');
 });
 
 test('the week holds overdue steps and those of the next seven days', () => {

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PLANS } from '../../../functions/domain/plan/collections.js';
-import { getPlanStage } from '../../../functions/domain/plan/currentPlan.js';
+import {
+  getPlanStage,
+  isWrappingUp,
+  listKeyDates,
+} from '../../../functions/domain/plan/currentPlan.js';
 import {
   buildLifeEventChanges,
   getLifeEventDefaults,
@@ -86,11 +90,29 @@ test('advancing closes the round and starts a runoff today', () => {
   ]);
 });
 
-test('losing a primary ends the campaign on its date', () => {
-  assert.deepEqual(buildLifeEventChanges('lost', buildState(AFTER_PRIMARY), {}).profile, {
-    election_date: '2027-03-02',
-  });
+test('advancing keeps only the key dates that are still ahead', () => {
+  const plan = { primary_date: '2027-03-02', early_voting_date: '2027-04-20' };
+  const { plans } = buildLifeEventChanges('advanced', buildState({ ...AFTER_PRIMARY, plan }), {});
+  assert.deepEqual(listKeyDates(plans[1]), [{ name: 'early_voting_date', date: '2027-04-20' }]);
 });
+
+for (const result of ['won', 'lost']) {
+  test(`a race that is ${result} in the primary ends on its date`, () => {
+    assert.deepEqual(buildLifeEventChanges(result, buildState(AFTER_PRIMARY), {}).profile, {
+      election_date: '2027-03-02',
+    });
+  });
+}
+
+for (const [today, expected] of [
+  ['2027-06-03', true],
+  ['2027-06-04', false],
+]) {
+  test(`isWrappingUp is ${expected} on ${today} after a win on 2027-05-04`, () => {
+    const plan = { result: 'won', result_date: '2027-05-04' };
+    assert.equal(isWrappingUp(buildState({ role: 'official', today, plan })), expected);
+  });
+}
 
 test('an incumbent who loses stays an official', () => {
   assert.equal(buildLifeEventChanges('lost', buildState({ role: 'both' }), {}).role, 'official');

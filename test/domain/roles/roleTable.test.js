@@ -89,3 +89,15 @@ for (const [expectedProblem, name, values] of [
     assert.equal(findDateProblem(name, values, TODAY), expectedProblem);
   });
 }
+
+test('the campaign prompt states a key date that the user entered', () => {
+  const plan = { early_voting_date: '2027-04-20' };
+  const lines = describeRoleForPrompt({ profile: CANDIDATE, plan, today: TODAY });
+  assert.match(lines.join('\n'), /early voting: 2027-04-20/);
+});
+
+test('the prompt stops asking for votes once a result is entered on election day', () => {
+  const plan = { result: 'lost' };
+  const lines = describeRoleForPrompt({ profile: CANDIDATE, plan, today: '2027-05-04' });
+  assert.match(lines.join('\n'), /Never ask for votes/);
+});
