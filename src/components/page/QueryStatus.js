@@ -4,8 +4,10 @@ import { describeError } from '../../i18n/describeError.js';
 import { strings } from '../../i18n/strings.js';
 
 /** The loading, offline or failed state of a useServerResult query. */
-export default function QueryStatus({ query: { error, reloadResult } }) {
-  if (!error) return <LoadingView />;
+export default function QueryStatus({ query: { isLoading, error, reloadResult } }) {
+  if (isLoading) return <LoadingView />;
+  // A query that is neither loading nor failed was skipped, as it is in the trial.
+  if (!error) return <StatusView icon="lock-closed-outline" title={strings.common.signUp.title} />;
   return (
     <StatusView
       icon="cloud-offline-outline"

@@ -1,6 +1,4 @@
-import { Asset } from 'expo-asset';
 import { WebView } from 'react-native-webview';
-import { files } from './files.js';
 
 // WebView hands a URL outside originWhitelist to the system browser without asking
 // onShouldStartLoadWithRequest, so every origin is listed and that callback does the refusing.
@@ -24,9 +22,3 @@ export default function HtmlView({ html, label }) {
     />
   );
 }
-
-/** Resolves to a data URI of the bundled TTF `fontModule`. The view cannot read the app's files. */
-HtmlView.readFontUrl = async (fontModule) => {
-  const [{ localUri }] = await Asset.loadAsync(fontModule);
-  return `data:font/ttf;base64,${await files.readBase64(localUri)}`;
-};

@@ -4,9 +4,10 @@ import { AppError } from '../../../functions/domain/errors.js';
 import { BRAND_FONT_FILES } from '../../data/brandFontFiles.js';
 import { readAssetDataUri } from '../assets/assets.js';
 
-function readFontDataUri(workspace, fontId) {
+async function readFontDataUri(workspace, fontId) {
   const family = DESIGN_FONT_FAMILIES[getBrandFont(fontId).id].heading;
-  return workspace.services.HtmlView.readFontUrl(BRAND_FONT_FILES[family]);
+  const base64 = await workspace.services.files.readBundledBase64(BRAND_FONT_FILES[family]);
+  return `data:font/ttf;base64,${base64}`;
 }
 
 /**

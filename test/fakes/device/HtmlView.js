@@ -4,5 +4,3 @@ import { Text } from 'react-native';
 export default function HtmlView({ html, label }) {
   return <Text aria-label={label}>{html}</Text>;
 }
-
-HtmlView.readFontUrl = async () => 'data:font/ttf;base64,';
