@@ -1,9 +1,11 @@
 import { EVENTS } from '../../domain/calendar/collections.js';
 import { AppError } from '../../domain/errors.js';
 import { PUBLIC_PAGE } from '../../domain/page/collections.js';
+import { PLANS } from '../../domain/plan/collections.js';
+import { findLatestPlan } from '../../domain/plan/currentPlan.js';
 import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
 import { getCalendarDate } from '../../domain/time.js';
-import { readRecord } from '../../server/records.js';
+import { getCollectionReference, queryRecords, readRecord } from '../../server/records.js';
 import { loadVoice } from './loadVoice.js';
 
 export function requireConsent(profile) {
@@ -16,10 +18,12 @@ export function requireConsent(profile) {
 export async function loadAuthor(context, profile, eventId = null) {
   requireConsent(profile);
   const { firestore, clock } = context;
-  const [voice, page, event] = await Promise.all([
+  const [voice, page, event, plans] = await Promise.all([
     loadVoice(context, profile),
     readRecord(firestore, profile.id, PUBLIC_PAGE, SINGLETON_ID),
     eventId && readRecord(firestore, profile.id, EVENTS, eventId),
+    queryRecords(PLANS, getCollectionReference(firestore, profile.id, PLANS)),
   ]);
-  return { profile, voice, page, event, today: getCalendarDate(clock.now(), profile.time_zone) };
+  const today = getCalendarDate(clock.now(), profile.time_zone);
+  return { profile, voice, page, event, plan: findLatestPlan(plans), today };
 }
