@@ -83,7 +83,7 @@ service cloud.firestore {
 
     match /profiles/{uid}/events/{id} {
       function isValid(before, after) {
-        return isWriteOf(before, after, ['scope', 'title', 'type', 'starts_at', 'ends_at', 'is_all_day', 'time_zone', 'location', 'is_public', 'series_id', 'draft_id', 'campaign_id', 'created_at', 'updated_at', 'is_deleted'])
+        return isWriteOf(before, after, ['scope', 'title', 'type', 'starts_at', 'ends_at', 'is_all_day', 'time_zone', 'location', 'is_public', 'series_id', 'draft_id', 'campaign_id', 'plan_step_id', 'created_at', 'updated_at', 'is_deleted'])
           && after.get('scope', 'campaign') in ['campaign', 'official']
           && isText(after.get('title', ''), 140)
           && isText(after.get('type', ''), 40)
@@ -96,6 +96,7 @@ service cloud.firestore {
           && (after.get('series_id', null) == null || isText(after.get('series_id', ''), 128))
           && (after.get('draft_id', null) == null || isText(after.get('draft_id', ''), 128))
           && (after.get('campaign_id', null) == null || isText(after.get('campaign_id', ''), 128))
+          && (after.get('plan_step_id', null) == null || isText(after.get('plan_step_id', ''), 128))
           && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
           && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
           && after.get('is_deleted', false) is bool;

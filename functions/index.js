@@ -26,6 +26,7 @@ export const {
   draft,
   emailSettings,
   exportAccount,
+  getAccountStatus,
   getPageVersion,
   getPublishedPage,
   importContacts,

@@ -21,6 +21,7 @@ export const {
   draft,
   emailSettings,
   exportAccount,
+  getAccountStatus,
   getPageVersion,
   getPublishedPage,
   importContacts,

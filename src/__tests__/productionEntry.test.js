@@ -2,7 +2,6 @@
 
 import Bugsnag from '@bugsnag/expo';
 import { render, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { AppRegistry, NativeModules } from 'react-native';
 import { readAppConfig } from '../services/readAppConfig.js';
 import { redactCrashEvent } from '../services/redactCrashEvent.js';
@@ -13,6 +12,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// jest-expo has no complete mocks of these two libraries' native modules.
+jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: () => null,
+}));
 // jest-expo's native mocks imitate Expo Go; a release is a standalone app.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 // Tests load the SDK's Node build, which has no React Native persistence.
@@ -45,7 +51,6 @@ test('the production entry point starts Bugsnag and renders Welcome', async () =
   // A started client would send a session to Bugsnag.
   const startBugsnag = jest.spyOn(Bugsnag, 'start').mockReturnValue(undefined);
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  requireNativeModule('ExpoNotificationsEmitter').getLastNotificationResponse.mockReturnValue(null);
   require('../../index.js');
   const RootComponent = registerComponent.mock.calls.at(-1)[1]();
   render(<RootComponent />);

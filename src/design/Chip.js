@@ -41,7 +41,12 @@ export default function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: SPACING.xs,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 38,
     minWidth: SIZES.touchTarget,

@@ -37,6 +37,8 @@ export default function DateField({
 }) {
   const { DateTimePicker, clock } = useServices();
   const colors = useColors();
+  // Android reopens its dialog whenever the picker's value changes.
+  const [initialDate] = useState(clock.now);
   const [isOpen, setIsOpen] = useState(false);
   const { icon, pattern, placeholder, parseValue, formatValue } = MODES[mode];
   const clearButton = (
@@ -65,7 +67,7 @@ export default function DateField({
       {isOpen && (
         <DateTimePicker
           mode={mode}
-          value={value ? parseValue(value) : clock.now()}
+          value={value ? parseValue(value) : initialDate}
           accentColor={colors.primary}
           onChange={(date) => onChange(lightFormat(date, pattern))}
           onClose={() => setIsOpen(false)}
