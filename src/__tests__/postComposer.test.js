@@ -190,7 +190,7 @@ describe('publish step', () => {
 
   test('copies the text with its disclaimer', async () => {
     const { log } = await openDraft({ ...WRITTEN_POST, step: 'publish' });
-    fireEvent(await screen.findByRole('switch', { name: 'Disclaimer' }), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Disclaimer'), 'valueChange', true);
     await screen.findByText(/We can win. Paid for/);
     await pressControl('Copy Your text');
     await screen.findByText('Copied');
