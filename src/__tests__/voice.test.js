@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DRAFTS } from '../../functions/domain/drafts/collections.js';
 import { SINGLETON_ID } from '../../functions/domain/records/defineCollection.js';
 import { VOICE_SETTINGS } from '../../functions/domain/voice/collections.js';
 import { fillField, pressControl } from '../../test/jest/interactions.js';
@@ -59,6 +60,27 @@ describe('samples', () => {
     }
     await pressControl('Save my answers');
     await expectText('Says “we”');
+  });
+
+  test('a published post that the user wrote can become a sample', async () => {
+    await writePost('We filled the room again last night.');
+    await pressControl('Adapt for channels');
+    await pressControl('Continue to publish');
+    await pressControl('Mark published');
+    await pressControl('Use as a sample');
+    await expectText('This is one of your writing samples.');
+  });
+
+  test('Writing samples offers an earlier published post', async () => {
+    const draft = {
+      id: 'draft-1',
+      body: 'We filled the room again.',
+      published_at: '2026-01-01T12:00:00.000Z',
+    };
+    await openMyVoice({ records: [{ collection: DRAFTS, records: [draft] }] });
+    await pressControl('Writing samples');
+    await pressControl('Use “We filled the room again.” as a sample');
+    await expectText(/^From a draft/);
   });
 
   test('deleting a sample updates My voice', async () => {

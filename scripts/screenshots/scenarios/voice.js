@@ -7,6 +7,7 @@ export async function captureScreens(preview) {
     page.getByRole('button', { name }).filter({ visible: true }).last().click();
   await signIn({ role: 'candidate' });
   await pressControl('New post');
+  await fillField('Your idea', 'Reopen the pool.');
   await pressRow(/^Tone for this draft/);
   await captureScreen('00-tone');
   await pressControl('Done');
