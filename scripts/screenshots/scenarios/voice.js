@@ -19,7 +19,6 @@ export async function captureScreens(preview) {
   await waitForText('Compared with');
   await captureScreen('00-style-match');
   await pressControl('Back');
-  await pressControl('Back');
 
   await pressControl('Settings');
   await pressRow(/^My voice/);
