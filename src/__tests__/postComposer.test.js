@@ -183,8 +183,15 @@ describe('publish step', () => {
   test('lists the remaining marks and placeholders', async () => {
     await draftPost(stubDraft('1,400 riders. Come on [date].'));
     await pressControl('Publish', 'tab');
-    await screen.findByText('Check before you publish');
+    await screen.findByText('Still to check');
     expect(screen.getByText(/^Check “1,400 riders”/)).toBeVisible();
+    expect(screen.getByText('[date] still needs filling in.')).toBeVisible();
+  });
+
+  test('still lists a placeholder once the post is marked published', async () => {
+    await openDraft({ step: 'publish', body: 'Come on [date].' });
+    await pressControl('Mark published');
+    await screen.findByText(/^Marked as published/);
     expect(screen.getByText('[date] still needs filling in.')).toBeVisible();
   });
 

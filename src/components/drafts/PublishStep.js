@@ -36,7 +36,7 @@ export default function PublishStep({ draft, updateDraft, selectStep, screenProp
   );
   return (
     <Screen {...screenProps} footer={footer} scrollKey={String(isPublished)}>
-      {isPublished ? (
+      {isPublished && (
         <>
           <Banner
             tone="primary"
@@ -47,9 +47,8 @@ export default function PublishStep({ draft, updateDraft, selectStep, screenProp
           />
           <UseAsSampleCard draft={draft} />
         </>
-      ) : (
-        <RemainingMarks draft={draft} updateDraft={updateDraft} />
       )}
+      <RemainingMarks draft={draft} updateDraft={updateDraft} />
       <FinishedText draft={draft} selectStep={selectStep} />
       <FooterOptions draft={draft} updateDraft={updateDraft} />
       <ReuseActions draft={draft} />

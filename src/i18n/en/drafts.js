@@ -113,7 +113,7 @@ export const drafts = {
     shareLabel: (name) => `Share ${name}`,
     openX: 'Open X',
     fix: 'Fix it',
-    checkHeading: 'Check before you publish',
+    checkHeading: 'Still to check',
     footerHeading: 'Add at the end',
     disclaimer: 'Disclaimer',
     aiDisclosure: 'Say that AI helped',
