@@ -83,7 +83,7 @@ test('consent records its source and raises the consented count', async () => {
   const { expectStored } = await openReach();
   await openContactForm();
   await fillField('Email', 'jo@example.org');
-  fireEvent(screen.getByRole('switch', { name: 'Agreed to emails' }), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Agreed to emails'), 'valueChange', true);
   await pressControl('Save');
   await expectStored(CONTACTS, {
     email_consent_record: expect.objectContaining({ source: 'in_person' }),
