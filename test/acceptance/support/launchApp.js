@@ -1,12 +1,16 @@
 // Renders the real App with the real Firebase SDK against the emulators. Only the device is fake.
 
-import { render, screen } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 import App from '../../../App.js';
 import { createFakeDevice } from '../../fakes/device/index.js';
 import { fillField, pressControl } from '../../jest/interactions.js';
 import { createClientBackend } from '../../support/createClientBackend.js';
 import { createUniqueEmail, takeSignInCode } from '../../support/inbox.js';
 import { runServerAction } from '../../support/runServerAction.js';
+
+// The Firestore emulator occasionally ends a listen stream with RESOURCE_EXHAUSTED, after which
+// the SDK waits up to 90 s before it reconnects.
+configure({ asyncUtilTimeout: 120_000 });
 
 const launchedApps = [];
 
