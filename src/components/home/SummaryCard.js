@@ -6,8 +6,9 @@ import Icon from '../../design/Icon.js';
 import Row from '../../design/Row.js';
 import { SPACING } from '../../design/tokens.js';
 
-// Fits a title's longest word at the largest text size. With less room, the texts wrap below.
-const MIN_TEXT_WIDTH = 156;
+const MAX_TITLE_SCALE = 1.6;
+// Fits "commitments" at MAX_TITLE_SCALE. With less room, the texts wrap below the figure.
+const MIN_TEXT_WIDTH = 172;
 
 /** The card at the top of Home. It leads with a `figure` and its `suffix`, or with an `icon`. */
 export default function SummaryCard({ figure, suffix = '', icon, title, subtitle, onPress }) {
@@ -32,7 +33,7 @@ export default function SummaryCard({ figure, suffix = '', icon, title, subtitle
             </AppText>
           )}
           <Column gap="none" style={styles.texts}>
-            <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
+            <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
               {title}
             </AppText>
             <AppText variant="caption" color="onPrimary">

@@ -107,7 +107,10 @@ export const roles = {
   },
   pageChoice: {
     label: 'Your public page',
-    keep: { title: 'Keep my page up', subtitle: 'It stops asking for votes after election day' },
+    keep: {
+      title: 'Keep my page up',
+      subtitle: 'It stops asking for votes after election day. After a primary, publish it again.',
+    },
     unpublish: { title: 'Take my page down', subtitle: 'You can publish it again any time' },
   },
   thankYouDraft: {
