@@ -7,6 +7,8 @@ import { buildReplyEmail } from '../../domain/inbox/replyEmail.js';
 import { getStatusAfterReply } from '../../domain/inbox/statusChanges.js';
 import { PUBLIC_PAGE } from '../../domain/page/collections.js';
 import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
+import { findSolicitations } from '../../domain/roles/findSolicitations.js';
+import { SCOPE_TABLE } from '../../domain/roles/roleTable.js';
 import {
   buildUpdateData,
   getCollectionReference,
@@ -33,6 +35,9 @@ function createReply(message, { id, text, now }) {
     throw new AppError('reply_limit_reached', `A message holds ${MAX_REPLY_COUNT} replies`, {
       max_count: MAX_REPLY_COUNT,
     });
+  }
+  if (!SCOPE_TABLE[message.scope].allowsSolicitation && findSolicitations(text).length > 0) {
+    throw new AppError('reply_solicits', `text asks for votes or money in scope ${message.scope}`);
   }
   return { id, text, to, sent_at: now.toISOString(), status: 'unconfirmed' };
 }

@@ -108,6 +108,7 @@ export const inbox = {
     reply_address_missing: 'This message has no email address to reply to.',
     reply_limit_reached: ({ max_count }) =>
       `A message can have ${formatNumber(max_count)} replies. Continue from your own email.`,
+    reply_solicits: 'An official reply can’t ask for votes or money.',
     reply_failed: ({ reason }) =>
       reason === 'address_rejected'
         ? 'That email address was refused, so your reply wasn’t sent.'

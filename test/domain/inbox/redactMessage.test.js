@@ -14,6 +14,8 @@ const REDACTED_CASES = [
   ['I am @ruth_c on X', 'I am [private] on X'],
   ['See https://example.org/ruth for photos', 'See [private] for photos'],
   ['I live at 14 Alder Lane', 'I live at [private] Alder Lane'],
+  ['Flat 3b, 27 Orchard Close', 'Flat [private], [private] Orchard Close'],
+  ['Vivo en la calle de la Paz, 14', 'Vivo en la calle de la Paz, [private]'],
   ['My postcode is SW1A 1AA', 'My postcode is [private]'],
 ];
 for (const [text, expected] of REDACTED_CASES) {
@@ -25,6 +27,7 @@ for (const [text, expected] of REDACTED_CASES) {
 const UNCHANGED_TEXTS = [
   'Keep Route 12 on Mill Road at 11:30',
   'The 2026-2027 budget is $1,500,000',
+  'Why did 3 local schools close?',
   'The hearing is on 2027-03-28',
 ];
 for (const text of UNCHANGED_TEXTS) {
@@ -37,6 +40,13 @@ test('redacts each word of the sender name', () => {
   assert.equal(
     redactText('Thanks, JOSÉ (Mr. Núñez)', 'José Núñez'),
     'Thanks, [private] (Mr. [private])',
+  );
+});
+
+test('keeps the particles of the sender name elsewhere in the text', () => {
+  assert.equal(
+    redactText('La luz de la plaza. María', 'María de la Cruz'),
+    'La luz de la plaza. [private]',
   );
 });
 

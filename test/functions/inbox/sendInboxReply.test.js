@@ -46,6 +46,11 @@ test('does not quote the text of the visitor', async () => {
   assert.doesNotMatch(smtp.messages[0].text, /Visitor text/);
 });
 
+test('refuses an official reply that asks for votes', async () => {
+  await writeMessage({ scope: 'official' });
+  await assert.rejects(sendReply('It is fixed. Please vote for me.'), { code: 'reply_solicits' });
+});
+
 test('marks an open message as replied', async () => {
   await sendReply();
   assert.equal((await readMessage()).status, 'replied');
