@@ -2,15 +2,42 @@ import { parseFeed as parseFeedDocument } from 'feedsmith';
 import { AppError } from '../domain/errors.js';
 import { MAX_FEED_BYTES, MAX_TITLE_LENGTH } from '../domain/news/limits.js';
 import { truncateText } from '../domain/text.js';
-import { computeArticleId, resolveWebUrl } from './feeds/addresses.js';
+import { resolveWebUrl } from './feeds/addresses.js';
+import { assignArticleIds } from './feeds/assignArticleIds.js';
 import { parseFeedDate } from './feeds/parseFeedDate.js';
-import { collapseWhitespace, convertHtmlToText, decodeDocument } from './feeds/text.js';
+import {
+  collapseWhitespace,
+  convertAmbiguousText,
+  convertHtmlToText,
+  decodeXmlDocument,
+} from './feeds/text.js';
 
-/** Takes RSS text, which may hold HTML, or an Atom text construct, which says whether it does. */
-function readText(node) {
-  if (typeof node === 'string') return convertHtmlToText(node);
-  const value = node?.value ?? '';
-  return /html/.test(node?.type) ? convertHtmlToText(value) : collapseWhitespace(value);
+/** Reads an Atom text construct. Publishers often leave out the `type` of HTML. */
+function readAtomText({ value = '', type }) {
+  if (/html/.test(type)) return convertHtmlToText(value);
+  const text = collapseWhitespace(value);
+  return type ? text : convertAmbiguousText(text);
+}
+
+/** Takes an RSS string or an Atom text construct. */
+function readTitle(node = '') {
+  return collapseWhitespace(
+    typeof node === 'string' ? convertAmbiguousText(node) : readAtomText(node),
+  );
+}
+
+/** Returns the first text among `nodes`. RSS is read twice, since some publishers escape it twice. */
+function readBody(nodes) {
+  for (const node of nodes.filter(Boolean)) {
+    const text =
+      typeof node === 'string' ? convertAmbiguousText(convertHtmlToText(node)) : readAtomText(node);
+    if (text) return text;
+  }
+  return '';
+}
+
+function getMediaDescription({ media }) {
+  return (media?.description ?? media?.groups?.[0]?.description)?.value;
 }
 
 function findAlternateLink(links = []) {
@@ -21,21 +48,33 @@ function findAlternateLink(links = []) {
 
 function readRssItem(item) {
   const guid = item.guid?.value ?? item.rdf?.about;
-  const permalink = item.guid?.isPermaLink === false ? null : resolveWebUrl(guid);
   return {
     guid,
-    links: [item.link, findAlternateLink(item.atom?.links), permalink],
+    title: readTitle(item.title ?? item.dc?.titles?.[0]),
+    links: [
+      item.link,
+      findAlternateLink(item.atom?.links),
+      resolveWebUrl(guid),
+      item.enclosures?.[0]?.url,
+    ],
     dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
-    text: readText(item.content?.encoded) || readText(item.description),
+    text: readBody([
+      item.content?.encoded,
+      item.description,
+      item.dc?.descriptions?.[0],
+      item.itunes?.summary,
+      getMediaDescription(item),
+    ]),
   };
 }
 
 function readAtomEntry(entry) {
   return {
     guid: entry.id,
+    title: readTitle(entry.title),
     links: [findAlternateLink(entry.links), resolveWebUrl(entry.id)],
     dates: [entry.published, entry.updated],
-    text: readText(entry.content) || readText(entry.summary),
+    text: readBody([entry.content, entry.summary, getMediaDescription(entry)]),
   };
 }
 
@@ -47,16 +86,6 @@ function parseDocument(text) {
   } catch (error) {
     throw new AppError('feed_invalid', `bytes hold no RSS or Atom feed: ${error.message}`);
   }
-}
-
-/** Some publishers give every item the same guid; such items are identified by their links. */
-function assignIds(items) {
-  const guids = items.map(({ guid }) => guid).sort();
-  const repeatedGuids = new Set(guids.filter((guid, index) => guid === guids[index + 1]));
-  return items.map(({ guid, ...item }) => ({
-    id: computeArticleId({ guid: repeatedGuids.has(guid) ? null : guid, url: item.url }),
-    ...item,
-  }));
 }
 
 /**
@@ -72,26 +101,23 @@ export function parseFeed({ bytes, feedUrl, now, charset }) {
       `bytes.byteLength ${bytes.byteLength} exceeds ${MAX_FEED_BYTES}`,
     );
   }
-  const { format, feed } = parseDocument(decodeDocument({ bytes, charset }));
+  const { format, feed } = parseDocument(decodeXmlDocument({ bytes, charset }));
   const readItem = ITEM_READERS[format];
   if (!readItem) throw new AppError('feed_invalid', `format must be RSS or Atom, got ${format}`);
   const feedBaseUrl = resolveWebUrl(feed.xml?.base, feedUrl) ?? feedUrl;
 
   const items = (feed.items ?? feed.entries ?? []).flatMap((item) => {
-    const { guid, links, dates, text } = readItem(item);
+    const { guid, title, links, dates, text } = readItem(item);
     const baseUrl = resolveWebUrl(item.xml?.base, feedBaseUrl) ?? feedBaseUrl;
     const url = links.map((link) => resolveWebUrl(link, baseUrl)).find(Boolean);
     if (!url) return [];
     return {
       guid,
-      title: truncateText(
-        collapseWhitespace(readText(item.title) || text || url),
-        MAX_TITLE_LENGTH,
-      ),
+      title: truncateText(title || collapseWhitespace(text) || url, MAX_TITLE_LENGTH),
       url,
       published_at: dates.map((date) => parseFeedDate(date, now)).find(Boolean) ?? null,
       text,
     };
   });
-  return { title: collapseWhitespace(readText(feed.title)), items: assignIds(items) };
+  return { title: readTitle(feed.title), items: assignArticleIds(items) };
 }

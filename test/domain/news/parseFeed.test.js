@@ -37,6 +37,10 @@ const SAVED_FORMS = {
     `<?xml version="1.0" encoding="ISO-8859-1"?>${CLEAN_FEED}`,
     'latin1',
   ),
+  'a blank line before a declared ISO-8859-1': Buffer.from(
+    `\n<?xml version="1.0" encoding="ISO-8859-1"?>${CLEAN_FEED}`,
+    'latin1',
+  ),
   'CRLF line endings': CLEAN_FEED.replaceAll('\n', '\r\n'),
   'blank lines before the prolog': `\n\n<?xml version="1.0"?>${CLEAN_FEED}`,
 };
@@ -49,6 +53,51 @@ for (const [description, content] of Object.entries(SAVED_FORMS)) {
 test('returns text without markup, scripts or link targets', () => {
   const text = '<h2>Head</h2><p>A &amp; <a href="/x">b</a><img alt="c"></p><script>run()</script>';
   assert.equal(parseItem({ text }).text, 'Head\nA & b');
+});
+
+test('ignores a meta charset inside an item', () => {
+  const feed = CLEAN_FEED.replace('One', '<![CDATA[<p>One</p><meta charset="iso-8859-1">]]>');
+  assert.equal(parseItems(feed)[0].title, 'Café');
+});
+
+test('removes markup that was escaped twice', () => {
+  assert.equal(parseItem({ text: '&lt;p&gt;It&amp;#8217;s open&lt;/p&gt;' }).text, 'It’s open');
+});
+
+test('separates a caption from the text after it', () => {
+  assert.equal(
+    parseItem({ text: '<figcaption>Ann Lee</figcaption>Voters' }).text,
+    'Ann Lee\nVoters',
+  );
+});
+
+const EXPECTED_TITLES = {
+  'Rent<wages &amp; tax > fees': 'Rent<wages & tax > fees',
+  'A <i>new</i> bridge': 'A new bridge',
+  'Vote\u001ftoday': 'Vote today',
+};
+for (const [title, expected] of Object.entries(EXPECTED_TITLES)) {
+  test(`reads the title ${JSON.stringify(title)} as plain text`, () => {
+    assert.equal(parseItem({ title }).title, expected);
+  });
+}
+
+const ATOM_BODIES = {
+  'HTML without a type': '<summary>&lt;p&gt;Body&lt;/p&gt;</summary>',
+  'a Media RSS group': '<media:group><media:description>Body</media:description></media:group>',
+};
+for (const [description, body] of Object.entries(ATOM_BODIES)) {
+  test(`reads an Atom entry’s text from ${description}`, () => {
+    const [item] = parseItems(`<feed xmlns="http://www.w3.org/2005/Atom"
+      xmlns:media="http://search.yahoo.com/mrss/"><entry><link href="one"/>${body}</entry></feed>`);
+    assert.equal(item.text, 'Body');
+  });
+}
+
+test('links a radio item without a page to its enclosure', () => {
+  const [item] = parseItems(`<rss version="2.0"><channel><item><title>Bulletin</title>
+    <enclosure url="/noon.mp3" type="audio/mpeg" length="1"/></item></channel></rss>`);
+  assert.equal(item.url, 'https://example.org/noon.mp3');
 });
 
 test('leaves out an item whose link is not http(s)', () => {
@@ -79,6 +128,22 @@ test('gives different ids to items that wrongly share a guid', () => {
   assert.notEqual(first.id, second.id);
 });
 
+test('keeps the id when a guid that is not a URL gains tracking parameters', () => {
+  assert.equal(parseItem({ guid: 'story-1' }).id, parseItem({ guid: 'story-1?utm_source=rss' }).id);
+});
+
+test('gives different ids to different stories on one page', () => {
+  const [first, second] = parseItems(
+    renderFeed(['One', 'Two'].map((title) => ({ title, link: `/notices#${title}` }))),
+  );
+  assert.notEqual(first.id, second.id);
+});
+
+test('gives one id to a story that is listed twice', () => {
+  const [first, second] = parseItems(renderFeed([{ title: 'One' }, { title: 'One' }]));
+  assert.equal(first.id, second.id);
+});
+
 const EXPECTED_DATES = {
   'Tue, 01 Jun 2027 10:00:00 BST': '2027-06-01T09:00:00.000Z',
   'Tue, 01 Jun 2027 10:00:00 -0400': '2027-06-01T14:00:00.000Z',
@@ -88,6 +153,11 @@ const EXPECTED_DATES = {
   '2027-06-01': '2027-06-01T00:00:00.000Z',
   'June 1, 2027 3:00 PM': '2027-06-01T15:00:00.000Z',
   '2099-01-01T00:00:00Z': now.toISOString(),
+  'Tuesday, June 1, 2027 - 10:00': '2027-06-01T10:00:00.000Z',
+  'June 1st, 2027 at 3:00pm': '2027-06-01T15:00:00.000Z',
+  'Tue, 01 Jun 2027 10:00:00 GMT+2': '2027-06-01T08:00:00.000Z',
+  '2027-06-01T10:00:00-04': '2027-06-01T14:00:00.000Z',
+  'Thu, 01 Jan 1970 00:00:00 +0000': null,
   '01/06/2027': null,
   'Issue 5': null,
 };
