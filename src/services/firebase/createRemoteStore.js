@@ -20,7 +20,7 @@ import {
 import { PROFILE } from '../../../functions/domain/profile/collections.js';
 import { convertFirestoreError } from './convertErrors.js';
 
-const PULL_PAGE_SIZE = 1000;
+const PULL_PAGE_SIZE = 5000;
 const LISTENER_OPTIONS = { includeMetadataChanges: true };
 
 function parseDocument(snapshot) {
