@@ -1,113 +1,86 @@
 // Finds a person's names in text. Matching runs on a folded copy that maps back to the original.
 
+import { once } from 'es-toolkit/function';
 import { escapeRegExp } from 'es-toolkit/string';
+import { foldText, listOriginalOffsets } from './foldText.js';
+import { maskNonProse } from './maskNonProse.js';
 
-const MARKUP_PATTERNS = [
-  /<!--[\s\S]*?(?:-->|$)/,
-  /<script\b[\s\S]*?(?:<\/script>|$)/,
-  /<style\b[\s\S]*?(?:<\/style>|$)/,
-  /<\/?[a-z](?:"[^"<]*"|[^<>"])*>/,
-];
-const ADDRESS_PATTERNS = [
-  /\b(?:https?:\/\/|www\.)[^\s<>"]+/,
-  /(?<![\w.+-])[\w.+-]+@[\w.-]+/,
-  /(?<![\w.-])[\w.-]+\.[a-z]{2,10}\/[^\s<>"]*/,
-];
-const combinePatterns = (patterns) =>
-  new RegExp(patterns.map(({ source }) => source).join('|'), 'gi');
-const MARKUP = combinePatterns(MARKUP_PATTERNS);
-const ADDRESSES = combinePatterns(ADDRESS_PATTERNS);
-
-// Letters that Unicode does not decompose into a base letter and an accent.
-const LETTER_FOLDS = {
-  ł: 'l',
-  ø: 'o',
-  đ: 'd',
-  ð: 'd',
-  ı: 'i',
-  ħ: 'h',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ς: 'σ',
-};
 // Thai, kana, Han and Hangul text puts no space after a name.
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff]/;
 const WORD_CHARACTER = '[\\p{L}\\p{N}]';
+// "Mary-Ann Lee" and "O'Neil" are other names, but "anti-Ann Lee" and "d'Anne Roy" are mentions.
+const NAME_START = `(?:(?<!${WORD_CHARACTER}['-]?)|(?<=\\b(?:anti-|pro-|ex-|then-|d'|qu')))`;
 const WORD_SEPARATOR = '(?:\\s+|-)';
 const INITIAL_SEPARATOR = '(?:\\.\\s*|\\s+)';
+const ANY_INITIALS = `(?:(?<!\\p{L})\\p{L}${INITIAL_SEPARATOR}){0,2}`;
 // Each optional initial doubles the pattern's backtracking, so only the first few are optional.
 const MAX_OPTIONAL_WORD_INDEX = 5;
+// Surname particles, which are written both joined and apart: "DeLeon", "De Leon".
+const PARTICLES = 'De|Del|Di|Du|La|Le|Mc|Mac|Van';
+const PARTICLE = new RegExp(`^(?:${PARTICLES})$`, 'i');
+const JOINED_PARTICLE = new RegExp(`\\b(${PARTICLES})(?=\\p{Lu})`, 'gu');
 
-function foldCharacter(character) {
-  return character
-    .replace(/[‘’‛ʼʻ′`´]/, "'")
-    .replace(/[‐‑]/, '-')
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|[\u00ad\u200b\u2060]/g, '')
-    .replace(/./gu, (letter) => LETTER_FOLDS[letter] ?? letter);
+function splitName(name) {
+  return foldText(name.replace(JOINED_PARTICLE, '$1 '))
+    .split(/[\s.,-]+/)
+    .filter(Boolean);
 }
 
-function foldText(text) {
-  return text.replace(/[^ -~]|`/gu, foldCharacter).toLowerCase();
-}
-
-/** Entry `i` is the index in `text` of the character that produced `foldText(text)[i]`. */
-function listOriginalOffsets(text) {
-  const offsets = [];
-  let offset = 0;
-  for (const character of text) {
-    offsets.push(...Array(foldText(character).length).fill(offset));
-    offset += character.length;
+/** Returns the pattern between `word` and `nextWord` of `name`. */
+function buildSeparatorPattern(name, word, nextWord) {
+  if (PARTICLE.test(word)) return `${WORD_SEPARATOR}?`;
+  // "J.D." is also written "JD".
+  if (word.length === 1 && nextWord.length === 1) {
+    return `(?:${INITIAL_SEPARATOR}|(?=${escapeRegExp(nextWord)}[.\\s]))`;
   }
-  return [...offsets, offset];
-}
-
-/** Blanks markup and addresses, keeping every offset. A name can span a tag but not an address. */
-function maskNonProse(text) {
-  return text
-    .replace(MARKUP, (markup) => ' '.repeat(markup.length))
-    .replace(ADDRESSES, (address) => '|'.repeat(address.length));
+  if (word.length === 1) return INITIAL_SEPARATOR;
+  // "St. John" and "King, Jr." match with and without their punctuation.
+  const isPunctuated = new RegExp(`${escapeRegExp(word)}[.,]`).test(foldText(name));
+  return isPunctuated ? `[.,]?${WORD_SEPARATOR}` : WORD_SEPARATOR;
 }
 
 function buildNamePattern(name) {
-  const foldedName = foldText(name);
-  const words = foldedName.split(/[\s.,-]+/).filter(Boolean);
-  if (words.length === 0) return null;
+  const words = splitName(name);
   if (UNSPACED_SCRIPT.test(words[0])) return words.map(escapeRegExp).join('\\s*');
 
   const isMiddleInitial = (word, index) =>
     word.length === 1 && index > 0 && index < Math.min(words.length - 1, MAX_OPTIONAL_WORD_INDEX);
-  const anyInitials = words.some(isMiddleInitial) ? '' : `(?:\\p{L}${INITIAL_SEPARATOR}){0,2}`;
+  const anyInitials = words.some(isMiddleInitial) ? '' : ANY_INITIALS;
   const parts = words.map((word, index) => {
-    const literal = escapeRegExp(word);
+    const literal = escapeRegExp(word).replace(/'(?=.)/g, "' ?");
     if (index === words.length - 1) return literal;
     if (isMiddleInitial(word, index)) return `(?:${literal}${INITIAL_SEPARATOR})?`;
-    // "St. John" and "King, Jr." match with and without their punctuation.
-    const punctuation = new RegExp(`${literal}[.,]`).test(foldedName) ? '[.,]?' : '';
-    const separator = word.length === 1 ? INITIAL_SEPARATOR : punctuation + WORD_SEPARATOR;
-    return literal + separator + anyInitials;
+    return literal + buildSeparatorPattern(name, word, words[index + 1]) + anyInitials;
   });
-  // "Mary-Ann Lee" and "O'Neil" are not "Ann Lee" and "Neil".
-  return `(?<!${WORD_CHARACTER}['-]?)${parts.join('')}(?!${WORD_CHARACTER})`;
+  return `${NAME_START}${parts.join('')}(?!${WORD_CHARACTER})`;
+}
+
+/** Applies the checks that need the original `text`, with its capitals. */
+function isFalseMatch(text, name, { start, end }) {
+  const matchedText = text.slice(start, end);
+  // "Ann Lee-Smith" is another surname, but "Ann Lee-backed" is a mention.
+  const isLongerSurname = /^[-‐‑]\p{Lu}/u.test(text.slice(end, end + 2));
+  // "ann-lee" is part of a path, a file name or a host name.
+  const isSlug = /\S\s+\S/.test(name) && /^\w+(?:-\w+)+$/.test(matchedText);
+  // In "gave Bill a green light", "a" is no initial of Bill Green.
+  const shortWord = matchedText.match(/\s([aeoyà])\s/)?.[1];
+  const hasInsertedWord = shortWord !== undefined && !splitName(name).includes(foldText(shortWord));
+  return isLongerSurname || isSlug || hasInsertedWord;
 }
 
 /** Returns `[{ start, end }]`, the offsets in `text` of each name, in order and without overlaps. */
 export function findMentions(text, names) {
   const prose = maskNonProse(text);
   const foldedProse = foldText(prose);
-  const foldedMatches = names
-    .map(buildNamePattern)
-    .filter(Boolean)
-    .flatMap((pattern) => Array.from(foldedProse.matchAll(new RegExp(pattern, 'gu'))));
-  if (foldedMatches.length === 0) return [];
-
-  const offsets = listOriginalOffsets(prose);
-  const matches = foldedMatches
-    .map((match) => ({ start: offsets[match.index], end: offsets[match.index + match[0].length] }))
-    // "Ann Lee-Smith" is another surname, but "Ann Lee-backed" is a mention.
-    .filter(({ end }) => !/^[-‐‑]\p{Lu}/u.test(text.slice(end, end + 2)))
+  const getOffsets = once(() => listOriginalOffsets(prose));
+  const findName = (name) =>
+    Array.from(foldedProse.matchAll(new RegExp(buildNamePattern(name), 'gu')), (match) => ({
+      start: getOffsets()[match.index],
+      end: getOffsets()[match.index + match[0].length],
+    })).filter((match) => !isFalseMatch(text, name, match));
+  const matches = names
+    .filter((name) => splitName(name).length > 0)
+    .flatMap(findName)
     .sort((first, second) => first.start - second.start || second.end - first.end);
 
   const mentions = [];

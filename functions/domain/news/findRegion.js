@@ -17,6 +17,23 @@ const POSTAL_CODES = {
   GB: 'NI Northern Ireland',
 };
 
+// Cities that the catalogue lacks, and whose residents seldom write the nation after them.
+const CITIES_BY_REGION = {
+  GB: {
+    Scotland: ['Aberdeen', 'Dundee', 'Edinburgh', 'Glasgow', 'Inverness', 'Perth', 'Stirling'],
+    Wales: ['Cardiff', 'Swansea', 'Wrexham'],
+    'Northern Ireland': ['Armagh', 'Belfast', 'Derry', 'Lisburn', 'Londonderry', 'Newry'],
+  },
+};
+const NUMBERED_DISTRICT =
+  /\b(?:(?:ward|district|precinct) \d+|\d\w* (?:ward|district|precinct))\b/gi;
+
+function listCities(country) {
+  return Object.entries(CITIES_BY_REGION[country] ?? {}).flatMap(([region, cities]) =>
+    cities.map((city) => ({ city, region })),
+  );
+}
+
 function listPostalCodes(country) {
   const matches = (POSTAL_CODES[country] ?? '').matchAll(/([A-Z]+) ([^,]+)/g);
   return Array.from(matches, ([, code, region]) => ({ code, region }));
@@ -47,6 +64,21 @@ export function findRegion(text, { country, feeds }) {
     .filter(({ name }) => phrase.includes(name))
     .sort((first, second) => second.name.length - first.name.length);
   const lastMatch = maxBy(matches, ({ name }) => phrase.lastIndexOf(name) + name.length);
-  const cityFeed = feeds.find(({ city }) => city && phrase.includes(normalizePhrase(city)));
-  return (lastMatch ?? cityFeed)?.region || null;
+  const cityMatch = [...feeds, ...listCities(country)].find(
+    ({ city }) => city && phrase.includes(normalizePhrase(city)),
+  );
+  return (lastMatch ?? cityMatch)?.region || null;
+}
+
+/** Returns "Dayton" for a profile's `region` of "Dayton, OH", "Dayton Ohio" or "Ward 3, Dayton". */
+export function getTownName({ country, region: text }) {
+  const [firstPart = '', ...otherParts] = text
+    .replace(NUMBERED_DISTRICT, '')
+    .split(',')
+    .map((part) => part.trim())
+    .filter(Boolean);
+  if (otherParts.length > 0) return firstPart;
+  const regionNames = listPostalCodes(country).flatMap(({ code, region }) => [code, region]);
+  const trailingRegion = new RegExp(`(?:^| )(?:${regionNames.join('|')})(?: \\d+)?$`, 'i');
+  return firstPart.replace(trailingRegion, '') || firstPart;
 }

@@ -1,5 +1,4 @@
 import { findMentions } from './findMentions.js';
-import { MAX_ALIAS_LENGTH } from './limits.js';
 
 const MAX_CHARACTERS_BEFORE = 110;
 const MAX_CHARACTERS_AFTER = 190;
@@ -8,13 +7,6 @@ const SENTENCE_END = new RegExp(
   `(?<!\\b(?:${ABBREVIATIONS}))[.!?]["”’)]*\\s+(?!\\p{Ll})|[。\\n]+`,
   'gu',
 );
-
-/** The rules cannot check list elements, so an alias may be of any type or length. */
-export function listProfileNames(profile) {
-  return [profile.display_name, ...profile.name_aliases].filter(
-    (name) => typeof name === 'string' && name.length <= MAX_ALIAS_LENGTH,
-  );
-}
 
 export function isActiveMention(article) {
   return article.is_mention && !article.is_mention_dismissed;
@@ -49,7 +41,9 @@ function extractSentence(text, { start, end }) {
 /** Returns `{ text, start, end }` for the first sentence that names the user, or null. */
 export function findMentionContext({ title, text }, names) {
   // The title comes last, because the card already shows it.
-  const searchedText = `${text}\n${title}`;
-  const [mention] = findMentions(searchedText, names);
-  return mention ? extractSentence(searchedText, mention) : null;
+  for (const searchedText of [text, title]) {
+    const [mention] = findMentions(searchedText, names);
+    if (mention) return extractSentence(searchedText, mention);
+  }
+  return null;
 }

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import { DAY_MS } from '../time.js';
+import { getTownName } from './findRegion.js';
 import { groupStories } from './groupStories.js';
 import { isActiveMention } from './mentions.js';
-import { getTownName } from './selectSources.js';
 import { createTopicMatcher, listProfileTopics } from './topics.js';
 import { countSharedWords, extractKeywords } from './words.js';
 
@@ -22,7 +22,7 @@ const BOOST_PER_OUTLET = 0.25;
 const MAX_COVERAGE_BOOST = 1;
 
 function createInterests(profile, positions) {
-  const town = getTownName(profile.region);
+  const town = getTownName(profile);
   return {
     town,
     townWords: extractKeywords(town),

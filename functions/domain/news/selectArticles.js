@@ -11,12 +11,14 @@ const MAX_RELATED_CANDIDATES = 100;
 const sortNewestFirst = (articles) => orderBy(articles, ['published_at'], ['desc']);
 
 /**
- * Returns the feed's articles, newest first. Age counts back from the newest article, so the
- * feed leaves out old mentions but survives a long time offline.
+ * Returns the followed sources' articles, newest first. Age counts back from the newest article,
+ * so the feed leaves out old mentions but survives a long time offline.
  */
 export function selectFeedArticles(articles, sources) {
-  const mutedIds = new Set(sources.filter((source) => source.is_muted).map(({ id }) => id));
-  const visible = sortNewestFirst(articles.filter((article) => !mutedIds.has(article.source_id)));
+  const followedIds = new Set(sources.filter((source) => !source.is_muted).map(({ id }) => id));
+  const visible = sortNewestFirst(
+    articles.filter(({ source_id }) => !source_id || followedIds.has(source_id)),
+  );
   const oldestMs = Date.parse(visible[0]?.published_at) - ARTICLE_LIFETIME_MS;
   return visible.filter((article) => Date.parse(article.published_at) >= oldestMs);
 }

@@ -1,5 +1,5 @@
 import { orderBy, uniqBy } from 'es-toolkit/array';
-import { findRegion } from './findRegion.js';
+import { findRegion, getTownName } from './findRegion.js';
 import { listFeedTopics, listProfileTopics } from './topics.js';
 import { normalizePhrase } from './words.js';
 
@@ -7,14 +7,13 @@ const AREA_FEED_COUNT = 8;
 const NATIONAL_FEED_COUNT = 2;
 const NATIONAL_FEED_COUNT_WITHOUT_AREA = 5;
 const MIN_HOST_MATCH_LENGTH = 5;
+// In a region this large, another city's paper is not news of the user's area.
+const CITY_ONLY_REGIONS = ['England'];
 
-export function getTownName(regionText) {
-  return regionText.split(',')[0].trim();
-}
-
-function isLocalFeed(feed, regionText) {
-  if (feed.city && normalizePhrase(regionText).includes(normalizePhrase(feed.city))) return true;
-  const town = normalizePhrase(getTownName(regionText));
+function isLocalFeed(feed, profile) {
+  if (feed.city && normalizePhrase(profile.region).includes(normalizePhrase(feed.city)))
+    return true;
+  const town = normalizePhrase(getTownName(profile));
   if (town === normalizePhrase(feed.region)) return false;
   const hostPart = town.replace(/ /g, '');
   return (
@@ -33,12 +32,13 @@ export function selectSources({ catalog, profile, excludedUrls = new Set() }) {
   const region = findRegion(profile.region, { country: profile.country, feeds });
   const getSection = (feed) => {
     if (!feed.region) return 'national';
-    return isLocalFeed(feed, profile.region) ? 'local' : 'regional';
+    return isLocalFeed(feed, profile) ? 'local' : 'regional';
   };
   const candidates = orderBy(
     feeds
       .filter((feed) => (!feed.region || feed.region === region) && !excludedUrls.has(feed.url))
-      .map((feed) => ({ ...feed, section: getSection(feed) })),
+      .map((feed) => ({ ...feed, section: getSection(feed) }))
+      .filter(({ section }) => section !== 'regional' || !CITY_ONLY_REGIONS.includes(region)),
     [
       ({ section }) => section === 'local',
       ({ language }) => profile.language.startsWith(language),

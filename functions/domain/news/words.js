@@ -1,12 +1,6 @@
 import { normalizeForSearch } from '../text.js';
+import { STOP_WORDS } from './stopWords.js';
 
-const STOP_WORDS = new Set(
-  `about after again against all and any are back been before being but can could did does each every
-  for from get gets had has have her here him his how into its just make may more most new not now
-  off one only our out over said says she should some than that the their them then there these they
-  this those too two under was were what when where which while who why will with would year years
-  you your`.split(/\s+/),
-);
 const MIN_WORD_LENGTH = 3;
 
 // A full stemmer would make "housing" match "White House" and "parks" match "parking".

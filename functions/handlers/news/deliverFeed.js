@@ -4,7 +4,8 @@ import { computeContentHash } from '../../domain/hash.js';
 import { ARTICLES, NEWS_SOURCES } from '../../domain/news/collections.js';
 import { getFeedStatus } from '../../domain/news/feedState.js';
 import { ARTICLE_LIFETIME_MS, MAX_ARTICLE_TEXT_LENGTH } from '../../domain/news/limits.js';
-import { findMentionContext, listProfileNames } from '../../domain/news/mentions.js';
+import { findMentionContext } from '../../domain/news/mentions.js';
+import { listProfileNames } from '../../domain/news/profileNames.js';
 import { truncateText } from '../../domain/text.js';
 import { DAY_MS } from '../../domain/time.js';
 import {
@@ -17,7 +18,7 @@ import { notifyOwner } from '../notifications/notifyOwner.js';
 
 const MAX_DELIVERED_ITEM_COUNT = 30;
 const MAX_NOTIFIED_AGE_MS = 2 * DAY_MS;
-const MAX_NOTIFICATION_COUNT = 3;
+const MAX_NOTIFIED_TITLE_COUNT = 3;
 
 /** Returns the newest of `items`, and every mention whatever its age, as ARTICLES values. */
 function buildArticles(items, { source, names, now }) {
@@ -40,7 +41,17 @@ function buildArticles(items, { source, names, now }) {
     });
 }
 
-/** Resolves to the articles that were created. A stored one changes only to become a mention. */
+/** An opened mention stays one. An unread one is withdrawn when it no longer holds a name. */
+function hasMentionChanged(storedArticle, article) {
+  if (article.is_mention) return !storedArticle.is_mention;
+  return (
+    storedArticle.is_mention &&
+    storedArticle.opened_at === null &&
+    storedArticle.source_id === article.source_id
+  );
+}
+
+/** Resolves to the articles that were created. Of a stored one, only the mention fields change. */
 function storeArticles({ firestore, clock }, { profileId, source, sourceChanges, articles }) {
   const now = clock.now();
   const sourceReference = getCollectionReference(firestore, profileId, NEWS_SOURCES).doc(source.id);
@@ -63,7 +74,7 @@ function storeArticles({ firestore, clock }, { profileId, source, sourceChanges,
           buildCreateData(ARTICLES, { id, profileId, now }, article),
         );
         createdArticles.push(article);
-      } else if (is_mention && !storedArticle.is_mention) {
+      } else if (hasMentionChanged(storedArticle, article)) {
         transaction.update(
           references[index],
           buildUpdateData(now, { is_mention, mention_context }),
@@ -74,26 +85,35 @@ function storeArticles({ firestore, clock }, { profileId, source, sourceChanges,
   });
 }
 
-function notifyOfMentions(context, profileId, articles) {
+function describeMentions(mentions) {
+  const [{ id, source, title }] = mentions;
+  if (mentions.length === 1) {
+    return {
+      eventKey: id,
+      title: `${source} mentioned you`,
+      body: title,
+      link: { name: 'article', params: { articleId: id } },
+    };
+  }
+  return {
+    eventKey: computeContentHash(mentions.map((mention) => mention.id)),
+    title: `${mentions.length} new stories mention you`,
+    body: mentions
+      .slice(0, MAX_NOTIFIED_TITLE_COUNT)
+      .map((mention) => mention.title)
+      .join('\n'),
+    link: { name: 'mentions' },
+  };
+}
+
+/** Sends one notification for all the recent mentions among `articles`. */
+async function notifyOfMentions(context, profileId, articles) {
   const now = context.clock.now();
-  const mentions = articles
-    .filter(
-      (article) =>
-        article.is_mention && now - Date.parse(article.published_at) < MAX_NOTIFIED_AGE_MS,
-    )
-    .slice(0, MAX_NOTIFICATION_COUNT);
-  return Promise.all(
-    mentions.map(({ id, source, title }) =>
-      notifyOwner(context, {
-        profileId,
-        type: 'mention',
-        eventKey: id,
-        title: `${source} mentioned you`,
-        body: title,
-        link: { name: 'article', params: { articleId: id } },
-      }),
-    ),
+  const mentions = articles.filter(
+    (article) => article.is_mention && now - Date.parse(article.published_at) < MAX_NOTIFIED_AGE_MS,
   );
+  if (mentions.length === 0) return;
+  await notifyOwner(context, { profileId, type: 'mention', ...describeMentions(mentions) });
 }
 
 /** Resolves to the source's new status. With unchanged items, names and status it writes nothing. */

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { listProfileNames } from '../../../functions/domain/news/mentions.js';
+import { listProfileNames } from '../../../functions/domain/news/profileNames.js';
 import { selectMentions } from '../../../functions/domain/news/selectArticles.js';
 import ListGroup from '../../design/ListGroup.js';
 import ListItem from '../../design/ListItem.js';

@@ -1,6 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { MAX_ALIAS_LENGTH } from '../../../functions/domain/news/limits.js';
-import { listProfileNames } from '../../../functions/domain/news/mentions.js';
+import {
+  listDisplayNameForms,
+  listProfileNames,
+} from '../../../functions/domain/news/profileNames.js';
 import { normalizePhrase } from '../../../functions/domain/news/words.js';
 import { PROFILE } from '../../../functions/domain/profile/collections.js';
 import BottomSheet from '../../design/BottomSheet.js';
@@ -54,7 +57,9 @@ export default function NameAliasSheet({ onClose }) {
       footer={<Button label={text.addAlias} onPress={addAlias} />}
     >
       <ListGroup>
-        <ListItem title={profile.display_name} subtitle={text.profileName} />
+        {listDisplayNameForms(profile.display_name).map((name) => (
+          <ListItem key={name} title={name} subtitle={text.profileName} />
+        ))}
         {aliases.map((alias) => (
           <ListItem
             key={alias}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { NEWS_SOURCES } from '../../../functions/domain/news/collections.js';
-import { listProfileNames } from '../../../functions/domain/news/mentions.js';
+import { listProfileNames } from '../../../functions/domain/news/profileNames.js';
 import { MINUTE_MS } from '../../../functions/domain/time.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';

@@ -20,6 +20,11 @@ const MATCHING_FORMS = [
   ["Pat O'Neil", 'Pat O’Neil'],
   ['Ana Ruiz-Soto', 'Ana Ruiz Soto'],
   ['J. R. Smith', 'J.R. Smith'],
+  ['J.R. Smith', 'JR Smith'],
+  ['Ana DeLeon', 'Ana De León'],
+  ['Ana de Leon', 'Ana DeLeon'],
+  ["Pat O'Neil", 'Pat O’ Neil'],
+  ["José O'Neil", 'Jos&eacute;&nbsp;O&#8217;Neil'],
   ['Al King, Jr.', 'Al King Jr'],
   ['Ірина Коваль', 'ІРИНА КОВАЛЬ'],
 ];
@@ -33,6 +38,9 @@ for (const text of [
   'Ann Lee’s plan',
   "'Ann Lee'",
   'an Ann Lee-backed bill',
+  'anti-Ann Lee ads',
+  'le projet d’Ann Lee',
+  '&ldquo;Ann Lee&#x2019;s plan&rdquo;',
   'the mayor–Ann Lee–said',
 ]) {
   test(`finds Ann Lee in ${JSON.stringify(text)}`, () => {
@@ -48,6 +56,11 @@ const NON_MENTIONS = [
   'Ann Lee-Smith',
   'I met Ann. Lee came later.',
   '<img alt="a > Ann Lee">',
+  "<img alt='a > Ann Lee'>",
+  '<li>Ann</li><li>Lee</li>',
+  'I gave Ann a Lee jacket.',
+  '/tag/ann-lee/',
+  'ann-lee.jpg',
   '<!-- Ann Lee -->',
   'https://example.org/ann-lee',
   'example.org/people/ann-lee',
@@ -95,4 +108,8 @@ test('quotes the title when only it has the name', () => {
 
 test('finishes for a name of 35 initials', () => {
   assert.deepEqual(findMentions(`Al ${'a '.repeat(20)}Roe`, [`Al ${'a '.repeat(35)}Lee`]), []);
+});
+
+test('does not read the last letter of a word as an initial', () => {
+  assert.deepEqual(listMatches('Mack Jones spoke.', 'Mac Jones'), []);
 });

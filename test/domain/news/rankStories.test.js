@@ -76,7 +76,24 @@ test('finds a story’s other coverage', () => {
 });
 
 test('leaves a muted source out of the feed', () => {
-  assert.deepEqual(selectFeedArticles([BUS, CHESS], [{ id: 'bus', is_muted: true }]), [CHESS]);
+  const sources = [
+    { id: 'bus', is_muted: true },
+    { id: 'chess', is_muted: false },
+  ];
+  assert.deepEqual(selectFeedArticles([BUS, CHESS], sources), [CHESS]);
+});
+
+test('leaves a removed source out of the feed', () => {
+  assert.deepEqual(selectFeedArticles([BUS, CHESS], [{ id: 'chess', is_muted: false }]), [CHESS]);
+});
+
+test('does not match a Spanish position by its articles and prepositions', () => {
+  const [story] = rankStories([buildArticle('chess', 'Premios para los campeones de ajedrez')], {
+    profile,
+    positions: [{ title: 'Vivienda para los vecinos', text: '' }],
+    now,
+  });
+  assert.equal(story.reason.type, 'national');
 });
 
 test('searches without case or accents', () => {

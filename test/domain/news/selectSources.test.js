@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createFeedClient } from '../../../functions/adapters/feedClient.js';
-import { findRegion } from '../../../functions/domain/news/findRegion.js';
+import { findRegion, getTownName } from '../../../functions/domain/news/findRegion.js';
 import { selectSources } from '../../../functions/domain/news/selectSources.js';
 
 // This reads the catalogue's file and requests none of its addresses.
@@ -24,6 +24,7 @@ const REGION_CASES = [
   ['US', 'Lake in the Hills', null],
   ['CA', 'Montréal, Québec', 'Quebec'],
   ['AU', 'Perth, WA', 'Western Australia'],
+  ['GB', 'Cardiff', 'Wales'],
   ['GB', 'Liverpool', 'England'],
 ];
 for (const [country, text, expected] of REGION_CASES) {
@@ -55,3 +56,23 @@ test('gives an uncovered region national feeds', () => {
 test('adds a feed for a topic', () => {
   assert.equal(selectFor({ topics: ['Climate'] }).at(-1).name, 'Grist');
 });
+
+test('gives an English town no papers of other cities', () => {
+  assert.deepEqual(
+    selectFor({ country: 'GB', region: 'Truro, England' }).map(({ section }) => section),
+    Array(5).fill('national'),
+  );
+});
+
+const EXPECTED_TOWNS = {
+  'Dayton Ohio': 'Dayton',
+  'Dayton OH 45402': 'Dayton',
+  'Ward 3, Dayton, OH': 'Dayton',
+  'Port Washington, NY': 'Port Washington',
+  'West Virginia': 'West Virginia',
+};
+for (const [region, expected] of Object.entries(EXPECTED_TOWNS)) {
+  test(`reads the town of "${region}" as ${expected}`, () => {
+    assert.equal(getTownName({ country: 'US', region }), expected);
+  });
+}

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NEWS_SOURCES } from '../../../functions/domain/news/collections.js';
+import { ARTICLES, NEWS_SOURCES } from '../../../functions/domain/news/collections.js';
 import { DAY_MS, MINUTE_MS } from '../../../functions/domain/time.js';
 import { getProfileReference } from '../../../functions/server/records.js';
 import { setUpNews } from './support.js';
@@ -120,6 +120,14 @@ test('notifies once of a mention', async (testContext) => {
   );
 });
 
+test('sends one notification for several mentions in a feed', async (testContext) => {
+  const news = await setUpRefreshedFeed(testContext, [MENTION, { title: 'Dana Reyes wins' }]);
+  assert.deepEqual(
+    news.pushes.map(({ title }) => title),
+    ['2 new stories mention you'],
+  );
+});
+
 test('finds a newly added name in a stored article', async (testContext) => {
   const news = await setUpRefreshedFeed(testContext, [{ ...STORY, text: 'Dee Reyes spoke.' }]);
   await updateProfile(news, { name_aliases: ['Dee Reyes'] });
@@ -129,4 +137,22 @@ test('finds a newly added name in a stored article', async (testContext) => {
     start: 0,
     end: 9,
   });
+});
+
+test('withdraws an unread mention when its name is removed', async (testContext) => {
+  const news = await setUpRefreshedFeed(testContext, [MENTION]);
+  await updateProfile(news, { display_name: 'Dana Soto' });
+  await news.callFunction('refreshNews');
+  assert.equal((await news.listArticles())[0].is_mention, false);
+});
+
+test('keeps an opened mention when its name is removed', async (testContext) => {
+  const news = await setUpRefreshedFeed(testContext, [MENTION]);
+  const [article] = await news.listArticles();
+  await news.server.writeRecords(news.account, ARTICLES, [
+    { ...article, opened_at: article.published_at },
+  ]);
+  await updateProfile(news, { display_name: 'Dana Soto' });
+  await news.callFunction('refreshNews');
+  assert.equal((await news.listArticles())[0].is_mention, true);
 });

@@ -9,7 +9,6 @@ import { createTestServer } from '../../support/createTestServer.js';
 
 /** A server whose catalogue holds only what `addCatalogFeed` adds, a loopback site and an account. */
 export async function createNewsFixture(adapters) {
-  const site = await startFeedServer();
   const pushes = [];
   const pushChannel = { send: async (profileId, type, payload) => pushes.push(payload) };
   const server = await createTestServer({ adapters: { pushChannel, ...adapters } });
@@ -17,6 +16,8 @@ export async function createNewsFixture(adapters) {
   const catalog = [];
   context.feedClient = { ...context.feedClient, loadCatalog: async () => catalog };
   const account = await server.createAccount();
+  // Started last: if set-up failed after it, the listening socket would keep the process alive.
+  const site = await startFeedServer();
   const listRecords = (collection, { uid }) =>
     queryRecords(collection, getCollectionReference(context.firestore, uid, collection));
   const listArticles = (owner = account) => listRecords(ARTICLES, owner);
