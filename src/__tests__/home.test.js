@@ -134,6 +134,17 @@ describe('official', () => {
     expect(await screen.findByDisplayValue(/Opened the crossing/)).not.toHaveDisplayValue(/depot/);
   });
 
+  test('drafts the monthly update in Spanish for a Spanish writer', async () => {
+    const actions = [{ id: 'march', title: 'Abrí el parque', date: '2027-03-09', text: '' }];
+    await renderHome({
+      role: 'official',
+      profile: { language: 'es' },
+      records: [buildPage({ actions })],
+    });
+    await pressControl(/^Draft your March update/);
+    expect(await screen.findByDisplayValue(/^Esto es lo que hice en marzo/)).toBeVisible();
+  });
+
   test('shows a follow-up that is due', async () => {
     const entered = {
       source: 'phone',

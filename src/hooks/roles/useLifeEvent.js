@@ -4,6 +4,7 @@ import {
   buildLifeEventChanges,
   getLifeEventDefaults,
 } from '../../../functions/domain/roles/lifeEvents.js';
+import { getPrefilledTexts } from '../../../functions/domain/roles/prefilledTexts.js';
 import { ROLE_TABLE } from '../../../functions/domain/roles/roleTable.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';
@@ -43,7 +44,8 @@ export function useLifeEvent(type) {
         step: 'text',
         scope: 'campaign',
         purpose: 'thank_you',
-        ...text.thankYouDraft,
+        idea: text.thankYouIdea,
+        body: getPrefilledTexts(profile).thankYou,
       });
     }
     const pageAction = {

@@ -113,10 +113,7 @@ export const roles = {
     },
     unpublish: { title: 'Take my page down', subtitle: 'You can publish it again any time' },
   },
-  thankYouDraft: {
-    idea: 'Thank everyone who voted, volunteered and gave. We did not win.',
-    body: 'This isn’t the result we worked for, but I’m proud of the campaign we ran.\n\nThank you to everyone who voted, gave their time or stopped to talk with me. What you told me still matters, and I’ll keep working on it as your neighbor.',
-  },
+  thankYouIdea: 'Thank everyone who voted, volunteered and gave. We did not win.',
   correction: {
     action: 'I picked the wrong role',
     title: 'Change your role',

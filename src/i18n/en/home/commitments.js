@@ -55,7 +55,5 @@ export const commitments = {
     source: (actionCount) => `From ${formatCount(actionCount, 'action')} you recorded`,
     empty: 'Record an action this month, and one tap turns it into an update.',
     title: (month) => `${formatMonth(month, 'monthYear')} update`,
-    opening: (month) => `Here’s what I worked on in ${formatMonth(month)}:`,
-    closing: 'Questions, or something I should look into? Get in touch.',
   },
 };
