@@ -1,11 +1,14 @@
 import { FieldPath } from 'firebase-admin/firestore';
+import { CAMPAIGNS } from '../../domain/campaigns/collections.js';
 import { getProfileReference } from '../../server/records.js';
+import { getCampaignReferences } from '../campaigns/references.js';
 
 const MAX_PAGE_RECORD_COUNT = 2000;
 // A function's response is limited to 32 MB, and one record can take 1 MB.
-const MAX_PAGE_CHARACTERS = 4_000_000;
+const MAX_RESPONSE_CHARACTERS = 4_000_000;
 
-async function readPage(collectionReference, afterId) {
+/** `nextAfterId` is null on the last page. */
+async function readPage(collectionReference, { afterId, maxCharacters }) {
   const ordered = collectionReference.orderBy(FieldPath.documentId()).limit(MAX_PAGE_RECORD_COUNT);
   const records = [];
   let readCount = 0;
@@ -15,23 +18,56 @@ async function readPage(collectionReference, afterId) {
     if (!data.is_deleted) records.push({ id: snapshot.id, ...data });
     readCount += 1;
     characterCount += JSON.stringify(data).length;
-    if (readCount === MAX_PAGE_RECORD_COUNT || characterCount > MAX_PAGE_CHARACTERS) {
-      return { records, next_after_id: snapshot.id };
+    if (readCount === MAX_PAGE_RECORD_COUNT || characterCount > maxCharacters) {
+      return { records, characterCount, nextAfterId: snapshot.id };
     }
   }
-  return { records, next_after_id: null };
+  return { records, characterCount, nextAfterId: null };
 }
 
-/** Returns one page of `collection_name` or, without one, the profile and its collections' names. */
-export async function exportAccount({ firestore, clock }, { input, profile, email }) {
-  const profileReference = getProfileReference(firestore, profile.id);
-  if (input.collection_name)
-    return readPage(profileReference.collection(input.collection_name), input.after_id);
-  const collections = await profileReference.listCollections();
+/** Returns the paths, relative to the profile, of its collections and its campaigns' deliveries. */
+async function listCollectionPaths(context, profileReference) {
+  const [collections, campaigns] = await Promise.all([
+    profileReference.listCollections(),
+    profileReference.collection(CAMPAIGNS.name).listDocuments(),
+  ]);
+  const getDeliveries = ({ id }) =>
+    getCampaignReferences(context, { profile_id: profileReference.id, campaign_id: id }).deliveries;
+  return [...collections, ...campaigns.map(getDeliveries)].map(({ path }) =>
+    path.slice(`${profileReference.path}/`.length),
+  );
+}
+
+/** Returns the records by path of the collections that fit one response, and the others' paths. */
+async function readSmallCollections(context, profileReference) {
+  const result = { large_collection_paths: [] };
+  let remainingCharacters = MAX_RESPONSE_CHARACTERS;
+  for (const path of await listCollectionPaths(context, profileReference)) {
+    const page =
+      remainingCharacters > 0
+        ? await readPage(profileReference.collection(path), { maxCharacters: remainingCharacters })
+        : null;
+    if (page?.nextAfterId === null) result[path] = page.records;
+    else result.large_collection_paths.push(path);
+    remainingCharacters -= page?.characterCount ?? 0;
+  }
+  return result;
+}
+
+/** Returns one page of `collection_path` or, without one, the profile and its small collections. */
+export async function exportAccount(context, { input, profile, email }) {
+  const profileReference = getProfileReference(context.firestore, profile.id);
+  if (input.collection_path) {
+    const page = await readPage(profileReference.collection(input.collection_path), {
+      afterId: input.after_id,
+      maxCharacters: MAX_RESPONSE_CHARACTERS,
+    });
+    return { records: page.records, next_after_id: page.nextAfterId };
+  }
   return {
-    exported_at: clock.now().toISOString(),
+    exported_at: context.clock.now().toISOString(),
     email,
     profile,
-    collection_names: collections.map(({ id }) => id),
+    ...(await readSmallCollections(context, profileReference)),
   };
 }

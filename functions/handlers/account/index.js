@@ -4,9 +4,12 @@ import { defineCallable, idSchema } from '../../server/callable.js';
 import { defineHttpFunction } from '../../server/triggers.js';
 import { deleteAccount, resumeAccountDeletions } from './deleteAccount.js';
 import { exportAccount } from './exportAccount.js';
+import { getAccountStatus } from './getAccountStatus.js';
 import { serveDeletionPage } from './serveDeletionPage.js';
 
 const DELETION_TIMEOUT_SECONDS = 300;
+/** Relative to the profile: `name` or `name/id/name`. */
+const collectionPathSchema = z.string().regex(/^[a-z_]{1,64}(\/[\w-]{1,128}\/[a-z_]{1,64})?$/);
 
 export const functions = {
   deleteAccount: defineCallable({
@@ -17,10 +20,15 @@ export const functions = {
     handler: serveDeletionPage,
     timeoutSeconds: DELETION_TIMEOUT_SECONDS,
   }),
+  getAccountStatus: defineCallable({
+    access: 'public',
+    inputSchema: z.object({ profile_id: idSchema }),
+    handler: getAccountStatus,
+  }),
   exportAccount: defineCallable({
     rateLimit: { maxCount: 300, windowMs: MINUTE_MS },
     inputSchema: z.object({
-      collection_name: idSchema.optional(),
+      collection_path: collectionPathSchema.optional(),
       after_id: z
         .string()
         .regex(/^[^/]{1,256}$/)

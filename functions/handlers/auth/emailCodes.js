@@ -1,5 +1,5 @@
-// One-time codes that prove control of an email address or a phone number. Only keyed hashes are stored, and
-// `purpose` keeps a code issued for one action from authorising another.
+// One-time codes that prove control of an email address or a phone number. Only keyed hashes are
+// stored, and `purpose` keeps a code issued for one action from authorising another.
 
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, CODE_LIFETIME_MS, MAX_CODE_ATTEMPTS } from '../../domain/auth/signInCode.js';

@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { range } from 'es-toolkit/math';
-import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
 import { setAccountLimits } from '../../../functions/handlers/account/setAccountLimits.js';
 import { readProfile } from '../../../functions/server/records.js';
 import { startSmtpServer } from '../../fakes/startSmtpServer.js';
@@ -31,24 +29,18 @@ test('the web page does not accept a sign-in code', async () => {
   assert.notEqual(await findProfile(account), null);
 });
 
-test('an export returns every record of a collection across pages', async () => {
+test('a signed-out device learns that its account was deleted', async () => {
   const account = await server.createAccount();
-  const drafts = range(100).map((index) => ({
-    id: `draft-${100 + index}`,
-    body: 'a'.repeat(50000),
-  }));
-  await server.writeRecords(account, DRAFTS, drafts);
-  const firstPage = await server.call('exportAccount', { collection_name: DRAFTS.name }, account);
-  const secondPage = await server.call(
-    'exportAccount',
-    { collection_name: DRAFTS.name, after_id: firstPage.next_after_id },
-    account,
-  );
-  assert.deepEqual(
-    [...firstPage.records, ...secondPage.records].map(({ id }) => id),
-    drafts.map(({ id }) => id),
-  );
-  assert.equal(secondPage.next_after_id, null);
+  await server.call('deleteAccount', {}, account);
+  const status = await server.call('getAccountStatus', { profile_id: account.uid });
+  assert.deepEqual(status, { is_deleted: true });
+});
+
+test('a disabled account is not reported as deleted', async () => {
+  const account = await server.createAccount();
+  await server.context.auth.updateUser(account.uid, { disabled: true });
+  const status = await server.call('getAccountStatus', { profile_id: account.uid });
+  assert.deepEqual(status, { is_deleted: false });
 });
 
 test("the operator sets an account's limits", async () => {

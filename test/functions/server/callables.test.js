@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createTestServer } from '../../support/createTestServer.js';
 
-const PUBLIC_CALLABLES = ['requestCode', 'verifyCode'];
+const PUBLIC_CALLABLES = ['getAccountStatus', 'requestCode', 'verifyCode'];
 
 const server = await createTestServer();
 const account = await server.createAccount();
@@ -32,6 +32,6 @@ test('a token whose account is gone is refused', async () => {
 });
 
 test("an id cannot address another account's path", async () => {
-  const input = { collection_name: '../other/drafts' };
+  const input = { collection_path: '../other/drafts' };
   await assert.rejects(server.call('exportAccount', input, account), { code: 'invalid_input' });
 });
