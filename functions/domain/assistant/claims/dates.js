@@ -13,18 +13,30 @@ const MONTH_NAMES = [
   'november nov noviembre novembre novembro',
   'december dec diciembre décembre dezember dezembro',
 ].map((names) => names.split(' '));
-const WEEKDAY_PREFIXES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+// The same languages, Sunday first.
+const WEEKDAY_NAMES = [
+  'sunday sun domingo dimanche sonntag',
+  'monday mon lunes lundi montag segunda-feira',
+  'tuesday tues tue martes mardi dienstag terça-feira',
+  'wednesday weds wed miércoles mercredi mittwoch quarta-feira',
+  'thursday thurs thur thu jueves jeudi donnerstag quinta-feira',
+  'friday fri viernes vendredi freitag sexta-feira',
+  'saturday sat sábado samedi samstag',
+].map((names) => names.split(' '));
+// These are ordinary words too, so they count as weekdays only beside a date, time or preposition.
+const AMBIGUOUS_WEEKDAY = String.raw`(?:sun|mon|weds?|sat)\b`;
 
 const MONTH = `(${MONTH_NAMES.flat().join('|')})(?![a-zà-ÿ])`;
 const DAY = String.raw`(3[01]|[12]\d|0?[1-9])(?:st|nd|rd|th|er)?\b(?![.,:]\d|%)`;
 const YEAR = String.raw`((?:19|20)\d\d)\b`;
-const WEEKDAY = '((?:sun|mon|tues|wednes|thurs|fri|satur)day)';
-const WEEKDAY_PREFIX = String.raw`\b(?:${WEEKDAY},? (?:the )?)?`;
+const WEEKDAY = `(${WEEKDAY_NAMES.flat().join('|')})`;
+const WEEKDAY_PREFIX = String.raw`\b(?:${WEEKDAY}(?:(?<=\b[a-z]{3,5})\.)?,? (?:the )?)?`;
 const YEAR_SUFFIX = `(?:,? (?:de )?${YEAR})?`;
 
 const parseMonth = (name) =>
   MONTH_NAMES.findIndex((names) => names.includes(name.toLowerCase())) + 1;
-const parseWeekday = (name) => WEEKDAY_PREFIXES.indexOf(name.slice(0, 3).toLowerCase());
+const parseWeekday = (name) =>
+  WEEKDAY_NAMES.findIndex((names) => names.includes(name.toLowerCase()));
 /** In lower case these are verbs: "12 may lose their homes". */
 const isVerb = (monthName) => ['may', 'march', 'mar'].includes(monthName);
 
@@ -60,9 +72,16 @@ function buildDayClaim({ year, month, day, weekdayName }) {
   return claim;
 }
 
-function parseNamedDate({ monthName, ...date }) {
-  return isVerb(monthName) ? null : buildDayClaim({ ...date, month: parseMonth(monthName) });
+/** "3 march at the library" is a date, since no verb or object follows the month. */
+function parseDayFirstDate(match) {
+  const [text, weekdayName, day, monthName, year] = match;
+  const followingText = match.input.slice(match.index + text.length);
+  const isAmbiguous = isVerb(monthName) && text === `${day} ${monthName}`;
+  if (isAmbiguous && /^ (?!at )[a-z]/.test(followingText)) return null;
+  return buildDayClaim({ weekdayName, month: parseMonth(monthName), day, year });
 }
+
+const parseLoneWeekday = ([, name]) => buildClaim(`weekday:${parseWeekday(name)}`);
 
 /** "3/4/2027" is March 4 or April 3, so either reading matches. */
 function parseNumericDate([text, weekdayName, first, second, yearDigits]) {
@@ -83,20 +102,18 @@ function parseNumericDate([text, weekdayName, first, second, yearDigits]) {
   };
 }
 
-/** A time without a.m. or p.m. matches either half of the day. */
-function parseTime([, hourDigits, minuteDigits = 0, meridiem]) {
-  const key = `time:${hourDigits % 12}:${Number(minuteDigits)}`;
-  let period = meridiem?.toLowerCase();
-  if (!period && hourDigits > 12) period = 'p';
-  if (!period && hourDigits.startsWith('0')) period = 'a';
-  const keys = (period ? [period] : ['p', 'a']).map((suffix) => key + suffix);
-  return { type: 'date', acceptedKeys: keys, providedKeys: keys };
-}
-
 const createMatcher = (source, parseMatch) => ({ pattern: new RegExp(source, 'gi'), parseMatch });
 
 /** Ordered from the most specific form to the least. */
 export const DATE_MATCHERS = [
+  // The day that has no month of its own in "March 3-5" and "3-5 March".
+  createMatcher(
+    String.raw`\b(?=\d)(?<=\b${MONTH}\.? \d\d?[-–])${DAY}(?!\s?[ap]\.?m\b)`,
+    ([, monthName, day]) => buildDayClaim({ month: parseMonth(monthName), day }),
+  ),
+  createMatcher(String.raw`\b${DAY}(?=[-–]\d\d? ${MONTH})`, ([, day, monthName]) =>
+    isVerb(monthName) ? null : buildDayClaim({ month: parseMonth(monthName), day }),
+  ),
   createMatcher(
     String.raw`${WEEKDAY_PREFIX}${YEAR}-(\d\d)-(\d\d)`,
     ([, weekdayName, year, month, day]) => buildDayClaim({ weekdayName, year, month, day }),
@@ -108,8 +125,7 @@ export const DATE_MATCHERS = [
   ),
   createMatcher(
     String.raw`${WEEKDAY_PREFIX}${DAY}\.? (?:of |de )?${MONTH}${YEAR_SUFFIX}`,
-    ([, weekdayName, day, monthName, year]) =>
-      parseNamedDate({ weekdayName, monthName, day, year }),
+    parseDayFirstDate,
   ),
   createMatcher(String.raw`${WEEKDAY_PREFIX}(\d\d?)/(\d\d?)(?:/(\d{4}|\d\d))?\b`, parseNumericDate),
   createMatcher(String.raw`${WEEKDAY_PREFIX}(\d\d?)[.-](\d\d?)[.-]${YEAR}`, parseNumericDate),
@@ -120,15 +136,14 @@ export const DATE_MATCHERS = [
     String.raw`\b(?<=\b(?:in|by|since|until|through|from|last|next|this|early|late|mid)[ -])${MONTH}`,
     ([, monthName]) => (isVerb(monthName) ? null : buildMonthClaim(parseMonth(monthName))),
   ),
-  createMatcher(String.raw`\b(?:${WEEKDAY}s?|tues?|thu(?:rs?)?|fri)\b`, ([name]) =>
-    buildClaim(`weekday:${parseWeekday(name)}`),
+  createMatcher(
+    String.raw`\b(?!${AMBIGUOUS_WEEKDAY})${WEEKDAY}(?:(?<=[a-z]{5})s)?(?![\wà-ÿ])`,
+    parseLoneWeekday,
   ),
   createMatcher(
-    String.raw`\b(1[0-2]|0?[1-9])(?:[:.]([0-5]\d))?\s?([ap])(?:\.m\.|\.?m\b)`,
-    parseTime,
+    String.raw`\b(${AMBIGUOUS_WEEKDAY})(?:(?<=\b(?:on|next|every|until) \w+)|(?=\.?,? (?:at \d|\d\d?(?:[-–:]\d|\s?[ap]\.?m\b))))`,
+    parseLoneWeekday,
   ),
-  createMatcher(String.raw`\b(2[0-3]|[01]?\d):([0-5]\d)\b`, parseTime),
-  createMatcher(String.raw`\bnoon\b`, () => buildClaim('time:0:0p')),
   createMatcher(String.raw`\b(?<=\bthe )(\d\d?)(?:st|nd|rd|th)\b(?! [a-z]{3})`, ([, day]) => ({
     type: 'date',
     acceptedKeys: [`ordinal:${day}`, `figure:${day}`],

@@ -2,7 +2,8 @@ import { MULTIPLIERS, NUMBER_WORDS_SOURCE, parseNumberWords } from './numberWord
 
 const MAGNITUDES = new Map([
   ...MULTIPLIERS,
-  ['k', 1e3],
+  ['mil millones', 1e9],
+  ...['k', 'mil'].map((word) => [word, 1e3]),
   ...['m', 'mn', 'millions', 'millón', 'millones', 'millionen', 'milhões', 'milioni'].map(
     (word) => [word, 1e6],
   ),
@@ -20,7 +21,7 @@ const UNITS = new Map([
 // From this size on, "$2 million" and "2 million" are taken to be the same fact.
 const MIN_UNITLESS_AMOUNT = 100_000;
 
-const DIGITS = String.raw`\d{1,3}(?:[\u00a0\u202f ]\d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,]\d+)*`;
+const DIGITS = String.raw`\d{1,3}(?:[\u00a0\u202f ]\d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,]\d+)*|(?<![^\s$£€])\.\d+`;
 const buildSuffixSource = (words) =>
   String.raw`(?:[\s-]?(${[...words.keys()].join('|')})(?![a-zà-ÿ]))?`;
 
@@ -32,6 +33,11 @@ const FIGURE_PATTERN = new RegExp(
   'gi',
 );
 const PERCENT_RANGE_END_PATTERN = /^(?:\s?[-–]\s?| to )[\d.]+\s?(?:%|per ?cent)/;
+const RANGE_END_PATTERN = new RegExp(
+  String.raw`^(?:[-–]| to | and )[$£€]?(\d+(?:\.\d+)?)${buildSuffixSource(MAGNITUDES)}`,
+  'i',
+);
+const RANGE_END_LENGTH = 24;
 
 /** The last separator is a decimal mark, unless it repeats or is alone before three digits. */
 function parseDigits(digits, hasMagnitude) {
@@ -39,7 +45,7 @@ function parseDigits(digits, hasMagnitude) {
   const separators = digits.match(/[.,]/g) ?? [];
   const isInteger =
     separators.length === 1
-      ? groups[1].length === 3 && groups[0] !== '0' && !(hasMagnitude && separators[0] === '.')
+      ? groups[1].length === 3 && Number(groups[0]) > 0 && !(hasMagnitude && separators[0] === '.')
       : separators.at(-1) === separators[0];
   return Number(isInteger ? groups.join('') : `${groups.slice(0, -1).join('')}.${groups.at(-1)}`);
 }
@@ -55,14 +61,22 @@ function isRhetorical({ 0: text, index, input }) {
   );
 }
 
+/** In "$2-3 million" the end's magnitude applies to the start, but not in "$500 to $2 million". */
+function findRangeMagnitude(startValue, followingText) {
+  const [, endDigits, magnitude] = followingText.match(RANGE_END_PATTERN) ?? [];
+  return startValue < Number(endDigits) ? magnitude : undefined;
+}
+
 function parseFigure(match) {
-  const [text, currency, digits, words, magnitude, unitWord] = match;
+  const [text, currency, digits, words, ownMagnitude, unitWord] = match;
   const end = match.index + text.length;
-  const baseValue = digits ? parseDigits(digits, Boolean(magnitude)) : parseNumberWords(words);
+  const followingText = match.input.slice(end, end + RANGE_END_LENGTH);
+  const baseValue = digits ? parseDigits(digits, Boolean(ownMagnitude)) : parseNumberWords(words);
+  const magnitude = ownMagnitude ?? (currency && findRangeMagnitude(baseValue, followingText));
   const value = Number(
     (baseValue * (MAGNITUDES.get(magnitude?.toLowerCase()) ?? 1)).toPrecision(15),
   );
-  const rangeUnit = PERCENT_RANGE_END_PATTERN.test(match.input.slice(end, end + 24)) ? '%' : '';
+  const rangeUnit = PERCENT_RANGE_END_PATTERN.test(followingText) ? '%' : '';
   const unit = currency ?? UNITS.get(unitWord?.toLowerCase()) ?? rangeUnit;
   const keys = [`figure:${value}${unit}`];
   if (unit !== '%' && value >= MIN_UNITLESS_AMOUNT) {
@@ -94,6 +108,25 @@ export const PHONE_MATCHER = {
   pattern:
     /\+\d(?:[ ().-]{0,2}\d){7,14}|(?:\(\d{3}\) ?|\b\d{3}[ .-]|\b)\d{3}[.-]\d{4}\b|\b0\d{2,4} \d{3,4} ?\d{3,4}\b/g,
   parseMatch: parsePhoneNumber,
+};
+
+function parseFraction([text]) {
+  const [numerator, denominator] = text
+    .toLowerCase()
+    .replace(/^a /, 'one ')
+    .replace(/s$/, '')
+    .replace('quarter', 'fourth')
+    .split(/[- /]/)
+    .map((term) => Number(term) || parseNumberWords(term));
+  const keys = [`figure:${Math.round((100 * numerator) / denominator)}%`];
+  return { type: 'figure', acceptedKeys: keys, providedKeys: keys };
+}
+
+// "a third" and "1/3" need "of", because alone they are an ordinal and a date.
+export const FRACTION_MATCHER = {
+  pattern:
+    /\b(?:(?:one|two|three|four)-(?:third|quarter|fourth|fifth)s?\b|(?:(?:a|one|two|three|four) (?:third|quarter|fifth)s?|[1-9]\/[2-9])(?= of (?!a )))/gi,
+  parseMatch: parseFraction,
 };
 
 export const FIGURE_MATCHER = { pattern: FIGURE_PATTERN, parseMatch: parseFigure };

@@ -1,4 +1,4 @@
-// English number words. Digits are recognised in every language.
+// English number words, and Spanish ones below 100. Digits are recognised in every language.
 
 const listValues = (words, getValue) =>
   words.split(' ').map((word, index) => [word, getValue(index)]);
@@ -21,6 +21,21 @@ const ORDINALS = new Map(
   ),
 );
 
+const SPANISH_CARDINALS = new Map([
+  ...listValues(
+    'uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis diecisiete dieciocho diecinueve veinte veintiuno veintidós veintitrés veinticuatro veinticinco veintiséis veintisiete veintiocho veintinueve',
+    (index) => index + 1,
+  ),
+  ...listValues(
+    'treinta cuarenta cincuenta sesenta setenta ochenta noventa',
+    (index) => 30 + 10 * index,
+  ),
+]);
+// On their own these are also a Spanish pronoun, a Portuguese preposition and an English adverb.
+const AMBIGUOUS_SPANISH_WORDS = ['uno', 'dos', 'once'];
+
+const WORD_VALUES = new Map([...CARDINALS, ...ORDINALS, ...SPANISH_CARDINALS, ['half', 0.5]]);
+
 export const MULTIPLIERS = new Map([
   ['dozen', 12],
   ['hundred', 100],
@@ -38,7 +53,14 @@ const UNIT = joinAlternatives([...cardinalWords.slice(1, 10), ...ordinalWords.sl
 const BELOW_HUNDRED = `(?:${joinAlternatives(cardinalWords.slice(20))}(?:[- ]${UNIT})?|${joinAlternatives(cardinalWords)})`;
 const MULTIPLIER = joinAlternatives([...MULTIPLIERS.keys()]);
 
-export const NUMBER_WORDS_SOURCE = `(?:(?:(?:half )?a(?= ${MULTIPLIER})|${BELOW_HUNDRED}(?: and a half)?)(?:[- ]${MULTIPLIER}(?: (?:and )?${BELOW_HUNDRED})?)*|${joinAlternatives(ordinalWords)})`;
+const spanishWords = [...SPANISH_CARDINALS.keys()];
+const SPANISH_NUMBER = [
+  `${joinAlternatives(spanishWords.slice(29))} y ${joinAlternatives(spanishWords.slice(0, 9))}`,
+  joinAlternatives(spanishWords.filter((word) => !AMBIGUOUS_SPANISH_WORDS.includes(word))),
+  `${joinAlternatives(AMBIGUOUS_SPANISH_WORDS)}(?= (?:mil|millones|por ciento)\\b)`,
+].join('|');
+
+export const NUMBER_WORDS_SOURCE = `(?:(?:(?:half )?a(?= ${MULTIPLIER})|${BELOW_HUNDRED}(?: and a half)?)(?:[- ]${MULTIPLIER}(?: (?:and )?${BELOW_HUNDRED})?)*|${joinAlternatives(ordinalWords)}|${SPANISH_NUMBER})`;
 
 /** Parses a match of NUMBER_WORDS_SOURCE, such as "one thousand four hundred". */
 export function parseNumberWords(text) {
@@ -56,7 +78,7 @@ export function parseNumberWords(text) {
     } else if (multiplier) {
       groupValue = (groupValue || 1) * multiplier;
     } else {
-      groupValue += word === 'half' ? 0.5 : (CARDINALS.get(word) ?? ORDINALS.get(word) ?? 0);
+      groupValue += WORD_VALUES.get(word) ?? 0;
     }
   }
   return total + groupValue;

@@ -1,10 +1,18 @@
 import { findPlaceholders } from '../findPlaceholders.js';
 import { DATE_MATCHERS } from './dates.js';
-import { FIGURE_MATCHER, PHONE_MATCHER } from './figures.js';
+import { FIGURE_MATCHER, FRACTION_MATCHER, PHONE_MATCHER } from './figures.js';
 import { LINK_MATCHERS } from './links.js';
+import { TIME_MATCHERS } from './times.js';
 
 // An earlier matcher wins, so the digits of a link or a date are not also a figure.
-const MATCHERS = [...LINK_MATCHERS, PHONE_MATCHER, ...DATE_MATCHERS, FIGURE_MATCHER];
+const MATCHERS = [
+  ...LINK_MATCHERS,
+  PHONE_MATCHER,
+  FRACTION_MATCHER,
+  ...DATE_MATCHERS,
+  ...TIME_MATCHERS,
+  FIGURE_MATCHER,
+];
 
 // Arabic-Indic, Persian, Devanagari, Bengali and full-width digits.
 const NON_ASCII_DIGIT_PATTERN = /[٠-٩۰-۹०-९০-৯０-９]/g;
