@@ -25,6 +25,7 @@ const NO_HASHTAGS = { hashtag_policy: 'never' };
 const REPAIRS = [
   ['swaps a word', 'Our citizens spoke.', 'Our neighbors spoke.'],
   ['keeps an initial capital', 'Citizens, welcome.', 'Neighbors, welcome.'],
+  ['swaps a capitalised word in a greeting', 'Dear Citizens, hello.', 'Dear Neighbors, hello.'],
   ['keeps all capitals', 'THANK YOU CITIZENS', 'THANK YOU NEIGHBORS'],
   ['corrects the article', 'It is an initiative.', 'It is a plan.'],
   ['swaps a possessive', 'The initiative’s cost.', 'The plan’s cost.'],
@@ -38,8 +39,15 @@ const REPAIRS = [
   ['removes a composed emoji whole', 'For 👨‍👩‍👧 families 🇺🇸.', 'For families.', NO_EMOJI],
   ['removes a leading emoji', 'Done.\n🎉🎉 We won.', 'Done.\nWe won.', NO_EMOJI],
   ['keeps words apart around an emoji', 'We won🎉Thanks', 'We won Thanks', NO_EMOJI],
+  ['keeps Cyrillic words apart around an emoji', 'Ура🎉Спасибо', 'Ура Спасибо', NO_EMOJI],
   ['keeps the first emoji', 'Yes 🎉 and yes 🎉🎉', 'Yes 🎉 and yes', { emoji_policy: 'one' }],
   ['removes closing hashtags', 'We won. #Ward3 #Transit', 'We won.', NO_HASHTAGS],
+  [
+    'removes a hashtag list after an unpunctuated line',
+    'We won #Ward3 #Vote',
+    'We won',
+    NO_HASHTAGS,
+  ],
   ['keeps the word of an inline hashtag', 'We love #Riverton.', 'We love Riverton.', NO_HASHTAGS],
   [
     'replaces exclamation marks',

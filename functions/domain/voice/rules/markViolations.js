@@ -1,19 +1,20 @@
 // Emoji, hashtags and exclamation marks beyond the count that their policy allows.
 
-import { EMOJI_PATTERN, findRanges, HASHTAG_PATTERN } from '../tokenize.js';
+import { EMOJI_PATTERN, findRanges, HASHTAG_PATTERN, WORD_CHARACTER } from '../tokenize.js';
 import { getTextAfter, getTextBefore, overlapsAny } from './protectedRanges.js';
 
 const ALLOWED_COUNTS = { any: Infinity, one: 1, never: 0 };
 const MAX_WORD_LENGTH = 100;
 // Unicode lists these as emoji, but they are legal marks in ordinary text.
 const TEXT_SYMBOLS = ['©', '®', '™'];
+const SPACED_TEXT_END_PATTERN = new RegExp(`(?:${WORD_CHARACTER}|[.,!?])$`, 'u');
 
 /** Removes a range with one adjacent space, and keeps the words on its two sides apart. */
 function buildRemoval(text, { start, end }) {
   const before = getTextBefore(text, start);
   const after = getTextAfter(text, end);
   if (/^[\p{L}\p{N}#@]/u.test(after)) {
-    return { start, end, text: /[a-z\d.,!?]$/i.test(before) ? ' ' : '' };
+    return { start, end, text: SPACED_TEXT_END_PATTERN.test(before) ? ' ' : '' };
   }
   if (before.endsWith(' ')) return { start: start - 1, end, text: '' };
   const isLineStart = /(?:^|\n)$/.test(before.replace(EMOJI_PATTERN, ''));
@@ -24,8 +25,10 @@ function buildRemoval(text, { start, end }) {
 function buildHashtagRepair(text, { start, end }) {
   const before = text.slice(Math.max(0, start - MAX_WORD_LENGTH), start);
   const followsWord = /(?:^|\s)[^\s#/]*[\p{L}\p{N},] $/u.test(before);
+  const after = getTextAfter(text, end);
+  const startsHashtagList = after.startsWith(' #');
   const isInSentence =
-    followsWord || /^(?:[.,;:!?'’]| (?!http)[\p{L}\p{N}])/u.test(getTextAfter(text, end));
+    (followsWord && !startsHashtagList) || /^(?:[.,;:!?'’]| (?!http)[\p{L}\p{N}])/u.test(after);
   return isInSentence ? { start, end: start + 1, text: '' } : buildRemoval(text, { start, end });
 }
 

@@ -11,6 +11,8 @@ const WORD_START_PATTERN = new RegExp(`^[-_]?${WORD_CHARACTER}`, 'u');
 const WORD_END_PATTERN = new RegExp(`(?![\\ufe0f\\u20e3])${WORD_CHARACTER}[-_]?$`, 'u');
 // "can" is not a whole word in "can't", but "citizen" is one in "citizen's".
 const CONTRACTION_SUFFIX_PATTERN = /^['’](?:t|re|ve|ll|d|m)\b/;
+// "Dear Citizens," capitalises a word that is not a name.
+const GREETING_END_PATTERN = /\b(?:dear|fellow|hello|hi|hey),? $/i;
 
 export const getTextBefore = (text, index) =>
   text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
@@ -42,9 +44,10 @@ export function findPhraseRanges(text, phrase, { isCaseSensitive = false } = {})
 /** A capitalised word is a name in mid-sentence, or when a capitalised word follows it. */
 export function isPartOfName(text, { start, end }) {
   if (!/^\p{Lu}\p{Ll}/u.test(text.slice(start, end))) return false;
-  const isMidSentence = /(?:[\p{L}\p{N},;&]|\b(?:Mrs?|Ms|Dr|St)\.) \(?$/u.test(
-    getTextBefore(text, start),
-  );
+  const before = getTextBefore(text, start);
+  const isMidSentence =
+    /(?:[\p{L}\p{N},;&]|\b(?:Mrs?|Ms|Dr|St)\.) \(?$/u.test(before) &&
+    !GREETING_END_PATTERN.test(before);
   return isMidSentence || /^ (?:(?:for|of) )?\p{Lu}\p{Ll}/u.test(getTextAfter(text, end));
 }
 
