@@ -1,12 +1,24 @@
 // Calls that cost credits. Each is on disk before it is sent and keeps its request_id until its
 // outcome is known, so a retry is never charged twice and a paid result survives a restart.
 
+import { isEqual } from 'es-toolkit/predicate';
 import { AppError } from '../../functions/domain/errors.js';
 import { MINUTE_MS } from '../../functions/domain/time.js';
 import { PAID_REQUESTS } from './deviceCollections.js';
 
 const PAID_CALL_TIMEOUT_MS = 2 * MINUTE_MS;
 const UNKNOWN_OUTCOME_CODES = ['server_unreachable', 'offline', 'unauthenticated'];
+
+const isUnfinished = ({ status }) => status === 'running' || status === 'interrupted';
+
+function isSameCall(request, { functionName, input }) {
+  // A stored request has been through JSON, which drops undefined values.
+  const normalizeInput = (value) => JSON.parse(JSON.stringify(value));
+  return (
+    request.function_name === functionName &&
+    isEqual(normalizeInput(request.input), normalizeInput(input))
+  );
+}
 
 /** A workspace module. `targetKey` names what a request is for; a target has one at a time. */
 export function createPaidRequests(workspace) {
@@ -43,7 +55,6 @@ export function createPaidRequests(workspace) {
 
   function resumeRequests() {
     if (!workspace.status.getState().isOnline) return;
-    const isUnfinished = ({ status }) => status === 'running' || status === 'interrupted';
     store.getRecords().filter(isUnfinished).forEach(sendRequest);
   }
 
@@ -62,16 +73,17 @@ export function createPaidRequests(workspace) {
     dismissRequest,
 
     /**
-     * Resolves when the request's record holds its outcome. While an earlier request for the
-     * target has an unknown outcome, that one is resumed instead, since it may have been charged.
+     * Resolves when the request's record holds its outcome. Repeating a call whose outcome is
+     * unknown reuses its request_id, since it may have been charged. A different call replaces it.
      *
      * @param context Values that the caller needs when it applies the result.
      */
     startRequest({ targetKey, functionName, input, context = {} }) {
       const earlierRequest = findRequest(targetKey);
-      if (['running', 'interrupted'].includes(earlierRequest?.status)) {
-        return sendRequest(earlierRequest);
-      }
+      const isRetry =
+        earlierRequest?.status === 'interrupted' &&
+        isSameCall(earlierRequest, { functionName, input });
+      if (isRetry || earlierRequest?.status === 'running') return sendRequest(earlierRequest);
       dismissRequest(targetKey);
       const values = { function_name: functionName, target_key: targetKey, input, context };
       return sendRequest(store.createRecord(values));
