@@ -1,12 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { EVENTS } from '../../functions/domain/calendar/collections.js';
 import { NOTIFICATIONS } from '../../functions/domain/notifications/collections.js';
-import { createFakeBackend } from '../../test/fakes/createFakeBackend.js';
+import { createFakeBackend, FAKE_USER } from '../../test/fakes/createFakeBackend.js';
 import { createFakeDevice } from '../../test/fakes/device/index.js';
 import { createFakeNotifications } from '../../test/fakes/device/notifications.js';
-import { pressControl } from '../../test/jest/interactions.js';
+import { fillField, pressControl } from '../../test/jest/interactions.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
-import { showPendingNotifications } from '../services/notificationFeed.js';
+import { showPendingNotifications, watchNotifications } from '../services/notificationFeed.js';
 
 const EVENT = {
   id: 'event-1',
@@ -50,6 +50,17 @@ test('the background task shows only what is new, once', async () => {
   expect(listShownTitles(services)).toEqual(['Story new']);
 });
 
+test('the app and the background task show a notification once between them', async () => {
+  const services = await createBackgroundServices();
+  services.backend.writeRecords(NOTIFICATIONS, [buildNotification('new')]);
+  const [stopWatching] = await Promise.all([
+    watchNotifications(services, FAKE_USER.uid, { onError: services.crashReporter.reportError }),
+    showPendingNotifications(services),
+  ]);
+  stopWatching();
+  expect(listShownTitles(services)).toEqual(['Story new']);
+});
+
 test('a burst becomes one notification', async () => {
   const services = await createBackgroundServices();
   services.backend.writeRecords(NOTIFICATIONS, ['a', 'b', 'c', 'd'].map(buildNotification));
@@ -62,6 +73,15 @@ test('a tap that starts the app opens its screen', async () => {
   notifications.pushLink({ name: 'settings' });
   await renderLocalApp({ services: { notifications } });
   expect(await screen.findByText('Appearance')).toBeVisible();
+});
+
+test('the New post shortcut keeps an open post beneath the new one', async () => {
+  const { quickActions } = await renderLocalApp();
+  await pressControl('New post');
+  await fillField('Your idea', 'Night bus');
+  await act(async () => quickActions.pushLink({ name: 'new_post' }));
+  await pressControl(/^(Back|Close)$/);
+  expect(await screen.findByLabelText('Your idea')).toHaveDisplayValue('Night bus');
 });
 
 test('moving an event moves its reminder', async () => {

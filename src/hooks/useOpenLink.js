@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useServices } from '../contexts/ServicesContext.js';
-import { LINKS } from '../data/links.js';
+import { resolveLink } from '../utils/resolveLink.js';
 
-/** Returns `openLink({ name, params })`. A name that a newer server sent opens Home. */
+/** Returns `openLink({ name, params })`. */
 export function useOpenLink() {
   const navigation = useNavigation();
   const services = useServices();
   return useCallback(
-    ({ name, params }) =>
-      navigation.navigate(...(LINKS[name] ?? LINKS.home)(params ?? {}, services)),
+    (link) => navigation.navigate(...resolveLink(link, services)),
     [navigation, services],
   );
 }

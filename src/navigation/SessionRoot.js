@@ -8,6 +8,7 @@ import { SessionContext } from '../contexts/SessionContext.js';
 import { WorkspaceContext } from '../contexts/WorkspaceContext.js';
 import LoadingView from '../design/LoadingView.js';
 import Screen from '../design/Screen.js';
+import { useShortcutRegistration } from '../hooks/useShortcutRegistration.js';
 import { createSession } from '../stores/createSession.js';
 import SignedOutNavigator from './SignedOutNavigator.js';
 import WorkspaceRoot from './WorkspaceRoot.js';
@@ -16,6 +17,7 @@ export default function SessionRoot() {
   const services = useServices();
   const [session] = useState(() => createSession(services));
   useEffect(() => session.start(), [session]);
+  useShortcutRegistration();
   const { status, workspace } = useStore(session.state);
 
   return (

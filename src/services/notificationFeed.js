@@ -8,7 +8,11 @@ import { withTimeout } from '../utils/withTimeout.js';
 import { getCollectionKey } from './storage/storageKeys.js';
 
 const MAX_SEPARATE_NOTIFICATIONS = 3;
+const MAX_SHOWN_ID_COUNT = 200;
 const BACKGROUND_TIMEOUT_MS = 20 * SECOND_MS;
+
+// The app's watcher and the background task's can receive the same records in one process.
+let pullQueue = Promise.resolve();
 
 function combineBurst(records) {
   if (records.length <= MAX_SEPARATE_NOTIFICATIONS) return records;
@@ -26,15 +30,29 @@ function combineBurst(records) {
   ];
 }
 
+/** Resolves to the records that no watcher has claimed before. */
+async function claimRecords(storage, profileId, records) {
+  const key = getCollectionKey(profileId, NOTIFICATIONS.name, 'shown_ids');
+  const shownIds = JSON.parse(await storage.getItem(key)) ?? [];
+  const newRecords = records.filter(({ id, is_deleted }) => !is_deleted && !shownIds.includes(id));
+  if (newRecords.length > 0) {
+    const ids = [...shownIds, ...newRecords.map(({ id }) => id)];
+    await storage.setItem(key, JSON.stringify(ids.slice(-MAX_SHOWN_ID_COUNT)));
+  }
+  return newRecords;
+}
+
 /** Resolves to a stop function. A device's first pull shows nothing, since those are old. */
 export async function watchNotifications(services, profileId, { onCaughtUp, onError }) {
   const { backend, notifications, storage } = services;
   const cursorKey = getCollectionKey(profileId, NOTIFICATIONS.name, 'shown_cursor');
   const storedCursor = await storage.getItem(cursorKey);
   let isFirstPull = storedCursor === null;
+  let isStopped = false;
 
   async function showRecords(records, cursor, isComplete) {
-    const newRecords = isFirstPull ? [] : records.filter((record) => !record.is_deleted);
+    if (isStopped) return;
+    const newRecords = isFirstPull ? [] : await claimRecords(storage, profileId, records);
     isFirstPull &&= !isComplete;
     await storage.setItem(cursorKey, JSON.stringify(cursor));
     if ((await notifications.getPermissionStatus()) === 'granted') {
@@ -43,10 +61,17 @@ export async function watchNotifications(services, profileId, { onCaughtUp, onEr
     if (isComplete) onCaughtUp?.();
   }
 
-  return backend.createRemoteStore(profileId).subscribe(NOTIFICATIONS, JSON.parse(storedCursor), {
-    onRecords: (...pull) => showRecords(...pull).catch(onError),
+  const remote = backend.createRemoteStore(profileId);
+  const unsubscribe = remote.subscribe(NOTIFICATIONS, JSON.parse(storedCursor), {
+    onRecords(...pull) {
+      pullQueue = pullQueue.then(() => showRecords(...pull)).catch(onError);
+    },
     onError,
   });
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
 }
 
 /** The background task: shows what has arrived for the signed-in user, if there is one. */

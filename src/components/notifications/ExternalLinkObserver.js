@@ -1,23 +1,29 @@
-import { useEffect } from 'react';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit/predicate';
+import { useContext, useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useOpenLink } from '../../hooks/useOpenLink.js';
-import { strings } from '../../i18n/strings.js';
-
-const SHORTCUT_SYMBOLS = { new_post: 'square.and.pencil', news: 'newspaper', contacts: 'person.2' };
-const SHORTCUTS = Object.entries(SHORTCUT_SYMBOLS).map(([id, symbolName]) => ({
-  id,
-  symbolName,
-  title: strings.notifications.shortcuts[id],
-}));
+import { resolveLink } from '../../utils/resolveLink.js';
 
 /** Opens the screen of a home-screen shortcut or a tapped notification. */
 export default function ExternalLinkObserver() {
-  const { quickActions, notifications, crashReporter } = useServices();
-  const openLink = useOpenLink();
+  const services = useServices();
+  const navigation = useContext(NavigationContainerRefContext);
   useEffect(() => {
-    quickActions.setShortcuts(SHORTCUTS).catch(crashReporter.reportError);
-  }, [quickActions, crashReporter]);
-  useEffect(() => quickActions.subscribeToLinks(openLink), [quickActions, openLink]);
-  useEffect(() => notifications.subscribeToLinks(openLink), [notifications, openLink]);
+    function openLink(link) {
+      const [routeName, params, options] = resolveLink(link, services);
+      const currentRoute = navigation.getCurrentRoute();
+      // `navigate` would give the current screen new params while it keeps another record's state.
+      if (currentRoute.name === routeName && !isEqual(currentRoute.params ?? {}, params)) {
+        navigation.dispatch(StackActions.push(routeName, params));
+      } else {
+        navigation.navigate(routeName, params, options);
+      }
+    }
+    const stopFunctions = [
+      services.quickActions.subscribeToLinks(openLink),
+      services.notifications.subscribeToLinks(openLink),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+  }, [services, navigation]);
   return null;
 }
