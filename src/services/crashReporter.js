@@ -2,6 +2,12 @@ import Bugsnag from '@bugsnag/expo';
 import { redactCrashEvent } from './redactCrashEvent.js';
 
 export function startCrashReporter(apiKey) {
-  Bugsnag.start({ apiKey, enabledBreadcrumbTypes: [], logger: null, onError: redactCrashEvent });
+  Bugsnag.start({
+    apiKey,
+    autoTrackSessions: false,
+    enabledBreadcrumbTypes: [],
+    logger: null,
+    onError: redactCrashEvent,
+  });
   return { reportError: (error) => Bugsnag.notify(error) };
 }

@@ -1,6 +1,7 @@
 // Decides whose workspace is open: the signed-in account's, the trial's, or none.
 
 import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../functions/domain/errors.js';
 import { PROFILE } from '../../functions/domain/profile/collections.js';
 import { removeProfileKeys, SESSION_KEY } from '../services/storage/storageKeys.js';
 import { createWorkspace } from './createWorkspace.js';
@@ -13,6 +14,8 @@ export function createSession(services) {
   const state = createStore(() => ({ status: 'starting', workspace: null, expiredEmail: null }));
   let currentUser = null;
   let isOnline = true;
+  /** `{ email, code, token }` of a code that the server accepted, until its sign-in succeeds. */
+  let acceptedCode = null;
   let transitionQueue = Promise.resolve();
 
   /** Transitions run one at a time, so two workspaces never hold the same keys. */
@@ -82,6 +85,27 @@ export function createSession(services) {
     state.setState({ status: 'signed_out', expiredEmail: null });
   }
 
+  async function eraseDeletedAccount(profileId) {
+    await eraseProfile(profileId);
+    if ((await readLastSession())?.profile_id !== profileId) return;
+    await storage.removeItem(SESSION_KEY);
+    await services.notifications.clearNotifications();
+    state.setState({ expiredEmail: null });
+  }
+
+  /** A deletion while the app was closed looks like an expiry, so ask the server which it was. */
+  async function checkExpiredAccount() {
+    if (!isOnline || state.getState().expiredEmail === null) return;
+    try {
+      const { profile_id } = await readLastSession();
+      const { is_deleted } = await backend.callFunction('getAccountStatus', { profile_id });
+      if (is_deleted) enqueueTransition(() => eraseDeletedAccount(profile_id));
+    } catch (error) {
+      // The check runs again at the next start or reconnection.
+      if (!(error instanceof AppError)) crashReporter.reportError(error);
+    }
+  }
+
   async function applyUser() {
     const lastSession = await readLastSession();
     if (currentUser !== null) {
@@ -97,6 +121,7 @@ export function createSession(services) {
     // A session without a user has expired. Its records stay on disk for the next sign-in.
     await closeWorkspace();
     state.setState({ status: 'signed_out', expiredEmail: lastSession?.email ?? null });
+    checkExpiredAccount();
   }
 
   return {
@@ -108,9 +133,10 @@ export function createSession(services) {
         network.subscribe((isOnlineNow) => {
           isOnline = isOnlineNow;
           state.getState().workspace?.setOnline(isOnline);
+          checkExpiredAccount();
         }),
         appLifecycle.subscribe((isActive) => {
-          if (!isActive) state.getState().workspace?.persist().catch(crashReporter.reportError);
+          if (!isActive) state.getState().workspace?.saveNow().catch(crashReporter.reportError);
         }),
         backend.subscribeToUser((user) => {
           currentUser = user;
@@ -128,8 +154,13 @@ export function createSession(services) {
     requestCode: (email) => backend.callFunction('requestCode', { email }),
 
     async verifyCode(email, code) {
-      const { token } = await backend.callFunction('verifyCode', { email, code });
-      await backend.signIn(token);
+      // A code works once, so a retry after a failed signIn must reuse its token.
+      if (acceptedCode?.email !== email || acceptedCode.code !== code) {
+        const { token } = await backend.callFunction('verifyCode', { email, code });
+        acceptedCode = { email, code, token };
+      }
+      await backend.signIn(acceptedCode.token);
+      acceptedCode = null;
     },
 
     /** Opens the trial, after `seedWorkspace(workspace)` has filled it. */

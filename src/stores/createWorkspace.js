@@ -125,6 +125,12 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
       return services.backend.callFunction(name, input, options);
     },
 
+    /** Persists and starts a push without their delays, since timers stop in the background. */
+    saveNow() {
+      syncEngine?.flush();
+      return persist();
+    },
+
     /** Loads what every screen needs, and each collection that has unpushed changes. */
     async open() {
       await Promise.all([

@@ -13,15 +13,18 @@ const STATE_ICONS = {
   unsaved: 'alert-circle',
 };
 
-function selectSyncState({ isOnline, pendingCount, rejectedCount, storageError, syncError }) {
+function selectSyncState(status, isSandbox) {
+  const { isOnline, pendingCount, rejectedCount, storageError, syncError } = status;
   if (storageError) return 'unsaved';
+  if (isSandbox) return 'unsynced';
   if (!isOnline) return 'offline';
   if (pendingCount === 0) return 'saved';
   return syncError || rejectedCount > 0 ? 'unsynced' : 'syncing';
 }
 
 export default function SyncIndicator() {
-  const syncState = useStore(useWorkspace().status, selectSyncState);
+  const { status, isSandbox } = useWorkspace();
+  const syncState = useStore(status, (state) => selectSyncState(state, isSandbox));
   const color = syncState === 'unsaved' ? 'error' : 'textSecondary';
   return (
     <Row gap="xs">

@@ -8,6 +8,8 @@ import { strings } from '../../i18n/strings.js';
 import ToneSliders from '../voice/ToneSliders.js';
 
 const text = strings.onboarding.voice;
+// A text longer than MAX_SAMPLE_LENGTH is stored as several samples.
+const MAX_PASTE_LENGTH = 10 * MAX_SAMPLE_LENGTH;
 
 export default function VoiceFields({ control }) {
   const toneFields = {
@@ -40,7 +42,7 @@ export default function VoiceFields({ control }) {
           isLabelHidden
           label={text.sampleLabel(index + 1)}
           placeholder={text.samplePlaceholder}
-          maxLength={MAX_SAMPLE_LENGTH}
+          maxLength={MAX_PASTE_LENGTH}
           value={sample}
           onChangeText={(value) => updateSample(index, value)}
         />

@@ -15,6 +15,16 @@ import { strings } from '../../i18n/strings.js';
 const text = strings.auth.code;
 const RESEND_DELAY_SECONDS = 30;
 
+/** Digits typed or pasted after a complete code start a new one. */
+function getEnteredCode(input, previousCode) {
+  const digits = normalizeCode(input);
+  const isAppended =
+    previousCode.length === CODE_LENGTH &&
+    digits.length > CODE_LENGTH &&
+    digits.startsWith(previousCode);
+  return (isAppended ? digits.slice(CODE_LENGTH) : digits).slice(0, CODE_LENGTH);
+}
+
 export default function SignInCodeScreen({ route }) {
   const { email } = route.params;
   const session = useSession();
@@ -39,7 +49,7 @@ export default function SignInCodeScreen({ route }) {
 
   // The input has no maxLength, which would cut a pasted "123 456" before it gets here.
   function handleChangeText(input) {
-    const digits = normalizeCode(input).slice(0, CODE_LENGTH);
+    const digits = getEnteredCode(input, code);
     setCode(digits);
     if (digits.length === CODE_LENGTH && digits !== code) submitCode(digits);
   }

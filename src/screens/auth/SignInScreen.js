@@ -57,6 +57,11 @@ export default function SignInScreen({ navigation }) {
         onSubmitEditing={submitForm}
       />
       {errorMessage && <Banner tone="error" message={errorMessage} />}
+      <Button
+        variant="text"
+        label={strings.settings.items.PrivacyNotice.title}
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
     </Screen>
   );
 }

@@ -1,14 +1,15 @@
 import SyncIndicator from '../../components/common/SyncIndicator.js';
-import TopicFields from '../../components/onboarding/TopicFields.js';
+import TopicPicker from '../../components/onboarding/TopicPicker.js';
 import Screen from '../../design/Screen.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { useProfile, useProfileUpdater } from '../../hooks/useProfile.js';
 import { strings } from '../../i18n/strings.js';
 
 export default function TopicSettingsScreen() {
-  const control = useProfileForm(['topics']);
+  const profile = useProfile();
+  const updateProfile = useProfileUpdater();
   return (
     <Screen title={strings.settings.items.TopicSettings.title} trailing={<SyncIndicator />}>
-      <TopicFields control={control} />
+      <TopicPicker value={profile.topics} onChange={(topics) => updateProfile({ topics })} />
     </Screen>
   );
 }

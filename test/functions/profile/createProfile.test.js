@@ -16,6 +16,12 @@ test('stores the chosen role', async () => {
   assert.equal(profile.role, 'official');
 });
 
+test('ignores a date that the chosen role does not have', async () => {
+  const input = { ...INPUT, election_date: '2099-11-03' };
+  const { profile } = await server.call('createProfile', input, await createUser());
+  assert.deepEqual([profile.election_date, profile.term_end_date], [null, INPUT.term_end_date]);
+});
+
 test('ignores credits in the input', async () => {
   const { profile } = await server.call(
     'createProfile',
