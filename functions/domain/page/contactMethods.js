@@ -4,16 +4,21 @@ import { formatWebUrl, parseWebUrl, trimPastedText } from './webUrl.js';
 
 export const MAX_CONTACT_LENGTH = 500;
 const HANDLE_PATTERN = /^@?([\p{L}\p{N}_][\p{L}\p{N}_.-]*)$/u;
+const WHATSAPP_LINK_PATTERN = /^(https?:\/\/)?(wa\.me|(\w+\.)?whatsapp\.com)\//i;
+const BLUESKY_HANDLE_PATTERN = /^@?[\w-]+\.bsky\.social$/i;
 
-/** A profile's URL is `https://<hosts[0]><profilePath><handle>`. */
+/**
+ * A profile's URL is `https://<hosts[0]><profilePath><handle>`. A link on `shortLinkHost` has no
+ * handle.
+ */
 const SOCIAL_NETWORKS = {
   instagram: { hosts: ['instagram.com'], profilePath: '/' },
-  facebook: { hosts: ['facebook.com', 'fb.com'], profilePath: '/' },
+  facebook: { hosts: ['facebook.com', 'fb.com'], profilePath: '/', shortLinkHost: 'fb.me' },
   x: { hosts: ['x.com', 'twitter.com'], profilePath: '/' },
   bluesky: { hosts: ['bsky.app'], profilePath: '/profile/', defaultDomain: '.bsky.social' },
   threads: { hosts: ['threads.com', 'threads.net'], profilePath: '/@' },
   tiktok: { hosts: ['tiktok.com'], profilePath: '/@' },
-  youtube: { hosts: ['youtube.com'], profilePath: '/@' },
+  youtube: { hosts: ['youtube.com'], profilePath: '/@', shortLinkHost: 'youtu.be' },
   linkedin: { hosts: ['linkedin.com'], profilePath: '/in/' },
 };
 const SOCIAL_TYPES = Object.keys(SOCIAL_NETWORKS);
@@ -48,7 +53,8 @@ function parsePhone(input, country) {
 
 function parseWhatsApp(input, country) {
   const phoneNumber = parsePhoneNumber(input.replace(/^(https?:\/\/)?wa\.me\/\+?/i, '+'), country);
-  if (phoneNumber === null) return null;
+  // Group and channel links have no phone number.
+  if (phoneNumber === null) return WHATSAPP_LINK_PATTERN.test(input) ? parseWebsite(input) : null;
   return {
     value: phoneNumber.number,
     label: phoneNumber.formatInternational(),
@@ -71,6 +77,7 @@ function parseSocialUrl(input, network) {
   const website = parseWebsite(input);
   if (website === null) return null;
   const [, host, path] = /^https?:\/\/([^/?#]+)([^?#]*)/.exec(website.url);
+  if (host === network.shortLinkHost) return website;
   if (!network.hosts.some((name) => host === name || host.endsWith(`.${name}`))) return null;
   const lastSegment = path.slice(network.profilePath.length).replace(/\/$/, '');
   const handle = path.startsWith(network.profilePath) && HANDLE_PATTERN.exec(lastSegment)?.[1];
@@ -92,11 +99,18 @@ const PARSERS = {
 };
 
 function detectContactType(input, country) {
-  if (/^(https?:\/\/)?wa\.me\//i.test(input)) return 'whatsapp';
+  if (WHATSAPP_LINK_PATTERN.test(input)) return 'whatsapp';
+  if (BLUESKY_HANDLE_PATTERN.test(input)) return 'bluesky';
   return (
     SOCIAL_TYPES.find((type) => parseSocialUrl(input, SOCIAL_NETWORKS[type])) ??
     ['email', 'phone', 'website'].find((type) => PARSERS[type](input, country))
   );
+}
+
+/** Returns the member of CONTACT_TYPES that `type` names in any letter case, or undefined. */
+function findContactType(type) {
+  const name = type?.toLowerCase();
+  return name === 'twitter' ? 'x' : CONTACT_TYPES.find((contactType) => contactType === name);
 }
 
 /**
@@ -106,7 +120,7 @@ function detectContactType(input, country) {
 export function parseContactMethod(input, { type, country } = {}) {
   const text = trimPastedText(input);
   if (text === '' || text.length > MAX_CONTACT_LENGTH) return null;
-  const resolvedType = CONTACT_TYPES.includes(type) ? type : detectContactType(text, country);
+  const resolvedType = findContactType(type) ?? detectContactType(text, country);
   if (resolvedType === undefined) return null;
   const network = SOCIAL_NETWORKS[resolvedType];
   const method = network ? parseSocialProfile(text, network) : PARSERS[resolvedType](text, country);

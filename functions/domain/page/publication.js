@@ -40,7 +40,8 @@ const readTimeZone = (value) => (value && isValidTimeZone(value) ? value : 'UTC'
 
 function readCalendarDate(value) {
   const date = readText(value).slice(0, 10);
-  return /^\d{4}-\d\d-\d\d$/.test(date) && isInstant(date) ? date : null;
+  // The round trip rejects other formats, and days such as February 30 that Date rolls over.
+  return isInstant(date) && new Date(date).toISOString().slice(0, 10) === date ? date : null;
 }
 
 function readItems(items, readFields) {

@@ -26,6 +26,14 @@ function findMissingContent(page) {
   ];
 }
 
+function findUntitledItems(page) {
+  return ['positions', 'actions'].flatMap((field) =>
+    page[field]
+      .filter(({ title }) => isBlank(title))
+      .map(({ id, text }) => ({ code: 'title_missing', field, itemId: id, text })),
+  );
+}
+
 function findInvalidContacts(contacts, country) {
   return contacts
     .filter(({ type, value }) => parseContactMethod(value, { type, country }) === null)
@@ -66,6 +74,7 @@ export function findPublishWarnings(snapshot, now) {
     ...(isDisclaimerIncomplete(snapshot) ? [disclaimerWarning] : []),
     ...findDonationWarnings(page.donation_url, mode),
     ...findInvalidContacts(page.contacts, snapshot.profile.country),
+    ...findUntitledItems(page),
     ...findMissingContent(page),
   ];
 }

@@ -14,6 +14,12 @@ const ACCEPTED = [
   ['\u202a+1 202 555 0142\u202c', 'phone', 'tel:+12025550142'],
   ['202-555-0142 ext. 7', 'phone', 'tel:+12025550142;ext=7'],
   ['wa.me/12025550142', undefined, 'https://wa.me/12025550142'],
+  ['chat.whatsapp.com/Ab12', undefined, 'https://chat.whatsapp.com/Ab12'],
+  ['whatsapp.com/channel/Ab12', 'whatsapp', 'https://whatsapp.com/channel/Ab12'],
+  ['@dana.bsky.social', undefined, 'https://bsky.app/profile/dana.bsky.social'],
+  ['fb.me/dana', 'facebook', 'https://fb.me/dana'],
+  ['youtu.be/Ab12', 'youtube', 'https://youtu.be/Ab12'],
+  ['@dana', 'Twitter', 'https://x.com/dana'],
   ['Www.Example.org', undefined, 'https://www.example.org'],
   [' Dana@Example.org ', undefined, 'mailto:dana@example.org'],
   ['a?bcc=b@example.org', 'email', 'mailto:a%3Fbcc%3Db@example.org'],
@@ -23,6 +29,7 @@ const REJECTED = [
   ['javascript:alert(1)', 'website'],
   ['https://example.org@example.com', 'website'],
   ['instagram.com.example.org/dana', 'instagram'],
+  ['whatsapp.com.example.org/Ab12', 'whatsapp'],
   ['555', 'phone'],
 ];
 

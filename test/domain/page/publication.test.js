@@ -87,3 +87,13 @@ test('official content does not carry the campaign page’s disclaimer', () => {
     'Published by the office of Dana Reyes',
   );
 });
+
+test('warns of a position that has text and no title', () => {
+  const snapshot = buildSnapshot({ positions: [{ id: 'a', title: '', text: 'Late buses.' }] });
+  assert.equal(findWarning(snapshot, 'title_missing').itemId, 'a');
+});
+
+test('an action date that does not exist becomes null', () => {
+  const snapshot = buildSnapshot({ actions: [{ title: 'Petition', date: '2027-02-30' }] });
+  assert.equal(snapshot.page.actions[0].date, null);
+});

@@ -78,8 +78,8 @@ export const editor = {
     useSignInEmail: (email) => `Use ${email}`,
     shownAs: (label) => `Your page will show ${label}`,
     chooseType: 'Choose its type below.',
-    invalid: (typeLabel) => `That isn’t complete for ${typeLabel} yet, so it won’t be shown.`,
-    needsCheck: 'Incomplete, so it won’t be shown',
+    invalid: (typeLabel) => `That isn’t complete for ${typeLabel}, so it will show without a link.`,
+    needsCheck: 'Incomplete, so it shows without a link',
     types: {
       email: 'Email',
       phone: 'Phone',

@@ -2,7 +2,10 @@ import {
   MAX_PAGE_BYTES,
   MAX_VERSION_COUNT,
 } from '../../../../functions/domain/page/publication.js';
+import { truncateText } from '../../../../functions/domain/text.js';
 import { formatCount, formatNumber } from '../../format.js';
+
+const EXCERPT_LENGTH = 40;
 
 export const publishing = {
   preview: {
@@ -39,7 +42,8 @@ export const publishing = {
       priorities_missing: () => 'There are no priorities yet',
       positions_missing: () => 'There are no positions yet',
       contacts_missing: () => 'There’s no contact method yet',
-      contact_invalid: (text) => `“${text}” is incomplete and won’t be shown`,
+      title_missing: (text) => `“${truncateText(text, EXCERPT_LENGTH).trim()}…” has no title`,
+      contact_invalid: (text) => `“${text}” is incomplete, so it will show without a link`,
       donation_url_invalid: () => 'The donation link isn’t a web address and won’t be shown',
       donation_hidden: () => 'The donation link shows only while you’re campaigning',
       disclaimer_incomplete: () => 'Your disclaimer is missing details',
