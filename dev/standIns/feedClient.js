@@ -3,7 +3,7 @@ import { AppError } from '../../functions/domain/errors.js';
 import { SAMPLE_OUTLETS, SAMPLE_STORIES } from '../../src/data/sample/newsStories.js';
 import { LOOPBACK_HOST } from '../addresses.js';
 
-const SAMPLE_CATALOG = Object.values(SAMPLE_OUTLETS).map(({ name, url, section }) => ({
+const US_FEEDS = Object.values(SAMPLE_OUTLETS).map(({ name, url, section }) => ({
   name,
   url,
   country: 'US',
@@ -12,6 +12,12 @@ const SAMPLE_CATALOG = Object.values(SAMPLE_OUTLETS).map(({ name, url, section }
   language: 'en',
   topic: 'general',
 }));
+// These countries get the national outlet alone, as an uncovered region does.
+const OTHER_COUNTRIES = ['GB', 'IE', 'CA', 'AU'];
+const SAMPLE_CATALOG = [
+  ...US_FEEDS,
+  ...OTHER_COUNTRIES.map((country) => ({ ...US_FEEDS.find(({ region }) => !region), country })),
+];
 
 /**
  * Serves the fictional outlets from memory, and connects to LOOPBACK_HOST only, redirects included.

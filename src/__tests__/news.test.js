@@ -71,6 +71,12 @@ describe('News tab', () => {
     expect(screen.getByText('Ward 3 rents rise for a fourth year')).toBeOnTheScreen();
   });
 
+  test('starts a post about a story with the purpose of taking a position', async () => {
+    await renderNews();
+    await pressControl('Draft a post');
+    expect(await screen.findByRole('checkbox', { name: 'Take a position' })).toBeChecked();
+  });
+
   test('says when a search matches nothing', async () => {
     await renderNews();
     await pressControl('Search');
