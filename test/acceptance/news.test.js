@@ -10,6 +10,9 @@ const STORY_PAGE = `<html><body><article>
   <p>${'Neighbors on both banks, who lost their shortest way to school, welcomed the news. '.repeat(6)}</p>
 </article></body></html>`;
 
+// The development catalogue has no outlet in New Zealand, so a scheduled refresh adds no stories.
+const profile = { country: 'NZ' };
+
 let site;
 beforeAll(async () => {
   site = await startFeedServer();
@@ -17,7 +20,7 @@ beforeAll(async () => {
 afterAll(() => site.close());
 
 test('Ticker', async () => {
-  const { services } = await launchSignedInApp({ records: buildHeadlineRecords() });
+  const { services } = await launchSignedInApp({ profile, records: buildHeadlineRecords() });
   // Auto-scroll is held until the swipe is checked, so only the swipe can bring the next headline.
   services.accessibility.reducedMotion.emit(true);
   await screen.findByText(HEADLINES[0]);
@@ -33,8 +36,7 @@ test('From a feed to a mention, a summary and a drafted reply', async () => {
   const feedUrl = site.stubFeed('/feed', [
     { title: 'Footbridge to reopen', text: 'Dana Reyes pressed for the repair.', link },
   ]);
-  // The development catalogue has no outlet in New Zealand, so this feed is the only source.
-  const { uid } = await launchSignedInApp({ profile: { country: 'NZ' } });
+  const { uid } = await launchSignedInApp({ profile });
   await openTab('News');
   await pressControl('News sources');
   await fillField('Add your local paper', feedUrl);
@@ -54,4 +56,16 @@ test('From a feed to a mention, a summary and a drafted reply', async () => {
   );
   const [draft] = await runServerAction('readCollection', { path: `profiles/${uid}/drafts` });
   expect(draft).toMatchObject({ kind: 'reply', source_text: expect.stringContaining(link) });
+});
+
+test('A headline on Home becomes a copied post in six taps', async () => {
+  const { services } = await launchSignedInApp({ profile, records: buildHeadlineRecords(1) });
+  await pressControl(new RegExp(HEADLINES[0]));
+  await pressControl('Draft a post');
+  await pressControl('Draft · 1 credit');
+  await pressControl('Adapt for channels');
+  await pressControl('Continue to publish');
+  await pressControl('Copy X text');
+  await screen.findByText('Copied');
+  expect(await services.clipboard.readText()).toContain(HEADLINES[0]);
 });

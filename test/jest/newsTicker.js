@@ -14,8 +14,8 @@ export const HEADLINES = [
   'Museum extends hours',
 ];
 
-export function buildHeadlineRecords() {
-  const records = HEADLINES.map((title, index) => ({
+export function buildHeadlineRecords(headlineCount = HEADLINES.length) {
+  const records = HEADLINES.slice(0, headlineCount).map((title, index) => ({
     id: `article-${index}`,
     title,
     source: 'Riverton Courier',
