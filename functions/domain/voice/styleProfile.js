@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function';
 import { medianBy, sumBy } from 'es-toolkit/math';
 import { MAX_SAMPLE_LENGTH } from './collections.js';
 import { classifySample } from './samples/splitSamples.js';
@@ -28,11 +28,17 @@ export function buildStyleProfile(texts, measurements = texts.map(measureText)) 
     traits: findTraits(usableMeasurements, usableMeasurements.slice(0, recentCount)),
     sentenceLength: wordCount / sentenceCount,
     textLength: medianBy(usableMeasurements, (measurement) => measurement.wordCount),
-    getScoringModel: once(() =>
-      buildScoringModel(texts.slice(0, recentCount), { kind, isEnglish }),
-    ),
+    kind,
+    isEnglish,
+    recentTexts: texts.slice(0, recentCount),
   };
 }
+
+/** The model is built on first use and cached outside the profile, which stays serialisable. */
+export const getScoringModel = memoize(
+  ({ recentTexts, kind, isEnglish }) => buildScoringModel(recentTexts, { kind, isEnglish }),
+  { cache: new WeakMap() },
+);
 
 /** A text longer than any sample is scored on its beginning and its end. */
 function selectScoredText(text) {
@@ -43,13 +49,13 @@ function selectScoredText(text) {
 /** Returns a finite number that is higher for a closer match. */
 export function scoreStyleMatch(styleProfile, text) {
   if (styleProfile.sampleCount === 0) return 0;
-  return scoreFeatures(styleProfile.getScoringModel(), extractFeatures(selectScoredText(text)));
+  return scoreFeatures(getScoringModel(styleProfile), extractFeatures(selectScoredText(text)));
 }
 
 /** Returns 'low', 'medium' or 'high'. */
 export function getMatchLevel(styleProfile, text) {
   const score = scoreStyleMatch(styleProfile, text);
-  const { thresholds } = styleProfile.getScoringModel();
+  const { thresholds } = getScoringModel(styleProfile);
   if (score >= thresholds.high) return 'high';
   return score >= thresholds.medium ? 'medium' : 'low';
 }

@@ -6,6 +6,7 @@ import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import { buildStyleProfiles, measureSample } from '../../../functions/domain/voice/buildVoice.js';
 import { STYLE_SAMPLES } from '../../../functions/domain/voice/collections.js';
+import { getScoringModel } from '../../../functions/domain/voice/styleProfile.js';
 
 const SAMPLES_PER_TASK = 20;
 
@@ -24,7 +25,7 @@ export function createStyleProfileStore(workspace) {
     const styleProfiles = buildStyleProfiles(samples);
     // Built now, or the first score would build them while the user types.
     if (samples.length > 0)
-      Object.values(styleProfiles).forEach((profile) => profile.getScoringModel());
+      Object.values(styleProfiles).forEach((profile) => getScoringModel(profile));
     state.setState({ samples, styleProfiles });
   }
 

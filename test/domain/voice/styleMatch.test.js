@@ -94,3 +94,10 @@ test('keeps the background statistics under 150 KB', () => {
   const url = new URL('../../../functions/domain/voice/scoring/background.js', import.meta.url);
   assert.ok(statSync(url).size < 150_000);
 });
+
+test('a profile scores the same after a JSON round trip', () => {
+  const styleProfile = buildStyleProfile(['Neighbors, we won.', 'Neighbors, we need you.']);
+  const parsedProfile = JSON.parse(JSON.stringify(styleProfile));
+  const text = 'Neighbors, we did it.';
+  assert.equal(scoreStyleMatch(parsedProfile, text), scoreStyleMatch(styleProfile, text));
+});
