@@ -1,6 +1,9 @@
 import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
 import { STYLE_SAMPLES } from '../../../functions/domain/voice/collections.js';
-import { listModelTexts } from '../../../functions/domain/voice/samples/modelOutput.js';
+import {
+  listAdaptedTexts,
+  listModelTexts,
+} from '../../../functions/domain/voice/samples/modelOutput.js';
 import { prepareSamples } from '../../../functions/domain/voice/samples/prepareSamples.js';
 
 /**
@@ -19,6 +22,7 @@ export async function addStyleSamples(
   const { samples, ...skippedCounts } = prepareSamples(texts, {
     existingSamples: sampleStore.getRecords(),
     modelTexts: draftStore.getRecords().flatMap(listModelTexts),
+    adaptedTexts: draftStore.getRecords().flatMap(listAdaptedTexts),
     kind,
   });
   const values = samples.map((sample) => ({ ...sample, source, draft_id: draftId }));

@@ -3,6 +3,7 @@ import { Buffer } from 'node:buffer';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
+import { upsertVariant } from '../../../functions/domain/drafts/variants.js';
 import {
   MAX_SAMPLE_COUNT,
   MAX_SAMPLE_LENGTH,
@@ -12,6 +13,7 @@ import {
   MAX_SAMPLE_FILE_BYTES,
 } from '../../../functions/domain/voice/samples/decodeSampleFile.js';
 import { canSampleDraft } from '../../../functions/domain/voice/samples/draftSamples.js';
+import { listAdaptedTexts } from '../../../functions/domain/voice/samples/modelOutput.js';
 import { prepareSamples } from '../../../functions/domain/voice/samples/prepareSamples.js';
 import {
   splitLongText,
@@ -105,6 +107,28 @@ const DRAFT_CASES = [
 for (const [description, values, expected] of DRAFT_CASES) {
   test(`${expected ? 'offers' : 'does not offer'} a draft that ${description}`, () => {
     assert.equal(canSampleDraft(buildPublishedDraft(values), []), expected);
+  });
+}
+
+const USER_TEXT = 'Folks, the pool opens again and the first swim is on me.';
+
+test('offers the user’s own text after a rewrite of it was undone', () => {
+  const history = [
+    { origin: 'edit', text: USER_TEXT },
+    { origin: 'warmer', text: `${USER_TEXT} Thank you.` },
+  ];
+  const draft = buildPublishedDraft({ body: USER_TEXT, model_body: null, history });
+  assert.equal(canSampleDraft(draft, []), true);
+});
+
+for (const [description, text, expectedCount] of [
+  ['skips a pasted variant that the model adapted', MODEL_TEXT, 0],
+  ['keeps a pasted variant that copies the user’s own body', USER_TEXT, 1],
+]) {
+  test(description, () => {
+    const variants = upsertVariant(buildPublishedDraft({ body: USER_TEXT }), 'x', { text });
+    const { samples } = prepareSamples([text], { adaptedTexts: listAdaptedTexts({ variants }) });
+    assert.equal(samples.length, expectedCount);
   });
 }
 

@@ -12,11 +12,16 @@ export function getSampleKey(text) {
  * Turns `texts` into the values of new samples. Returns `{ samples, duplicateCount,
  * modelOutputCount }`, and throws when they would exceed MAX_SAMPLE_COUNT.
  *
+ * @param adaptedTexts Model output that repeats the user's wording, so only an equal text is skipped.
  * @param kind The kind of every sample; by default each text's length decides.
  */
-export function prepareSamples(texts, { existingSamples = [], modelTexts = [], kind } = {}) {
+export function prepareSamples(
+  texts,
+  { existingSamples = [], modelTexts = [], adaptedTexts = [], kind } = {},
+) {
   const knownKeys = new Set(existingSamples.map(({ text }) => getSampleKey(text)));
-  const isModelOutput = createModelOutputTest(modelTexts);
+  const adaptedKeys = new Set(adaptedTexts.map(getSampleKey));
+  const hasModelWording = createModelOutputTest(modelTexts);
   const freeCount = Math.max(0, MAX_SAMPLE_COUNT - existingSamples.length);
   const result = { samples: [], duplicateCount: 0, modelOutputCount: 0 };
   const candidates = texts
@@ -29,7 +34,7 @@ export function prepareSamples(texts, { existingSamples = [], modelTexts = [], k
   for (const candidate of candidates) {
     const key = getSampleKey(candidate.text);
     if (knownKeys.has(key)) result.duplicateCount += 1;
-    else if (isModelOutput(candidate.text)) result.modelOutputCount += 1;
+    else if (adaptedKeys.has(key) || hasModelWording(candidate.text)) result.modelOutputCount += 1;
     else result.samples.push(candidate);
     knownKeys.add(key);
     if (result.samples.length > freeCount) {
