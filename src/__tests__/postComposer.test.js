@@ -171,6 +171,19 @@ describe('adapt step', () => {
     await expectField('Facebook text', 'Tailored');
   });
 
+  test('restores the typed text of a variant that the model shortened', async () => {
+    const typedText = 'Keep the night bus. '.repeat(15);
+    const adapt = () => ({ variants: [{ channel: 'x', text: 'Keep it.' }], failures: [] });
+    await openDraft(WRITTEN_POST, { functions: { adapt } });
+    await pressControl('Adapt for channels');
+    await fillField('X text', typedText);
+    await pressControl('Shorten · 1 credit');
+    await expectField('X text', 'Keep it.');
+
+    await pressControl('Restore my text');
+    await expectField('X text', typedText);
+  });
+
   test('replaces the curly quote that makes an SMS UCS-2', async () => {
     await openDraft({ step: 'adapt', body: 'We’re in.' });
     await pressControl('SMS', 'checkbox');

@@ -44,6 +44,10 @@ export function useVariantEditor(draft, updateDraft) {
       }
     },
 
+    restoreTypedText({ channel, typed_text }) {
+      updateVariant(channel, { text: typed_text, is_edited: true, typed_text: null });
+    },
+
     replaceVariantText(channel, text, bodyHash = hashBody(draft.body)) {
       const variant = findVariant(draft, channel);
       updateVariant(channel, { text, body_hash: bodyHash, is_edited: false });

@@ -22,11 +22,13 @@ function applyAdaptResult(draft, { result, context }) {
   const heldVariants = [];
   let { variants } = draft;
   for (const { channel, text } of result.variants) {
-    if (findVariant(draft, channel)?.text === context.texts[channel]) {
+    const variant = findVariant(draft, channel);
+    if (variant?.text === context.texts[channel]) {
       variants = upsertVariant({ ...draft, variants }, channel, {
         text,
         body_hash: context.body_hash,
         is_edited: false,
+        ...(variant.is_edited && { typed_text: variant.text }),
       });
     } else {
       heldVariants.push({ channel, text });

@@ -26,7 +26,10 @@ export const DRAFTS = defineCollection({
     idea: field.text(MAX_IDEA_LENGTH),
     body: field.text(MAX_BODY_LENGTH),
     ...ASSISTANT_FIELDS,
-    /** ChannelVariant: { id, draft_id, channel, text, char_limit, body_hash, is_edited }. */
+    /**
+     * ChannelVariant: { id, draft_id, channel, text, char_limit, body_hash, is_edited, typed_text? }.
+     * `typed_text` is the user's own text, kept when the model shortens it.
+     */
     variants: field.list(CHANNELS.length),
     purpose: field.id(),
     /** { tone_formal, tone_combative } for this draft; null follows the profile. */

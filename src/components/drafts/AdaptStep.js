@@ -80,6 +80,7 @@ export default function AdaptStep({ draft, updateDraft, selectStep, screenProps 
           }
           onUseBody={() => editor.replaceVariantText(variant.channel, draft.body)}
           onKeep={() => editor.updateVariant(variant.channel, { body_hash: bodyHash })}
+          onRestore={() => editor.restoreTypedText(variant)}
           onShorten={() =>
             requestAdaptation(variant.text, variant.body_hash, { [variant.channel]: variant.text })
           }

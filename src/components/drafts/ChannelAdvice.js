@@ -3,11 +3,11 @@ import {
   measureChannelText,
 } from '../../../functions/domain/channels/measureChannelText.js';
 import { straightenPunctuation } from '../../../functions/domain/channels/straightenPunctuation.js';
+import { HASHTAG_PATTERN } from '../../../functions/domain/voice/tokenize.js';
 import Banner from '../../design/Banner.js';
 import { strings } from '../../i18n/strings.js';
 
 const text = strings.drafts.adapt;
-const HASHTAG_PATTERN = /(?<![\p{L}\p{N}/&])#[\p{L}\p{N}_]+/gu;
 
 /** Warns of what a channel punishes besides length. */
 export default function ChannelAdvice({ variant, measurement, onChangeText }) {

@@ -34,6 +34,7 @@ export default function VariantCard({
   onUseBody,
   onKeep,
   onShorten,
+  onRestore,
 }) {
   const { channel, text } = variant;
   const { measurement, highlights } = useMemo(
@@ -53,6 +54,15 @@ export default function VariantCard({
       />
       {footer !== '' && <AppText color="textSecondary">{footer}</AppText>}
       <ChannelAdvice variant={variant} measurement={measurement} onChangeText={onChangeText} />
+      {Boolean(variant.typed_text) && !variant.is_edited && (
+        <Button
+          isCompact
+          variant="text"
+          icon="arrow-undo-outline"
+          label={adapt.restore}
+          onPress={onRestore}
+        />
+      )}
       {isStale && (
         <>
           <Banner icon="time-outline" message={adapt.stale} />

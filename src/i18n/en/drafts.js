@@ -97,6 +97,7 @@ export const drafts = {
     removed: (channelName) => `${channelName} version removed`,
     replaced: 'Text replaced',
     stale: 'Your text changed after this version was made.',
+    restore: 'Restore my text',
     useNewText: 'Use new text',
     keepVersion: 'Keep this version',
     smsPunctuation: 'Curly quotes or dashes cut each text from 160 characters to 70.',
