@@ -11,7 +11,7 @@ import PageAssistedField from './PageAssistedField.js';
 
 /** The title and text of a position or an action, with `children` between them. */
 export default function ItemTextFields({ editor, kind, brief, children }) {
-  const { field, item, updateItem } = editor;
+  const { field, targetKey, item, updateItem } = editor;
   const texts = strings.page[field];
   const startPost = usePostFromItem();
   return (
@@ -25,7 +25,7 @@ export default function ItemTextFields({ editor, kind, brief, children }) {
       />
       {children}
       <PageAssistedField
-        targetKey={`${kind}/${item.id}`}
+        targetKey={targetKey}
         kind={kind}
         brief={brief}
         sourceText={item.title}

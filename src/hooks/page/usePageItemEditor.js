@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import {
   isBlankItem,
   ITEM_DEFAULTS,
@@ -7,11 +7,13 @@ import {
 } from '../../../functions/domain/page/editor/items.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import { getCurrentPage, savePageChanges } from '../../stores/page/pageRecords.js';
+import { usePaidRequest } from '../usePaidRequest.js';
 import { usePageItems } from './usePageItems.js';
 
 /**
  * Edits one item of the list `field`. An unknown `itemId` is a new item, which starts from
- * `initialValues` and is stored at its first edit. An item left blank is removed on leaving.
+ * `initialValues` and is stored at its first edit. An item left blank is removed on leaving,
+ * unless it has an assistant request, whose result is applied only when the item is open.
  */
 export function usePageItemEditor(field, itemId, initialValues) {
   const navigation = useNavigation();
@@ -19,25 +21,31 @@ export function usePageItemEditor(field, itemId, initialValues) {
   const { items, saveItem, deleteItem } = usePageItems(field);
   const newItem = { ...ITEM_DEFAULTS[field], ...initialValues, id: itemId };
   const storedItem = items.find(({ id }) => id === itemId);
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        const currentItems = getCurrentPage(workspace)[field];
-        if (currentItems.some((item) => item.id === itemId && isBlankItem(item))) {
-          savePageChanges(workspace, { [field]: removeItem(currentItems, itemId) });
-        }
-      }),
-    [navigation, workspace, field, itemId],
-  );
+  const targetKey = `${field}/${itemId}`;
+  const hasAssistantRequest = usePaidRequest(`field/${targetKey}`).request !== null;
 
   function updateItem(changes) {
     const currentItem = getCurrentPage(workspace)[field].find(({ id }) => id === itemId);
     saveItem({ ...(currentItem ?? newItem), ...changes });
   }
 
+  const storeItem = useEffectEvent(() => updateItem({}));
+  useEffect(() => {
+    if (hasAssistantRequest) storeItem();
+  }, [hasAssistantRequest]);
+
+  const removeBlankItem = useEffectEvent(() => {
+    const currentItems = getCurrentPage(workspace)[field];
+    const isBlank = currentItems.some((item) => item.id === itemId && isBlankItem(item));
+    if (isBlank && !hasAssistantRequest) {
+      savePageChanges(workspace, { [field]: removeItem(currentItems, itemId) });
+    }
+  });
+  useEffect(() => navigation.addListener('beforeRemove', () => removeBlankItem()), [navigation]);
+
   return {
     field,
+    targetKey,
     item: storedItem ?? newItem,
     isStored: storedItem !== undefined,
     updateItem,
