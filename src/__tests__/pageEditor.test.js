@@ -121,6 +121,33 @@ test('a position that is left blank is removed', async () => {
   await waitForStoredPage({ positions: [] });
 });
 
+test('a draft for a new position survives leaving the screen', async () => {
+  let resolveDraft;
+  const draftResult = new Promise((resolve) => (resolveDraft = resolve));
+  await openPageTab({ functions: { draft: () => draftResult } });
+  await pressControl('Positions');
+  await pressControl('Add position');
+  await pressControl('Draft for me');
+  await fillField('What should it say?', 'Late buses');
+  await pressControl('Draft · 1 credit');
+  await screen.findByText(/You can leave this screen/);
+  await pressControl('Done');
+  resolveDraft({ text: 'Buses should run late.' });
+  await pressControl('Untitled');
+
+  expect(await screen.findByDisplayValue('Buses should run late.')).toBeVisible();
+});
+
+test('the link image of an official page omits a request for votes', async () => {
+  await openPageTab({
+    profile: { role: 'official' },
+    page: { headline: 'Working for Ward 3. Vote for me!' },
+  });
+  await pressControl('Publish');
+
+  expect(await screen.findByLabelText(/Working for Ward 3\.$/)).toBeVisible();
+});
+
 test('Add position is disabled at MAX_POSITION_COUNT', async () => {
   const positions = Array.from({ length: MAX_POSITION_COUNT }, (value, index) => ({
     ...rents,

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { describePage } from '../../../functions/domain/page/pageSummary.js';
+import { summarizeContent } from '../../../functions/domain/page/pageSummary.js';
+import { selectVisibleContent } from '../../../functions/domain/page/visibleContent.js';
 import { formatWebUrl } from '../../../functions/domain/page/webUrl.js';
 import AppText from '../../design/AppText.js';
 import Card from '../../design/Card.js';
@@ -9,15 +10,15 @@ import ShareImage from '../designs/ShareImage.js';
 
 /** The page's link as a messaging app shows it. `imageRef` is the ShareImage's ref. */
 export default function LinkPreview({ imageRef, snapshot, url, now }) {
-  const { profile, page, brand_kit: brandKit } = snapshot;
-  const { title, description } = describePage({ profile, page, now });
+  const content = selectVisibleContent(snapshot, now);
+  const { title, description } = summarizeContent(content);
   return (
     <Card style={styles.card}>
       <ShareImage
         ref={imageRef}
-        profile={profile}
-        page={page}
-        brandKit={brandKit}
+        profile={content.profile}
+        page={content.page}
+        brandKit={snapshot.brand_kit}
         borderRadius={0}
       />
       <Column gap="none" style={styles.caption}>
