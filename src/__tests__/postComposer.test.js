@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../../App.js';
 import { getDevConfig } from '../../dev/connectEmulators.js';
+import { AppError } from '../../functions/domain/errors.js';
 import { STYLE_RULES } from '../../functions/domain/voice/collections.js';
 import { createFakeBackend } from '../../test/fakes/createFakeBackend.js';
 import { createFakeDevice } from '../../test/fakes/device/index.js';
@@ -32,6 +33,24 @@ describe('text step', () => {
     await pressControl('Next version');
     await expectField('Post text', 'Version B');
     expect(screen.getByText('Version 2 of 3')).toBeVisible();
+  });
+
+  test('offers Spanish for a translation without a search', async () => {
+    await openDraft(WRITTEN_POST);
+    await pressControl('Translate · 1 credit');
+    await pressControl(/^Language/);
+    expect(await screen.findByText(/^Spanish/)).toBeOnTheScreen();
+  });
+
+  test('shows why the rewrite of a prepared example failed', async () => {
+    const entry = { id: '1', text: WRITTEN_POST.body, origin: 'example', model_entry_id: '1' };
+    const rewrite = () => Promise.reject(new AppError('model_unchanged', 'text is unchanged'));
+    await openDraft(
+      { ...WRITTEN_POST, history: [entry], current_entry_id: entry.id },
+      { functions: { rewrite } },
+    );
+    await pressControl('Shorter · 1 credit');
+    expect(await screen.findByText(/found nothing to change/)).toBeVisible();
   });
 
   test('restores a version from the history', async () => {
@@ -164,7 +183,7 @@ describe('adapt step', () => {
     await pressControl('Adapt for channels');
     await fillField('X text', 'My X text');
     await expectField('X text', 'My X text');
-    await pressControl('Tailor all 2 · 2 credits');
+    await pressControl('Tailor both · 2 credits');
 
     await screen.findByText('From the assistant, for X');
     await expectField('X text', 'My X text');

@@ -10,6 +10,6 @@ export default function AssistantStatus({ assistant: { document, paidRequest } }
   const modelEntry = findEntry(document, getCurrentEntry(document)?.model_entry_id);
   if (paidRequest.isRunning)
     return <Banner tone="primary" icon="sparkles" message={text.writing} />;
-  if (modelEntry?.origin === 'example') return <Banner tone="primary" message={text.example} />;
-  return <PaidRequestError paidRequest={paidRequest} />;
+  if (paidRequest.error) return <PaidRequestError paidRequest={paidRequest} />;
+  return modelEntry?.origin === 'example' ? <Banner tone="primary" message={text.example} /> : null;
 }

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { memo, useState } from 'react';
 import { MAX_INSTRUCTION_LENGTH, REWRITES } from '../../../functions/domain/assistant/rewrites.js';
 import { isBlank } from '../../../functions/domain/text.js';
@@ -16,6 +17,12 @@ import PaidActionSheet from './PaidActionSheet.js';
 
 const text = strings.assistant.rewrite;
 const REWRITES_WITH_INPUT = ['translate', 'custom'];
+const COMMON_LANGUAGES = 'ar bn de en es fr hi ko pa pl pt ru tl ur vi zh'.split(' ');
+
+/** The picker shows only its first options until the user searches. */
+function listTranslationOptions() {
+  return partition(getLanguageOptions(), ({ value }) => COMMON_LANGUAGES.includes(value)).flat();
+}
 
 function RewriteBar({ isRunning, onRewrite }) {
   const { blockReason, guardAction } = useActionGuard({ kind: 'ai', creditCost: 1 });
@@ -56,7 +63,7 @@ function RewriteBar({ isRunning, onRewrite }) {
           <SelectField
             label={text.language}
             hint={text.translationHint}
-            options={getLanguageOptions()}
+            options={listTranslationOptions()}
             value={language}
             onChange={setLanguage}
           />

@@ -89,7 +89,7 @@ export const drafts = {
     segmentCount: (count) => formatCount(count, 'text'),
     tooLong: (count) => `${formatCount(count, 'character')} too long`,
     shorten: 'Shorten',
-    tailor: (count) => (count === 1 ? 'Tailor it' : `Tailor all ${count}`),
+    tailor: (count) => ({ 1: 'Tailor it', 2: 'Tailor both' })[count] ?? `Tailor all ${count}`,
     noChannels: {
       title: 'Choose your channels',
       message: 'Each gets its own version, counted the way that channel counts.',
