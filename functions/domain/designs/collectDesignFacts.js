@@ -9,13 +9,16 @@ import { extractExcerpt } from './extractExcerpt.js';
 // Generational suffixes and particles stay with the family name: "King Jr.", "de la Cruz".
 const LAST_NAME_PATTERN =
   /(?:^| )((?:(?:de|del|la|van|von|der|da|di|bin|al) )*\S+(?: (?:Jr\.?|Sr\.?|II|III|IV))?)$/;
+// A word with a full stop ("Dr.", "J."), or a title that is written without one ("Cllr").
+const TITLE_OR_INITIAL_PATTERN =
+  /\.$|^(?:Mr|Mrs|Ms|Mx|Miss|Dr|Dra|Prof|Rev|Sir|Dame|Cllr|Councill?or|Mayor|Senator)$/i;
 
 function splitName(displayName) {
   const name = displayName.trim().replace(/\s+/g, ' ');
   const lastName = LAST_NAME_PATTERN.exec(name)?.[1] ?? '';
   const givenNames = name.slice(0, name.length - lastName.length).trim();
-  // A title or an initial ("Dr.", "J.") is not what people are called.
-  const firstName = givenNames.split(' ').find((word) => /[^.]$/.test(word)) ?? name;
+  const firstName =
+    givenNames.split(' ').find((word) => !TITLE_OR_INITIAL_PATTERN.test(word)) || name;
   return { name, firstName, givenNames, lastName };
 }
 

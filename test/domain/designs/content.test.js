@@ -111,6 +111,13 @@ test('names split around titles, particles and suffixes', () => {
   ]);
 });
 
+test('a title without a full stop is not used as the first name', () => {
+  const design = buildDesign('introduction', {
+    profile: { ...profile, display_name: 'Cllr Dr Jane Okafor' },
+  });
+  assert.equal(getLayer(design, 'headline').text, 'Meet Jane');
+});
+
 test('an excerpt drops links and closing hashtags', () => {
   assert.equal(
     extractExcerpt('Keep the #12 bus. https://example.org/a #Riverton #Transit'),

@@ -57,3 +57,11 @@ test('Chinese text wraps between ideographs', () => {
 test('an accented letter measures as its base letter', () => {
   assert.equal(measureText('Núñez', font), measureText('Nunez', font));
 });
+
+test('a UK postcode stays on one line', () => {
+  assert.deepEqual(fitText({ ...BOX, maxWidth: 350, text: 'SW1A 2AB' }).lines, ['SW1A 2AB']);
+});
+
+test('a time with a lower-case "pm" stays on one line', () => {
+  assert.deepEqual(fitText({ ...BOX, maxWidth: 300, text: '6:30 pm' }).lines, ['6:30 pm']);
+});

@@ -152,3 +152,10 @@ test('all text reaches 4.5:1 on random brand colours', () => {
   );
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
+
+test('the vote template’s outline is visible in a pale brand kit', () => {
+  const { design, resources } = CASES.find(({ name }) => name.startsWith('vote '));
+  const { elements, background } = buildScene(design, { ...resources, brandKit: BRAND_KITS.pale });
+  const outline = elements.find(({ stroke }) => stroke > 0);
+  assert.ok(computeContrast(outline.color, background) >= 1.6);
+});

@@ -82,14 +82,14 @@ function colorElement(element, paintedElements, { palette, background }) {
       initialsColor: findReadableColor(palette.primary, [color], palette),
     };
   }
-  if (element.type !== 'text' && !element.isOrnament) return { ...element, color };
+  const isDecoration = element.isOrnament || element.isOutline;
+  if (element.type !== 'text' && !isDecoration) return { ...element, color };
 
   const backdrops = findBackdrops(element.frame, paintedElements);
   const backgrounds = backdrops.flatMap((backdrop) =>
     backdrop ? listBackdropColors(backdrop) : [background],
   );
-  if (element.isOrnament)
-    return { ...element, color: pickOrnamentColor(color, backgrounds, palette) };
+  if (isDecoration) return { ...element, color: pickOrnamentColor(color, backgrounds, palette) };
   const isOnPhoto = backdrops.some((backdrop) => backdrop?.image && !backdrop.opacity);
   return colorText(element, { backgrounds, isOnPhoto }, palette);
 }

@@ -21,9 +21,11 @@ function convertArea([left, top, width, height], context, convertVertical) {
   };
 }
 
-function layoutRectangle({ type, area, color, radius = 0, stroke = 0 }, context) {
+function layoutRectangle({ type, area, color, isOutline, radius = 0, stroke = 0 }, context) {
   const frame = convertArea(area, context, convertBleedingY);
-  return [{ type, color, frame, radius: radius * context.unit, stroke: stroke * context.unit }];
+  return [
+    { type, color, isOutline, frame, radius: radius * context.unit, stroke: stroke * context.unit },
+  ];
 }
 
 const NODE_LAYOUTS = {

@@ -136,8 +136,8 @@ export const statistic = {
       footerSpan: [8, 64],
       nodes: [
         { type: 'box', area: [67, 88, 9, 12], color: 'primaryShade' },
-        { type: 'box', area: [78, 70, 9, 30], color: 'third' },
-        { type: 'box', area: [89, 48, 11, 52], color: 'accent' },
+        { type: 'box', area: [78, 72, 9, 28], color: 'third' },
+        { type: 'box', area: [89, 55, 11, 45], color: 'accent' },
         { type: 'stack', area: [8, 7, 84, 38], justify: 'end', scale: 1.5, items: FIGURE },
         { type: 'stack', area: [8, 48, 66, 37], justify: 'start', scale: 1.25, items: FIGURE_TEXT },
       ],

@@ -59,6 +59,7 @@ const VOTE_NAME = [
   { slot: 'name', size: 8.5, lines: 1.5, gap: 6 },
   { ...OFFICE, size: 4.2 },
 ];
+const VOTE_OUTLINE = { type: 'box', isOutline: true, stroke: 0.5, radius: 2, color: 'accent' };
 const VOTE_ITEMS = [...VOTE_WORD, VOTE_DATE, ...VOTE_NAME];
 
 export const vote = {
@@ -68,23 +69,23 @@ export const vote = {
     square: {
       footerAlign: 'center',
       nodes: [
-        { type: 'box', area: [4.5, 5, 91, 94], stroke: 0.5, radius: 2, color: 'accent' },
+        { ...VOTE_OUTLINE, area: [4.5, 5, 91, 94] },
         { type: 'stack', area: [11, 11, 78, 82], align: 'center', items: VOTE_ITEMS },
       ],
     },
     tall: {
       footerAlign: 'center',
       nodes: [
-        { type: 'box', area: [5, 4.5, 90, 94], stroke: 0.5, radius: 2, color: 'accent' },
+        { ...VOTE_OUTLINE, area: [5, 4.5, 90, 94] },
         { type: 'stack', area: [11, 10, 78, 83], align: 'center', scale: 1.35, items: VOTE_ITEMS },
       ],
     },
     wide: {
       footerAlign: 'center',
       nodes: [
-        { type: 'box', area: [3.5, 7, 93, 91], stroke: 0.5, radius: 2, color: 'accent' },
+        { ...VOTE_OUTLINE, area: [3.5, 7, 93, 91] },
         { type: 'stack', area: [8, 15, 48, 75], align: 'center', items: [...VOTE_WORD, VOTE_DATE] },
-        { type: 'box', area: [60, 26, 0.3, 53], color: 'accent' },
+        { type: 'box', area: [60, 26, 0.3, 53], isOutline: true, color: 'accent' },
         {
           type: 'stack',
           area: [64, 18, 29, 69],

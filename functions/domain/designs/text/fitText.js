@@ -12,8 +12,9 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 
-// "Ward 3", "Mar 25" and "6:30 PM" stay on one line.
-const UNBREAKABLE_SPACE_PATTERN = /(?<=\p{L}) (?=\d{1,2}[,.]?(?: |$))|(?<=\d) (?=[AP]M\b)/gu;
+// "Ward 3", "Mar 25", "6:30 PM" and the postcode "RV1 2AB" stay on one line.
+const UNBREAKABLE_SPACE_PATTERN =
+  /(?<=\p{L}) (?=\d{1,2}[,.]?(?: |$))|(?<=\d) (?=[AaPp][Mm]\b)|(?<=\d[A-Z]?) (?=\d[A-Z]{2}\b)/gu;
 const NO_BREAK_SPACE = '\u00a0';
 
 function splitTokens(paragraph) {
