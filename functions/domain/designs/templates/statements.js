@@ -89,9 +89,9 @@ export const announcement = {
   layouts: {
     square: {
       nodes: [
-        { type: 'photo', area: [0, 0, 100, 76], color: 'third' },
-        { type: 'box', area: [6, 60, 88, 38.5], radius: 2.5, color: 'primary' },
-        { type: 'stack', area: [11, 64, 78, 30.5], items: ANNOUNCEMENT_TEXT },
+        { type: 'photo', area: [0, 0, 100, 72], color: 'third' },
+        { type: 'box', area: [6, 64, 88, 35.5], radius: 2.5, color: 'primary' },
+        { type: 'stack', area: [11, 67, 78, 29.5], items: ANNOUNCEMENT_TEXT },
       ],
     },
     tall: {
