@@ -84,9 +84,13 @@ export function changePageSlug(context, { input, uid }) {
     const state = await readPageState(firestore, transaction, uid);
     const lookup = { firestore, config, reader: transaction, profileId: uid };
     const slug = await requireAvailableSlug(lookup, input.slug);
-    const { docs } = await transaction.get(
-      firestore.collection(PUBLISHED_PAGES).where('profile_id', '==', uid).select(),
-    );
+    // The lock on the profile already serializes its slug changes. Outside the transaction, this
+    // query takes no range lock that other profiles' claims would contend for.
+    const { docs } = await firestore
+      .collection(PUBLISHED_PAGES)
+      .where('profile_id', '==', uid)
+      .select()
+      .get();
     const earlierDocuments = docs.filter(({ id }) => id !== slug);
     if (earlierDocuments.length >= MAX_SLUG_COUNT) {
       throw new AppError('slug_limit_reached', `A profile may hold ${MAX_SLUG_COUNT} slugs`, {
