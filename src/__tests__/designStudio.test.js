@@ -126,6 +126,19 @@ describe('export', () => {
     expect(Asset.create).not.toHaveBeenCalled();
   });
 
+  test('warns when a UK imprint has no addresses', async () => {
+    await openEditor({ profile: { country: 'GB' } });
+    await pressControl('Share or save');
+    expect(await screen.findByText(/disclaimer is missing details/)).toBeOnTheScreen();
+  });
+
+  test('does not warn about the US prefill', async () => {
+    await openEditor();
+    await pressControl('Share or save');
+    await screen.findByText('Copy alt text');
+    expect(screen.queryByText(/disclaimer is missing details/)).toBeNull();
+  });
+
   test('copies alt text made from the design’s words', async () => {
     const { log } = await openEditor();
     await pressControl('Share or save');

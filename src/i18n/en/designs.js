@@ -107,6 +107,8 @@ export const designs = {
     altTextHint: 'Paste it with your post, for people who use a screen reader.',
     copyAltText: 'Copy alt text',
     disclaimerHidden: 'This campaign design has no disclaimer. Check your local rules.',
+    disclaimerIncomplete:
+      'The disclaimer is missing details, such as an address. Finish it in Extras.',
     promptLeft: (words) => `It still says “${words}”. Tap that text to change it.`,
   },
   errors: { export_failed: 'The image couldn’t be made. Try again.' },
