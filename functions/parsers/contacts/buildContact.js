@@ -6,7 +6,7 @@ import { extractEmail, extractPhone, isMissing, isNo, isYes } from './cellValues
 
 const MAX_CONSENT_TEXT_LENGTH = 1000;
 const OPTED_OUT_STATUS_PATTERN =
-  /unsub|opt(ed)?[ _-]?out|(not|non)[ _-]?subscribed|cleaned|bounc|complain|spam|do not/i;
+  /unsub|opt(ed)?[ _-]?out|(not|non)[ _-]?subscribed|cleaned|bounc|complain|spam|do not (?!knock|call|walk|canvass)/i;
 
 /** `roles` gives each column's role. Returns `readCells(cells, role)`, which lists the filled cells. */
 function createCellReader(roles) {

@@ -4,7 +4,7 @@
 import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { normalizePhone } from '../../domain/contacts/phone.js';
-import { extractEmail } from './cellValues.js';
+import { extractEmail, isNo, isYes } from './cellValues.js';
 import { matchHeader, matchHeaderKeyword } from './matchHeader.js';
 
 const MAX_HEADER_ROW_INDEX = 30;
@@ -13,7 +13,7 @@ const PHONE_ROLES = ['mobile', 'phone'];
 const NAME_ROLES = ['name', 'first_name', 'last_name'];
 export const ADDRESS_ROLES = ['email', ...PHONE_ROLES];
 
-const isName = (cell) => /^\p{L}[^\d@]*$/u.test(cell);
+const isName = (cell) => /^\p{L}[^\d@]*$/u.test(cell) && !isYes(cell) && !isNo(cell);
 const hasAnyRole = (columns, roles) => columns.some(({ role }) => roles.includes(role));
 const findColumn = (columns, role) => columns.find((column) => column.role === role);
 const isMostly = ({ cells }, isMatch) => cells.filter(isMatch).length > cells.length / 2;

@@ -13,7 +13,7 @@ const NUMBER_SUFFIX = '( (number|no|num|nr|value))?';
 const HEADER_PATTERNS = [
   [
     'name',
-    `(${QUALIFIER} )?((full|display) ?)?name|nombre completo|nom complet|first and last name`,
+    `(${QUALIFIER} )?((full|display) ?)?name|nombre (completo|y apellidos?)|nom complet|first and last name`,
   ],
   ['first_name', `(${QUALIFIER} )?((first|given|fore|f) ?name|first)|nombre|prenom|vorname`],
   ['last_name', `(${QUALIFIER} )?((last|family|sur|l) ?name|last)|apellidos?|nom|nachname`],
@@ -39,9 +39,12 @@ const HEADER_PATTERNS = [
   ],
   [
     'sms_status',
-    `${SMS} (opt ?in( status)?|subscribed|(marketing |subscription )status)|sms status`,
+    `${SMS} (opt ?in( status)?|subscribed|(marketing |subscription )status)|sms status|accepts sms marketing`,
   ],
-  ['email_status', '(email )?(opt(ed)? ?in|subscribed|(marketing |subscription |member )?status)'],
+  [
+    'email_status',
+    '(email )?(opt(ed)? ?in( status)?|subscribed|(marketing |subscription |member )?status)|accepts (email )?marketing',
+  ],
 ].map(([role, source]) => [role, new RegExp(`^(${source})$`)]);
 
 /** For headers such as "What is your name?" or "can2_subscription_status". The first match wins. */
@@ -56,15 +59,17 @@ const KEYWORD_PATTERNS = [
   ['email_status', 'subscription status'],
   ['first_name', 'first name'],
   ['last_name', 'last name|surname'],
-  ['name', 'names?'],
+  ['name', 'names?|^(contact|person|supporter|constituent|resident|attendee)$'],
   ['email', 'emails?'],
   ['mobile', MOBILE],
   ['phone', `${PHONE}s?`],
 ].map(([role, source]) => [role, new RegExp(`\\b(${source})\\b`)]);
 
-/** "E-mail 1 - Value", "PreferredEmail" and "EMAIL_OPT_IN" become lower-case words. */
+const CAMEL_CASE_BOUNDARY_PATTERN = /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2})/gu;
+
+/** "E-mail 1 - Value", "SMSOptInStatus" and "EMAIL_OPT_IN" become lower-case words. */
 function normalizeHeader(header) {
-  return normalizeForSearch(header.slice(0, 100).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
+  return normalizeForSearch(header.slice(0, 100).replace(CAMEL_CASE_BOUNDARY_PATTERN, ' '))
     .replace(/\((optional|required)\)/, '')
     .replace(/\P{L}+/gu, ' ')
     .replace(/\be mail/g, 'email')

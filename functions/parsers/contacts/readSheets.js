@@ -1,3 +1,4 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import { maxBy } from 'es-toolkit/array';
 import iconv from 'iconv-lite';
@@ -54,6 +55,11 @@ function readDelimitedText(rawText, country) {
     : rows;
 }
 
+// chardet ranks Latin-1 above valid UTF-8 when English text has only a few accented letters.
+function detectEncoding(bytes) {
+  return isUtf8(bytes) && !isAscii(bytes) ? 'utf-8' : chardet.detect(bytes);
+}
+
 /** Resolves to `[{ name, rows }]`, with rows as `{ number, cells }`. The content decides the format. */
 export async function readSheets(bytes, country) {
   if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
@@ -62,7 +68,7 @@ export async function readSheets(bytes, country) {
       rows: convertToRows(table),
     }));
   }
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+  const text = iconv.decode(bytes, detectEncoding(bytes));
   if (text.includes('\0')) throw new SyntaxError('The file is binary');
   // A card's number is its position, so the header row that readVcards adds is number 0.
   const rows = /^\s*BEGIN:VCARD/i.test(text)

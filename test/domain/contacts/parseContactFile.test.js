@@ -101,6 +101,15 @@ for (const [form, content] of Object.entries(SAVED_FORMS)) {
   test(`reads ${form}`, async () => assert.deepEqual(await parsePeople(content), EXPECTED_PEOPLE));
 }
 
+for (const encoding of ['utf-8', 'win1252']) {
+  test(`reads the only accented name among English notes in ${encoding}`, async () => {
+    const text =
+      'Name,Email,Notes\nZoë Lee,zoe@example.org,wants to help in the fall and at the meeting';
+    const [person] = await parsePeople(iconv.encode(text, encoding));
+    assert.equal(person.name, 'Zoë Lee');
+  });
+}
+
 test('matches the columns of a file without a header by their cells', async () => {
   assert.deepEqual(
     await parsePeople('Inès D’Arcy,202-555-0110,ines@example.org\nTom Peña,202-555-0111,'),
@@ -114,6 +123,18 @@ test("reads each person in an email's To line", async () => {
     people.map(({ name }) => name),
     ['Ann Lee', 'Bo Chen'],
   );
+});
+
+for (const header of ['Contact', 'Supporter', 'Nombre y apellidos']) {
+  test(`reads names under "${header}"`, async () => {
+    const [person] = await parsePeople(`${header},Email\nAnn Lee,ann@example.org`);
+    assert.equal(person.name, 'Ann Lee');
+  });
+}
+
+test('a column of yes and no under "Supporter" holds no names', async () => {
+  const [person] = await parsePeople('Supporter,Email\nYes,ann@example.org');
+  assert.equal(person.name, '');
 });
 
 test('columnRoles replaces the automatic match', async () => {
