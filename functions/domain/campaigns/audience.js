@@ -10,6 +10,11 @@ export const EXCLUSION_REASONS = [
   'duplicate',
 ];
 
+/** Whether a message in `scope` speaks for an office that `role` no longer holds. */
+export function hasOfficeEnded(scope, role) {
+  return scope === 'official' && !ROLE_TABLE[role].scopes.includes(scope);
+}
+
 function isInScope({ contact, scope, role, suppression }) {
   if (scope === 'campaign') return contact.scopes.includes(scope) && !suppression?.is_office_only;
   // An official who runs no campaign may still write to the supporters of an earlier one.

@@ -1,6 +1,7 @@
 import { MAX_SMS_SEGMENTS } from '../channels/measureChannelText.js';
 import { findSolicitations } from '../roles/findSolicitations.js';
-import { ROLE_TABLE, SCOPE_TABLE } from '../roles/roleTable.js';
+import { SCOPE_TABLE } from '../roles/roleTable.js';
+import { hasOfficeEnded } from './audience.js';
 import { getDailyLimit } from './collections.js';
 import { findUnfilledPlaceholders, hasFirstNameField } from './personalize.js';
 import { findLongestNames, measureLongestSms } from './renderSms.js';
@@ -15,7 +16,7 @@ function findAudienceBlocker({ message, list, recipients, profile }) {
 
 function findScopeBlocker({ message: { scope }, profile: { role } }, text) {
   if (SCOPE_TABLE[scope].allowsSolicitation) return null;
-  if (!ROLE_TABLE[role].scopes.includes(scope)) return { code: 'office_ended' };
+  if (hasOfficeEnded(scope, role)) return { code: 'office_ended' };
   const [solicitation] = findSolicitations(text);
   return (
     solicitation && { code: 'solicitation', text: text.slice(solicitation.start, solicitation.end) }

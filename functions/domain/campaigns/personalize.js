@@ -9,6 +9,14 @@ const FIRST_NAME_PATTERN = /\{\{? ?first[ _]?name ?\}\}?/gi;
 const MERGE_FIELD_PATTERN = /\{[^{}\n]{1,80}\}|\*\|\w{1,40}\|\*/g;
 const TITLE_PATTERN = /^(mr|mrs|ms|mx|miss|dr|prof|rev|sir|hon|cllr|sra?|and|&)\.?$/i;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|esq|ph\.?d|m\.?d|rn|cpa|dds|[mo]be)\.?$/i;
+// An initial, or the article of "The Smith Family".
+const NON_NAME_PATTERN = /^(\p{Lu}\.|the)$/iu;
+
+/** Voter files store "MARY-ANN". Mixed case and initials such as "AJ" stay as they are. */
+function normalizeCase(name) {
+  if (!/^([\p{Lu}'’-]{3,}|[\p{Ll}'’-]+)$/u.test(name)) return name;
+  return name.toLowerCase().replace(/(^|-)\p{L}/gu, (initial) => initial.toUpperCase());
+}
 
 /** Returns the given name in `name`, or null when it holds none that suits a greeting. */
 export function getFirstName(name) {
@@ -19,7 +27,8 @@ export function getFirstName(name) {
   const isTitleAndSurname = words.length === 1 && allWords.length > 1 && givenNames === beforeComma;
   const [firstName = ''] = words;
   const isUsable = /^\p{L}[^@]*$/u.test(firstName) && firstName.length <= MAX_FIRST_NAME_LENGTH;
-  return isUsable && !isTitleAndSurname ? firstName : null;
+  if (!isUsable || isTitleAndSurname || NON_NAME_PATTERN.test(firstName)) return null;
+  return normalizeCase(firstName);
 }
 
 export function hasFirstNameField(text) {

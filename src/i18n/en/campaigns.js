@@ -25,6 +25,7 @@ const BLOCKERS = {
 const describeBlocker = (blocker) => BLOCKERS[blocker.code](blocker);
 
 const SHARED_REASONS = {
+  office_ended: 'You no longer hold this office',
   unsubscribed: 'Unsubscribed',
   other_scope: 'Kept apart: office and campaign',
   deleted: 'Contact was deleted',

@@ -104,6 +104,12 @@ for (const [name, expected] of [
   ['Dr. Ann Lee', 'Ann'],
   ['Mrs. Lee', null],
   ['ann@example.org', null],
+  ['MARY-ANN LEE', 'Mary-Ann'],
+  ['élise roy', 'Élise'],
+  ['DeShawn Hill', 'DeShawn'],
+  ['AJ Hill', 'AJ'],
+  ['J. Smith', null],
+  ['The Smith Family', null],
   ['', null],
 ]) {
   test(`the first name in "${name}" is ${expected}`, () =>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_OVERDUE_MS } from '../../../functions/domain/campaigns/schedule.js';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/domain/time.js';
+import { getProfileReference } from '../../../functions/server/records.js';
 import { buildContacts } from '../../support/buildContacts.js';
 import { START_INSTANT, startReachServer } from '../../support/createReachServer.js';
 
@@ -37,6 +38,21 @@ test('a deleted campaign is not sent', async (t) => {
   await account.references.campaign.set({ is_deleted: true });
   await server.runAfter(HOUR_MS);
   assert.equal(server.smtp.messages.length, 0);
+});
+
+test('a scheduled office message is skipped once the user has left office', async (t) => {
+  const server = await startReachServer(t);
+  const account = await server.createReachAccount({
+    contacts: buildContacts(1).map((contact) => ({ ...contact, scopes: ['official'] })),
+    campaign: { scope: 'official' },
+  });
+  const profileReference = getProfileReference(server.context.firestore, account.uid);
+  await profileReference.update({ role: 'official' });
+  await account.confirmSend({ scheduled_at: SCHEDULED_AT });
+  await profileReference.update({ role: 'candidate' });
+  await server.runAfter(HOUR_MS);
+  const { sent_count, skipped_count } = await account.readCampaign();
+  assert.deepEqual({ sent_count, skipped_count }, { sent_count: 0, skipped_count: 1 });
 });
 
 test('holds a campaign that is over MAX_OVERDUE_MS late', async (t) => {

@@ -1,4 +1,4 @@
-import { findExclusionReason } from '../../../domain/campaigns/audience.js';
+import { findExclusionReason, hasOfficeEnded } from '../../../domain/campaigns/audience.js';
 import { CHANNEL_FIELDS } from '../../../domain/contacts/channels.js';
 import { CONTACTS } from '../../../domain/contacts/collections.js';
 import { parseRecord } from '../../../server/records.js';
@@ -7,6 +7,7 @@ import { computeAddressHash, getSuppressionsReference } from '../../contacts/sup
 import { buildRouteWrite } from '../smsRoutes.js';
 
 function findSkipReason(context, { profile, campaign, delivery, contact, suppression }) {
+  if (hasOfficeEnded(campaign.scope, profile.role)) return 'office_ended';
   if (contact === null) return 'deleted';
   const address = contact[CHANNEL_FIELDS[campaign.channel].address] ?? '';
   if (computeAddressHash(context, profile.id, address) !== delivery.id) return 'address_changed';
