@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { chunk, union } from 'es-toolkit/array';
+import { chunk, difference, union } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { CHANNEL_FIELDS, listAddresses } from '../../domain/contacts/channels.js';
@@ -20,7 +20,12 @@ import { addToList } from './addToList.js';
 import { buildImportPlan } from './buildImportPlan.js';
 import { getContactsReference, refreshConsentedCount } from './contactQueries.js';
 import { mergeSingleton } from './mergeSingleton.js';
-import { buildOptOutData, computeAddressHash, getSuppressionReference } from './suppressions.js';
+import {
+  buildOptOutData,
+  computeAddressHash,
+  getSuppressionReference,
+  storeOptOut,
+} from './suppressions.js';
 
 const BATCH_SIZE = 250;
 const BATCH_CONCURRENCY = 4;
@@ -87,6 +92,21 @@ function writeEntries(context, { profileId, entries, getSuppression }) {
   });
 }
 
+/** A merge keeps the contact's stored phone, but the opt-out of the row's other phone still holds. */
+async function storeUnmergedOptOuts(context, profileId, { file, entries }) {
+  const listOptedOutPhones = (contacts) =>
+    contacts
+      .filter(({ phone, unsubscribed_sms }) => phone && unsubscribed_sms)
+      .map(({ phone }) => phone);
+  const phones = difference(
+    listOptedOutPhones(file.contacts),
+    listOptedOutPhones(entries.map(({ contact }) => contact)),
+  );
+  for (const address of new Set(phones)) {
+    await storeOptOut(context, { profileId, channel: 'sms', address, source: 'import' });
+  }
+}
+
 async function requireListCapacity(listReference, contactIds) {
   const listSize = union((await listReference.get()).get('contact_ids') ?? [], contactIds).length;
   if (listSize > MAX_LIST_SIZE)
@@ -133,6 +153,7 @@ export async function importContacts(context, request) {
       }),
     );
   }
+  await storeUnmergedOptOuts(context, profileId, plan);
   await refreshConsentedCount(context, profileId);
   return plan.counts;
 }
