@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { chunk } from 'es-toolkit/array';
 import { PROFILE } from '../../functions/domain/profile/collections.js';
 import {
   buildCreateData,
@@ -10,17 +11,21 @@ import { buildSampleRecords } from '../../src/data/sample/index.js';
 import { buildSampleProfile } from '../../src/data/sample/profile.js';
 import { SERVER_SEEDERS } from './serverSeeders.js';
 
+const WRITE_BATCH_SIZE = 500;
+
 /** Writes `records`, each `{ id, ...values }`, as the server would. */
 export async function writeRecords({ firestore, clock }, profileId, collection, records) {
-  const writer = firestore.bulkWriter();
   const reference = getCollectionReference(firestore, profileId, collection);
-  const writes = records.map(({ id, ...values }) =>
-    writer.set(
-      reference.doc(id),
-      buildCreateData(collection, { id, profileId, now: clock.now() }, values),
-    ),
-  );
-  await Promise.all([...writes, writer.close()]);
+  for (const batchRecords of chunk(records, WRITE_BATCH_SIZE)) {
+    const batch = firestore.batch();
+    for (const { id, ...values } of batchRecords) {
+      batch.set(
+        reference.doc(id),
+        buildCreateData(collection, { id, profileId, now: clock.now() }, values),
+      );
+    }
+    await batch.commit();
+  }
 }
 
 /** Creates a user with the sample profile for `role` and, unless `isEmpty`, its sample records. */

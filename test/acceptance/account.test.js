@@ -1,5 +1,4 @@
 import { screen, waitFor, fireEvent } from '@testing-library/react-native';
-import { request } from 'undici';
 import { startFeedServer } from '../fakes/startFeedServer.js';
 import { openTab, pressControl } from '../jest/interactions.js';
 import { takeEmail } from '../support/inbox.js';
@@ -60,19 +59,11 @@ describe('mentions', () => {
   });
 });
 
-/** undici's fetch stalls on a large body when the global ReadableStream is Expo's polyfill. */
-async function fetchWithoutStreaming(url, { method, headers, body }) {
-  const response = await request(url, { method, headers, body, reset: true });
-  return new Response(await response.body.text(), { status: response.statusCode });
-}
-
 test('the export holds the profile and its records', async () => {
   const { services, email } = await launchSignedInApp({ isEmpty: false });
   await pressControl('Settings');
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(fetchWithoutStreaming);
   await pressControl(/^Export my data/);
   await waitFor(() => expect(services.log.sharedFiles).toHaveLength(1));
-  fetchSpy.mockRestore();
 
   const exported = JSON.parse(await services.files.readText(services.log.sharedFiles[0].uri));
   expect(exported).toMatchObject({ email, profile: { display_name: 'Dana Reyes' } });

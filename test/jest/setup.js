@@ -2,7 +2,7 @@
 
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup.js';
-import { Agent, fetch, Headers, Response } from 'undici';
+import { Headers, request, Response } from 'undici';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -17,13 +17,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
 
-// Expo's fetch needs its native module. Without keep-alive, no socket outlives a test.
-const dispatcher = new Agent({ pipelining: 0 });
-Object.assign(globalThis, {
-  Headers,
-  Response,
-  fetch: (url, options) => fetch(url, { ...options, dispatcher }),
-});
+// Expo's fetch needs its native module, and undici's stalls on a large body under Expo's
+// ReadableStream. `reset` closes the connection, so no socket outlives a test.
+async function fetchWithoutStreaming(url, { method, headers, body } = {}) {
+  const response = await request(url, { method, headers, body, reset: true });
+  return new Response((await response.body.text()) || null, { status: response.statusCode });
+}
+Object.assign(globalThis, { Headers, Response, fetch: fetchWithoutStreaming });
 
 configure({ asyncUtilTimeout: 45_000 });
 

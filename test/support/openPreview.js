@@ -5,7 +5,7 @@ import { createUniqueEmail, takeSignInCode } from './inbox.js';
 import { runServerAction } from './runServerAction.js';
 
 const BUNDLE_TIMEOUT_MS = 300_000;
-const ACTION_TIMEOUT_MS = 60_000;
+const ACTION_TIMEOUT_MS = 40_000;
 
 /** Returns the Playwright `page`, its console `errors`, and actions by accessible name. */
 export async function openPreview(
