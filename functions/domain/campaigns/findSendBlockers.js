@@ -43,6 +43,20 @@ const CHANNEL_CHECKS = {
   ],
 };
 
+/** The blockers that do not depend on the list, which a resend no longer needs. */
+export function findMessageBlockers(review) {
+  const { message } = review;
+  const text = `${message.subject}\n${message.body}`;
+  const [placeholder] = findUnfilledPlaceholders(text);
+  return [
+    message.body === '' && { code: 'body_missing' },
+    placeholder && { code: 'placeholder', text: placeholder },
+    hasFirstNameField(text) && message.name_fallback === '' && { code: 'fallback_missing' },
+    findScopeBlocker(review, text),
+    ...CHANNEL_CHECKS[message.channel](review),
+  ].filter(Boolean);
+}
+
 /**
  * Lists whatever blocks sending, as `[{ code, text?, limit? }]`.
  *
@@ -50,15 +64,5 @@ const CHANNEL_CHECKS = {
  *   be null, and `longestNames` saves recomputing findLongestNames(recipients).
  */
 export function findSendBlockers(review) {
-  const { message } = review;
-  const text = `${message.subject}\n${message.body}`;
-  const [placeholder] = findUnfilledPlaceholders(text);
-  return [
-    findAudienceBlocker(review),
-    message.body === '' && { code: 'body_missing' },
-    placeholder && { code: 'placeholder', text: placeholder },
-    hasFirstNameField(text) && message.name_fallback === '' && { code: 'fallback_missing' },
-    findScopeBlocker(review, text),
-    ...CHANNEL_CHECKS[message.channel](review),
-  ].filter(Boolean);
+  return [findAudienceBlocker(review), ...findMessageBlockers(review)].filter(Boolean);
 }

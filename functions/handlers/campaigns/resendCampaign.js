@@ -1,9 +1,10 @@
 import { getCountField } from '../../domain/campaigns/deliveryStatus.js';
+import { findMessageBlockers } from '../../domain/campaigns/findSendBlockers.js';
 import { buildUpdateData } from '../../server/records.js';
 import { readRemainingCount, reserveMessages } from './dailyLimit.js';
 import { enqueueJob, getCampaignReferences, requireCampaign } from './references.js';
 import { loadEnvelope } from './reviewCampaign.js';
-import { buildJob, createDailyLimitError } from './sendCampaign.js';
+import { buildJob, createDailyLimitError, requireNoBlockers } from './sendCampaign.js';
 import { requireSenderNumber } from './smsRoutes.js';
 
 /** Sends a finished campaign to the recipients in `delivery_status` alone. */
@@ -12,6 +13,8 @@ export async function resendCampaign(context, request) {
   const { envelope } = await loadEnvelope(context, request);
   const { channel } = envelope.message;
   if (channel === 'sms') requireSenderNumber(context, profile);
+  // The footer is rebuilt from settings that may have changed since the first send.
+  requireNoBlockers(findMessageBlockers({ message: envelope.message, recipients: [], profile }));
   const references = getCampaignReferences(context, envelope);
   const countField = getCountField(input.delivery_status);
   const remainingCount = await readRemainingCount(context, profile, channel);

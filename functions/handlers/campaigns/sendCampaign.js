@@ -21,6 +21,11 @@ export function buildJob({ envelope, profile, startTime, recipientSource }) {
   };
 }
 
+export function requireNoBlockers([blocker]) {
+  if (!blocker) return;
+  throw new AppError('campaign_blocked', `Sending is blocked by ${blocker.code}`, { blocker });
+}
+
 export function createDailyLimitError(messageCount, remainingCount) {
   const message = `messageCount ${messageCount} exceeds today's remaining ${remainingCount}`;
   return new AppError('daily_limit_reached', message, { remaining_count: remainingCount });
@@ -46,9 +51,7 @@ export async function sendCampaign(context, request) {
   if (review.review_hash !== input.review_hash) {
     throw new AppError('campaign_changed', 'review_hash does not match the message and recipients');
   }
-  const [blocker] = review.blockers;
-  if (blocker)
-    throw new AppError('campaign_blocked', `Sending is blocked by ${blocker.code}`, { blocker });
+  requireNoBlockers(review.blockers);
 
   const timeZone = profile.time_zone;
   const startTime = resolveStartTime(context, {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { pick } from 'es-toolkit/object';
+import { SENDER_SETTINGS } from '../../../functions/domain/campaigns/collections.js';
 import { RETRY_DELAYS_MS } from '../../../functions/domain/campaigns/deliveryStatus.js';
 import { CONTACTS } from '../../../functions/domain/contacts/collections.js';
 import { HOUR_MS } from '../../../functions/domain/time.js';
@@ -166,6 +167,16 @@ test('resends to the failed recipients alone', async (t) => {
   await server.runTasks();
   assert.deepEqual(server.listRecipients(), ['person0@example.org', 'person1@example.org']);
   await assertCampaign(account, { status: 'sent', sent_count: 2, failed_count: 0 });
+});
+
+test('refuses to resend an email whose postal address was removed', async (t) => {
+  const server = await startReachServer(t, { smtpOptions: buildRcptOptions(() => 550) });
+  const account = await server.sendCampaign({ contacts: buildContacts(1) });
+  await account.writeRecords(SENDER_SETTINGS, [{ id: 'main', campaign_postal_address: '' }]);
+  await assert.rejects(
+    account.callFunction('resendCampaign', { run_number: 1, delivery_status: 'failed' }),
+    { code: 'campaign_blocked' },
+  );
 });
 
 test('a stop in mid-send leaves the remaining recipients unsent', async (t) => {
