@@ -1,5 +1,6 @@
 import { findPlaceholders } from '../assistant/findPlaceholders.js';
 import { convertToSingleLine } from '../contacts/contactText.js';
+import { dropLeadingTitles } from '../names.js';
 import { MAX_FIRST_NAME_LENGTH } from './collections.js';
 
 export const FIRST_NAME_FIELD = '{first_name}';
@@ -7,7 +8,6 @@ export const FIRST_NAME_FIELD = '{first_name}';
 const FIRST_NAME_PATTERN = /\{\{? ?first[ _]?name ?\}\}?/gi;
 // A mistyped field, or one pasted from another mailing tool.
 const MERGE_FIELD_PATTERN = /\{[^{}\n]{1,80}\}|\*\|\w{1,40}\|\*/g;
-const TITLE_PATTERN = /^(mr|mrs|ms|mx|miss|dr|prof|rev|sir|hon|cllr|sra?|and|&)\.?$/i;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|esq|ph\.?d|m\.?d|rn|cpa|dds|[mo]be)\.?$/i;
 // An initial, or the article of "The Smith Family".
 const NON_NAME_PATTERN = /^(\p{Lu}\.|the)$/iu;
@@ -23,7 +23,7 @@ export function getFirstName(name) {
   const [beforeComma, afterComma] = convertToSingleLine(name).split(/ ?, ?/);
   const givenNames = afterComma && !SUFFIX_PATTERN.test(afterComma) ? afterComma : beforeComma;
   const allWords = givenNames.split(' ');
-  const words = allWords.filter((word) => !TITLE_PATTERN.test(word));
+  const words = dropLeadingTitles(allWords);
   const isTitleAndSurname = words.length === 1 && allWords.length > 1 && givenNames === beforeComma;
   const [firstName = ''] = words;
   const isUsable = /^\p{L}[^@]*$/u.test(firstName) && firstName.length <= MAX_FIRST_NAME_LENGTH;

@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit/array';
+import { dropLeadingTitles } from '../names.js';
 import { PUBLIC_PAGE } from '../page/collections.js';
 import { parseContactMethod } from '../page/contactMethods.js';
 import { describePage } from '../page/pageSummary.js';
@@ -9,16 +10,14 @@ import { extractExcerpt } from './extractExcerpt.js';
 // Generational suffixes and particles stay with the family name: "King Jr.", "de la Cruz".
 const LAST_NAME_PATTERN =
   /(?:^| )((?:(?:de|del|la|van|von|der|da|di|bin|al) )*\S+(?: (?:Jr\.?|Sr\.?|II|III|IV))?)$/;
-// A word with a full stop ("Dr.", "J."), or a title that is written without one ("Cllr").
-const TITLE_OR_INITIAL_PATTERN =
-  /\.$|^(?:Mr|Mrs|Ms|Mx|Miss|Dr|Dra|Prof|Rev|Sir|Dame|Cllr|Councill?or|Mayor|Senator)$/i;
 
 function splitName(displayName) {
   const name = displayName.trim().replace(/\s+/g, ' ');
   const lastName = LAST_NAME_PATTERN.exec(name)?.[1] ?? '';
   const givenNames = name.slice(0, name.length - lastName.length).trim();
+  // A word with a full stop is an initial or an abbreviated title.
   const firstName =
-    givenNames.split(' ').find((word) => !TITLE_OR_INITIAL_PATTERN.test(word)) || name;
+    dropLeadingTitles(givenNames.split(' ')).find((word) => !word.endsWith('.')) || name;
   return { name, firstName, givenNames, lastName };
 }
 

@@ -83,3 +83,7 @@ test('every font has an installed woff2 file', () => {
 test('initials are the first letters of the first and last words', () => {
   assert.deepEqual(['Dana M. Reyes', 'élodie', '李明', ''].map(getInitials), ['DR', 'É', '李', '']);
 });
+
+test('initials skip a title', () => {
+  assert.equal(getInitials('Cllr Jane Okafor'), 'JO');
+});
