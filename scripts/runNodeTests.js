@@ -11,6 +11,7 @@ const files = readdirSync(directory, { recursive: true })
 const options = [
   '--disable-warning=ExperimentalWarning',
   '--test',
+  '--test-timeout=900000',
   '--test-reporter=spec',
   '--test-concurrency=2',
 ];

@@ -34,9 +34,9 @@ test('an export holds every record of a collection that exceeds one response', a
   const server = await startReachServer(testContext);
   const account = await server.createReachAccount();
   const draftIds = range(100, 200).map((number) => `draft-${number}`);
-  await account.writeRecords(
-    DRAFTS,
-    draftIds.map((id) => ({ id, body: 'a'.repeat(50000) })),
+  // One write each, because the emulator refuses a request over 4 MB.
+  await Promise.all(
+    draftIds.map((id) => account.writeRecords(DRAFTS, [{ id, body: 'a'.repeat(50000) }])),
   );
   const { exported } = await runExport(server, account);
   assert.deepEqual(
