@@ -23,7 +23,7 @@ export function isPortOpen(port, host = LOOPBACK_HOST) {
 
 /**
  * Starts a service with its output in a log file. It gets its own process group, so Ctrl+C reaches
- * it once, through `stop`: a second signal would abort the emulators' export.
+ * it once, through `stopService`: a second signal would abort the emulators' export.
  */
 function startService({ name, command, args, environment, isReady }) {
   mkdirSync(DATA_DIRECTORY, { recursive: true });
@@ -56,12 +56,12 @@ function startService({ name, command, args, environment, isReady }) {
     subprocess.all.off('data', collectOutput);
   }
 
-  async function stop() {
+  async function stopService() {
     subprocess.kill('SIGINT');
     await subprocess;
   }
 
-  return { waitUntilReady, stop };
+  return { waitUntilReady, stopService };
 }
 
 function areEmulatorsReady(output) {
@@ -130,6 +130,6 @@ export async function runWithServices(services, runTask) {
     await Promise.all(services.map((service) => service.waitUntilReady()));
     if (!controller.signal.aborted) await runTask(controller.signal);
   } finally {
-    await Promise.all(services.map((service) => service.stop()));
+    await Promise.all(services.map((service) => service.stopService()));
   }
 }

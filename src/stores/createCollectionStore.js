@@ -79,13 +79,13 @@ export function createCollectionStore({ collection, strategy, profileId, service
     if (isComplete && !table.state.getState().isPulled) table.state.setState({ isPulled: true });
   }
 
-  function acknowledge(pushedEntries, results, syncContext) {
+  function acknowledgePush(pushedEntries, results, syncContext) {
     const nextEntries = pushedEntries.flatMap((pushedEntry, index) => {
       const entry = entries.get(pushedEntry.record.id);
       if (!entry?.pending) return [];
       // A pull may already have delivered a "(copy)", and the user may have edited it since.
       return strategy
-        .acknowledge(entry, pushedEntry, results[index], syncContext)
+        .acknowledgePush(entry, pushedEntry, results[index], syncContext)
         .filter(({ record }) => record.id === entry.record.id || !isStale(record));
     });
     table.putEntries(nextEntries);
@@ -96,7 +96,7 @@ export function createCollectionStore({ collection, strategy, profileId, service
     strategy,
     state: table.state,
     load: table.load,
-    persist: table.persist,
+    persistChanges: table.persistChanges,
     close: table.close,
     getCursor: table.getCursor,
     applyPull,
@@ -126,7 +126,7 @@ export function createCollectionStore({ collection, strategy, profileId, service
     outbox: {
       getEntries: () =>
         [...pendingIds].filter((id) => !rejectedIds.has(id)).map((id) => entries.get(id)),
-      acknowledge,
+      acknowledgePush,
       /** The entry stays pending, and is pushed again after an edit, a retry or a restart. */
       markRejected(pushedEntry) {
         if (entries.get(pushedEntry.record.id) !== pushedEntry) return;

@@ -64,7 +64,7 @@ export function createEntryTable({ collection, collectionStorage, keepsTombstone
   }
 
   /** Resolves once every change made before the call is on disk. */
-  function persist() {
+  function persistChanges() {
     clearTimeout(persistTimer);
     persistTimer = null;
     // Before the index is loaded, a write would replace it.
@@ -81,7 +81,7 @@ export function createEntryTable({ collection, collectionStorage, keepsTombstone
   }
 
   function schedulePersist(delayMs = PERSIST_DELAY_MS) {
-    if (!isClosed) persistTimer ??= setTimeout(persist, delayMs);
+    if (!isClosed) persistTimer ??= setTimeout(persistChanges, delayMs);
   }
 
   return {
@@ -90,7 +90,7 @@ export function createEntryTable({ collection, collectionStorage, keepsTombstone
     pendingIds,
     rejectedIds,
     notifyChange,
-    persist,
+    persistChanges,
     getCursor: () => cursor,
 
     async load() {
@@ -123,7 +123,7 @@ export function createEntryTable({ collection, collectionStorage, keepsTombstone
       if (changedEntries.length > 0) notifyChange();
     },
 
-    /** Stops all writes. Call `persist` first to keep unsaved changes. */
+    /** Stops all writes. Call `persistChanges` first to keep unsaved changes. */
     async close() {
       isClosed = true;
       clearTimeout(persistTimer);

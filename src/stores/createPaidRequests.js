@@ -34,7 +34,7 @@ export function createPaidRequests(workspace) {
     store.updateRecord(id, { status: 'running', error: null });
     try {
       await workspace.loadStore(PAID_REQUESTS);
-      await store.persist();
+      await store.persistChanges();
       const options = { timeoutMs: PAID_CALL_TIMEOUT_MS };
       const result = await workspace.callFunction(
         function_name,

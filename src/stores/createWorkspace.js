@@ -92,12 +92,13 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
     if (await createCollectionStorage(location).hasPendingEntries()) await loadStore(collection);
   }
 
-  const persist = () => Promise.all(Array.from(stores.values(), (store) => store.persist()));
+  const persistChanges = () =>
+    Promise.all(Array.from(stores.values(), (store) => store.persistChanges()));
 
-  async function flush() {
+  async function flushOutbox() {
     if (isSandbox) throw new AppError('sign_up_required', 'The sandbox has no server');
     await Promise.all(loadPromises.values());
-    await syncEngine.flush();
+    await syncEngine.flushOutbox();
   }
 
   const workspace = {
@@ -109,8 +110,8 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
     remote,
     getStore,
     loadStore,
-    persist,
-    flush,
+    persistChanges,
+    flushOutbox,
     getProfile: () => getStore(PROFILE).getRecord(profileId),
 
     /** Returns this workspace's one instance of `createModule(workspace)`, which may have `close`. */
@@ -121,14 +122,14 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
 
     /** Flushes the outbox first, so the function reads what the user sees. */
     async callFunction(name, input, options) {
-      await flush();
+      await flushOutbox();
       return services.backend.callFunction(name, input, options);
     },
 
     /** Persists and starts a push without their delays, since timers stop in the background. */
     saveNow() {
-      syncEngine?.flush();
-      return persist();
+      syncEngine?.flushOutbox();
+      return persistChanges();
     },
 
     /** Loads what every screen needs, and each collection that has unpushed changes. */
@@ -154,16 +155,16 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
         if (store.state.getState().status === 'error') loadPromises.set(store, openStore(store));
         store.state.setState({ corruptCount: 0 });
         store.outbox.clearRejections();
-        store.persist();
+        store.persistChanges();
       }
-      syncEngine?.flush();
+      syncEngine?.flushOutbox();
     },
 
     /** Stops syncing and saves what it can. A failed save has already been shown in `status`. */
     async close() {
       workspace.setOnline(false);
       modules.forEach((module) => module.close?.());
-      await Promise.allSettled(Array.from(stores.values(), (store) => store.persist()));
+      await Promise.allSettled(Array.from(stores.values(), (store) => store.persistChanges()));
       await Promise.all(Array.from(stores.values(), (store) => store.close()));
     },
   };

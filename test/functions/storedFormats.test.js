@@ -84,7 +84,7 @@ test('a page published by version 1 is served', async () => {
 
 test('edits that version 1 left unpushed reach the server', async () => {
   workspace.setOnline(true);
-  await workspace.flush();
+  await workspace.flushOutbox();
   assert.deepEqual(
     [memoryServer.listRecords(DRAFTS)[0].body, memoryServer.listRecords(PUBLIC_PAGE)[0].bio],
     ['Edited offline', 'Edited offline'],

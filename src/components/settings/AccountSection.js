@@ -23,7 +23,7 @@ export default function AccountSection() {
   const exporting = useAsyncAction(() => exportAccount(workspace));
   const signingOut = useAsyncAction(async () => {
     // A failed push leaves its changes pending, and the sheet below then warns of them.
-    await Promise.allSettled([withTimeout(workspace.flush(), FINAL_PUSH_TIMEOUT_MS)]);
+    await Promise.allSettled([withTimeout(workspace.flushOutbox(), FINAL_PUSH_TIMEOUT_MS)]);
     const { pendingCount } = workspace.status.getState();
     if (pendingCount === 0) await session.signOut();
     else setUnsyncedCount(pendingCount);

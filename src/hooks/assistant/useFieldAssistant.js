@@ -42,7 +42,7 @@ export function useFieldAssistant(props) {
     const now = new Date(request.updated_at);
     updateDocument((current) => applyAssistantResult(current, request, now).changes);
     pruneFieldDocuments(store);
-    store.persist();
+    store.persistChanges();
     dismissRequest();
   });
   useEffect(() => {

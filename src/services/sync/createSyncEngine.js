@@ -29,7 +29,7 @@ export function createSyncEngine({ remote, deviceId, createId, canPush, onFailur
     const syncContext = getSyncContext(store);
     try {
       const results = await withTimeout(store.strategy.push(entries, syncContext), PUSH_TIMEOUT_MS);
-      store.outbox.acknowledge(entries, results, syncContext);
+      store.outbox.acknowledgePush(entries, results, syncContext);
     } catch (error) {
       if (error.code !== 'write_rejected') throw error;
       if (entries.length === 1) return store.outbox.markRejected(entries[0]);
@@ -43,7 +43,7 @@ export function createSyncEngine({ remote, deviceId, createId, canPush, onFailur
     const entries = store.outbox.getEntries();
     if (entries.length === 0) return;
     // Disk first: after a crash, a revision that the server accepted must not be issued again.
-    await store.persist();
+    await store.persistChanges();
     for (const batches of chunk(chunk(entries, store.strategy.batchSize), PUSH_CONCURRENCY)) {
       const results = await Promise.allSettled(batches.map((batch) => pushBatch(store, batch)));
       const failure = results.find(({ status }) => status === 'rejected');
@@ -82,7 +82,7 @@ export function createSyncEngine({ remote, deviceId, createId, canPush, onFailur
   }
 
   /** Resolves once every change made before the call is on the server or marked rejected. */
-  function flush() {
+  function flushOutbox() {
     const push = pushQueue.then(async () => {
       if (!isOnline) throw new AppError('offline', 'The outbox cannot be pushed while offline');
       startPulls();
@@ -98,12 +98,12 @@ export function createSyncEngine({ remote, deviceId, createId, canPush, onFailur
     pushTimer = setTimeout(() => {
       pushTimer = null;
       // A rejection reaches handleFailure through pushQueue.
-      flush();
+      flushOutbox();
     }, delayMs);
   }
 
   return {
-    flush,
+    flushOutbox,
     schedulePush,
 
     /** Starts to sync a loaded store. */

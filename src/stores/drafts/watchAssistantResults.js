@@ -30,7 +30,7 @@ export function watchAssistantResults(workspace) {
       context: { ...request.context, is_held: true },
     });
     drafts.updateRecord(draft.id, changes);
-    drafts.persist();
+    drafts.persistChanges();
     if (remainder === null) requests.deleteRecords([request.id]);
   }
 

@@ -25,5 +25,5 @@ export async function seedSandbox(workspace, role) {
   };
   await storeRecords({ collection: PROFILE, records: [profile] });
   await Promise.all(buildSampleRecords({ profile: workspace.getProfile(), now }).map(storeRecords));
-  await workspace.persist();
+  await workspace.persistChanges();
 }

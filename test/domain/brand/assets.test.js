@@ -41,14 +41,14 @@ test('an image saved offline is uploaded after a restart', async (testContext) =
   const offlineWorkspace = await openWorkspace(testContext, services, { isOnline: false });
   const id = await saveAsset(offlineWorkspace, IMAGE);
   await offlineWorkspace.close();
-  await (await openWorkspace(testContext, services, { isOnline: true })).flush();
+  await (await openWorkspace(testContext, services, { isOnline: true })).flushOutbox();
   assert.equal(services.backend.server.readData(ASSETS, id).data, IMAGE.data);
 });
 
 test('after the upload the bytes are in a file and not in the store', async (testContext) => {
   const workspace = await openWorkspace(testContext, createServices(), { isOnline: true });
   const id = await saveAsset(workspace, IMAGE);
-  await workspace.flush();
+  await workspace.flushOutbox();
   workspace.setOnline(false);
   assert.equal(workspace.getStore(ASSETS).getRecord(id).data, '');
   assert.equal(await readAssetDataUri(workspace, id), DATA_URI);

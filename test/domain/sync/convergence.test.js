@@ -78,7 +78,7 @@ async function runScenario({ collection, fieldName, fixedId }, deviceIds, operat
         beforeAcknowledgement: () =>
           operation.duringPush.forEach((type) => actions[type](device, operation)),
       }),
-    save: (device) => device.workspace.persist(),
+    save: (device) => device.workspace.persistChanges(),
     async restart(device) {
       const savedTokens = listTokens([...device.storage.values.values()]);
       const unpushedTokens = listTokens(device.store.outbox.getEntries());

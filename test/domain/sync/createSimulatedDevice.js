@@ -83,7 +83,7 @@ export async function createSimulatedDevice({
         if (isAcknowledgementLost) throw new AppError('server_unreachable', 'Response lost');
       };
       try {
-        await device.workspace.flush();
+        await device.workspace.flushOutbox();
       } catch (error) {
         if (!['server_unreachable', 'offline'].includes(error.code)) throw error;
       }

@@ -18,7 +18,7 @@ async function createSyncedDraft(testContext) {
   const { server, device } = await createDevice(testContext);
   device.store.createRecord({ id: 'draft', body: 'synced' });
   await syncDevices([device]);
-  await device.workspace.persist();
+  await device.workspace.persistChanges();
   return { server, device };
 }
 
@@ -59,7 +59,7 @@ test('a full device store is reported', async (testContext) => {
   const { device } = await createDevice(testContext);
   device.storage.failure = new Error('database or disk is full');
   device.store.createRecord({ id: 'draft', body: 'unsaved' });
-  await assert.rejects(device.store.persist(), { code: 'storage_failed' });
+  await assert.rejects(device.store.persistChanges(), { code: 'storage_failed' });
   assert.equal(device.workspace.status.getState().storageError.code, 'storage_failed');
 });
 
@@ -67,9 +67,9 @@ test('an edit that could not be saved is saved once there is space', async (test
   const { device } = await createDevice(testContext);
   device.storage.failure = new Error('database or disk is full');
   device.store.createRecord({ id: 'draft', body: 'kept' });
-  await assert.rejects(device.store.persist());
+  await assert.rejects(device.store.persistChanges());
   device.storage.failure = null;
-  await device.store.persist();
+  await device.store.persistChanges();
   await device.restart();
   assert.equal(device.store.getRecord('draft').body, 'kept');
 });

@@ -15,7 +15,7 @@ const RULES = [
   { type: 'avoid', text: 'leverage' },
 ];
 
-function enforce(text, settings, options) {
+function enforceSettings(text, settings, options) {
   return enforceRules(text, buildVoice({ samples: [], rules: RULES, settings }), options);
 }
 
@@ -58,7 +58,9 @@ const REPAIRS = [
 ];
 
 for (const [title, text, expected, settings] of REPAIRS) {
-  test(title, () => assert.deepEqual(enforce(text, settings), { text: expected, violations: [] }));
+  test(title, () =>
+    assert.deepEqual(enforceSettings(text, settings), { text: expected, violations: [] }),
+  );
 }
 
 const PROTECTED_TEXTS = {
@@ -79,17 +81,20 @@ const PROTECTED_TEXTS = {
 
 for (const [context, text] of Object.entries(PROTECTED_TEXTS)) {
   test(`changes and flags nothing inside ${context}`, () => {
-    assert.deepEqual(enforce(text, { ...NO_EMOJI, ...NO_HASHTAGS }), { text, violations: [] });
+    assert.deepEqual(enforceSettings(text, { ...NO_EMOJI, ...NO_HASHTAGS }), {
+      text,
+      violations: [],
+    });
   });
 }
 
 test('leaves a protected name unchanged', () => {
   const text = 'Initiative 12 passed.';
-  assert.equal(enforce(text, {}, { protectedNames: ['Initiative 12'] }).text, text);
+  assert.equal(enforceSettings(text, {}, { protectedNames: ['Initiative 12'] }).text, text);
 });
 
 test('flags an avoided word at its position in the repaired text', () => {
-  const { text, violations } = enforce('Our citizens leverage it.');
+  const { text, violations } = enforceSettings('Our citizens leverage it.');
   assert.deepEqual(
     violations.map(({ start, end }) => text.slice(start, end)),
     ['leverage'],
@@ -98,22 +103,29 @@ test('flags an avoided word at its position in the repaired text', () => {
 
 test('appends the sign-off to a post', () => {
   assert.equal(
-    enforce('We won.', { sign_off: '— Dana' }, { kind: 'post' }).text,
+    enforceSettings('We won.', { sign_off: '— Dana' }, { kind: 'post' }).text,
     'We won.\n\n— Dana',
   );
 });
 
 test('does not repeat a sign-off that a hashtag follows', () => {
   const text = 'We won. Onward. #Ward3';
-  assert.equal(enforce(text, { sign_off: 'Onward.' }, { kind: 'post' }).text, text);
+  assert.equal(enforceSettings(text, { sign_off: 'Onward.' }, { kind: 'post' }).text, text);
 });
 
 test('appends no sign-off to a speech', () => {
-  assert.equal(enforce('We won.', { sign_off: '— Dana' }, { kind: 'speech' }).text, 'We won.');
+  assert.equal(
+    enforceSettings('We won.', { sign_off: '— Dana' }, { kind: 'speech' }).text,
+    'We won.',
+  );
 });
 
 test('flags a post over the word limit without cutting it', () => {
-  const { text, violations } = enforce('One two three.', { max_post_words: 2 }, { kind: 'post' });
+  const { text, violations } = enforceSettings(
+    'One two three.',
+    { max_post_words: 2 },
+    { kind: 'post' },
+  );
   assert.deepEqual([text, violations[0].type], ['One two three.', 'length']);
 });
 
@@ -135,8 +147,8 @@ test('changes nothing when enforced a second time', () => {
     'We.',
   );
   const property = fc.property(fc.array(token), (tokens) => {
-    const { text } = enforce(tokens.join(' '), settings, { kind: 'post' });
-    assert.equal(enforce(text, settings, { kind: 'post' }).text, text);
+    const { text } = enforceSettings(tokens.join(' '), settings, { kind: 'post' });
+    assert.equal(enforceSettings(text, settings, { kind: 'post' }).text, text);
   });
   fc.assert(property, { seed: 3, numRuns: 500 });
 });

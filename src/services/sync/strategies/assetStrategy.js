@@ -11,6 +11,6 @@ export const assetStrategy = {
     return [null];
   },
 
-  acknowledge: (entry, pushedEntry) =>
+  acknowledgePush: (entry, pushedEntry) =>
     entry === pushedEntry ? [{ record: { ...entry.record, data: '' }, pending: null }] : [],
 };

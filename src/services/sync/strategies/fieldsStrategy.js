@@ -77,6 +77,6 @@ export const fieldsStrategy = {
     return entries.map(() => null);
   },
 
-  acknowledge: (entry, pushedEntry) =>
+  acknowledgePush: (entry, pushedEntry) =>
     entry === pushedEntry ? [{ record: entry.record, pending: null }] : [],
 };

@@ -4,7 +4,7 @@
 //   trackChange(entry, record, changedNames, collection) -> entry after a local change
 //   applyPull(entry, serverRecord, syncContext)          -> entry after a pull, while pending
 //   push(entries, syncContext)                           -> one result an entry
-//   acknowledge(entry, pushedEntry, result, syncContext) -> the entries to store
+//   acknowledgePush(entry, pushedEntry, result, syncContext) -> the entries to store
 //
 // `syncContext` is `{ collection, remote, deviceId, createId }`.
 

@@ -50,7 +50,7 @@ export const mergeStrategy = {
 
   push: async ([entry], syncContext) => [await pushEntry(entry, syncContext)],
 
-  acknowledge(entry, pushedEntry, server, { collection }) {
+  acknowledgePush(entry, pushedEntry, server, { collection }) {
     const isEdited = collection.fieldNames.some(
       (name) => entry.record[name] !== pushedEntry.record[name],
     );

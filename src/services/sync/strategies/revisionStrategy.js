@@ -44,7 +44,7 @@ export const revisionStrategy = {
 
   push: async ([entry], syncContext) => [await pushEntry(entry, syncContext)],
 
-  acknowledge(entry, pushedEntry, { record, copy, isLocalLoser }, { collection }) {
+  acknowledgePush(entry, pushedEntry, { record, copy, isLocalLoser }, { collection }) {
     const syncedEntry = { record, pending: null };
     const copyEntries = copy ? [{ record: copy, pending: null }] : [];
     if (entry === pushedEntry) return [...copyEntries, syncedEntry];
