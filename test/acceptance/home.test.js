@@ -4,6 +4,7 @@ import { addCalendarDays, DAY_MS, getCalendarDate } from '../../functions/domain
 import { createFakeClock } from '../fakes/createFakeClock.js';
 import { fillField, openTab, pressControl } from '../jest/interactions.js';
 import { pickDate } from '../jest/pickDate.js';
+import { createUniqueName } from '../support/createUniqueName.js';
 import { createUniqueEmail, takeEmail } from '../support/inbox.js';
 import { runServerAction } from '../support/runServerAction.js';
 import { completeOnboarding } from './support/completeOnboarding.js';
@@ -55,7 +56,7 @@ test('Life cycle: run, win, serve and run again', async () => {
   await pressControl('Sign in / Create account');
   await signInWithCode(createUniqueEmail());
   await pickDate('Election day', getDateAfter(30));
-  await completeOnboarding('candidate');
+  await completeOnboarding('candidate', createUniqueName());
   const { uid } = firebase.auth.currentUser;
   await screen.findByRole('button', { name: /^30 days to election day.* 0 of \d+ steps done/ });
   await pressControl(/^Done: Get your deadlines/, 'checkbox');
