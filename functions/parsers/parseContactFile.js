@@ -66,15 +66,19 @@ function selectSheet(sheets, { sheetName, fileName, defaultCountry }) {
  */
 export async function parseContactFile(file) {
   const sheets = await readFilledSheets(file);
-  const { name: sheetName, headers, dataRows, roles: matchedRoles } = selectSheet(sheets, file);
+  const { name: sheetName, headers, dataRows, roles } = selectSheet(sheets, file);
   if (dataRows.length > MAX_CONTACT_COUNT) {
     throw new AppError(
       'contact_file_too_long',
       `${file.fileName} has ${dataRows.length} rows; the limit is ${MAX_CONTACT_COUNT}`,
     );
   }
-  const roles = matchedRoles.map((role, index) => file.columnRoles?.[index] ?? role);
-  const buildContact = createContactBuilder(roles, file.defaultCountry);
+  const columns = roles.map((role, index) => ({
+    role: file.columnRoles?.[index] ?? role,
+    header: shortenCell(headers[index]),
+    example: shortenCell(dataRows.find(({ cells }) => cells[index])?.cells[index]),
+  }));
+  const buildContact = createContactBuilder(columns, file.defaultCountry);
   const result = { contacts: [], rejectedRows: [], incompleteRows: [] };
 
   for (const { number, cells } of dataRows.filter((row) => isPersonRow(row.cells, headers))) {
@@ -90,10 +94,5 @@ export async function parseContactFile(file) {
     });
   }
 
-  const columns = roles.map((role, index) => ({
-    role,
-    header: shortenCell(headers[index]),
-    example: shortenCell(dataRows.find(({ cells }) => cells[index])?.cells[index]),
-  }));
   return { ...result, columns, sheetName, sheetNames: sheets.map(({ name }) => name) };
 }

@@ -4,6 +4,7 @@ export const SELECTABLE_COLUMN_ROLES = [
   'name',
   'first_name',
   'last_name',
+  'second_last_name',
   'email',
   'mobile',
   'phone',

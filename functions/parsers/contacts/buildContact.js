@@ -3,33 +3,14 @@ import { normalizeName, parseTags } from '../../domain/contacts/contactText.js';
 import { SCOPES } from '../../domain/records/fields.js';
 import { truncateText } from '../../domain/text.js';
 import { extractEmail, extractPhone, isMissing, isNo, isYes } from './cellValues.js';
+import { createRowReader } from './createRowReader.js';
 
 const MAX_CONSENT_TEXT_LENGTH = 1000;
 const OPTED_OUT_STATUS_PATTERN =
-  /unsub|opt(ed)?[ _-]?out|(not|non)[ _-]?subscribed|cleaned|bounc|complain|spam|do not (?!knock|call|walk|canvass)/i;
+  /unsub|opt(ed)?[ _-]?out|(not|non)[ _-]?subscribed|cleaned|bounc|complain|spam|^(dad[oa] )?(de )?baja$|do not (?!knock|call|walk|canvass)/i;
 
-/** `roles` gives each column's role. Returns `readCells(cells, role)`, which lists the filled cells. */
-function createCellReader(roles) {
-  const indexesByRole = new Map();
-  roles.forEach((role, index) =>
-    indexesByRole.set(role, [...(indexesByRole.get(role) ?? []), index]),
-  );
-  return (cells, role) =>
-    (indexesByRole.get(role) ?? []).map((index) => cells[index]).filter(Boolean);
-}
-
-/** Returns the row's phone cells, mobile numbers first. A label column describes the next column. */
-function listPhoneCells(cells, roles) {
-  const mobileCells = [];
-  const otherCells = [];
-  roles.forEach((role, index) => {
-    if (!cells[index] || (role !== 'mobile' && role !== 'phone')) return;
-    const label = (roles[index - 1] === 'phone_label' && cells[index - 1]) || '';
-    if (role === 'mobile' || /mobile|cell|iphone/i.test(label)) mobileCells.push(cells[index]);
-    else if (!/fax|pager/i.test(label)) otherCells.push(cells[index]);
-  });
-  return [...mobileCells, ...otherCells];
-}
+// ActBlue's "Mobile" column says whether the gift was made on a phone.
+const isAddressCandidate = (cell) => !isMissing(cell) && !isYes(cell) && !isNo(cell);
 
 function findFirstValue(cells, extractValue) {
   for (const cell of cells) {
@@ -40,11 +21,11 @@ function findFirstValue(cells, extractValue) {
 }
 
 function readName(readRole) {
-  const [fullName, firstName, lastName, email] = ['name', 'first_name', 'last_name', 'email'].map(
-    (role) => readRole(role)[0] ?? '',
-  );
-  const nameBeforeAddress = email.match(/^"?([^<@"]+)"?\s?</)?.[1] ?? '';
-  return normalizeName(fullName || `${firstName} ${lastName}`.trim() || nameBeforeAddress);
+  // Unlike an address, a name can be "Na", "Nan" or "Null".
+  const readPart = (role) => readRole(role).find((cell) => !/^(#?n\/a|[-–—]+)$/i.test(cell));
+  const joinedName = ['first_name', 'last_name', 'second_last_name'].map(readPart).join(' ');
+  const nameBeforeAddress = readRole('email')[0]?.match(/^"?([^<@"]+)"?\s?</)?.[1] ?? '';
+  return normalizeName(readPart('name') || joinedName.trim() || nameBeforeAddress);
 }
 
 function readChannelValues(readRole, channel) {
@@ -70,14 +51,14 @@ function readChannelValues(readRole, channel) {
  * Returns `buildContact(cells)`, which gives `{ name, contact?, problem? }`. A row without a usable
  * address has no `contact`, and `problem` is `{ reason, value }`.
  */
-export function createContactBuilder(roles, country) {
-  const readCells = createCellReader(roles);
+export function createContactBuilder(columns, country) {
+  const { readCells, readPhoneCells } = createRowReader(columns);
 
   return function buildContact(cells) {
     const readRole = (role) => readCells(cells, role);
     const name = readName(readRole);
-    const emailCells = readRole('email').filter((cell) => !isMissing(cell));
-    const phoneCells = listPhoneCells(cells, roles).filter((cell) => !isMissing(cell));
+    const emailCells = readRole('email').filter(isAddressCandidate);
+    const phoneCells = readPhoneCells(cells).filter(isAddressCandidate);
     const email = findFirstValue(emailCells, extractEmail);
     // A sign-up sheet often has one column for either kind of address.
     const phone = findFirstValue(

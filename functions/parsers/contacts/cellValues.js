@@ -14,21 +14,31 @@ export const isMissing = (cell) => /^(|[-–—]+|#?n\/a|na|nan|null|none|\\n)$/
 export function extractEmail(cell) {
   if (!cell.includes('@') || cell.length > MAX_ADDRESS_CELL_LENGTH) return null;
   const candidates = normalizeEmail(cell)
-    .split(/:::|mailto:|[,;<>()"|\n]| \/ /)
+    .split(/#?mailto:|[,;:<>()[\]"|\n]| \/ |(?<=@[\w.-]+)\//)
     .map((part) => part.trim().replace(/^'(.*)'$/, '$1'))
     // In "ann lee@x.org" the space is a typo, and "lee@x.org" is someone else.
-    .map((part) => part.split(/\s/)[0]);
+    .map((part) => part.split(/\s/)[0].replace(/\.$/, ''));
   return candidates.find(isValidEmail) ?? null;
+}
+
+/** Returns the digits of "2,025,550,110.00", and of "2.025550110E+09", which shows all of them. */
+function removeNumberFormat(cell) {
+  const [, integerPart] = cell.match(/^(\d{1,3}([,'’]\d{3})+)(\.0+)?$/) ?? [];
+  if (integerPart) return integerPart.replace(/\D/g, '');
+  const [, firstDigit, decimals, exponent] = cell.match(/^(\d)[.,](\d+)e\+?(\d+)$/i) ?? [];
+  return decimals?.length >= Number(exponent) ? firstDigit + decimals.slice(0, exponent) : cell;
 }
 
 /** Returns the first valid number in a cell that may hold several, or null. */
 export function extractPhone(cell, country) {
   if (cell.length > MAX_ADDRESS_CELL_LENGTH) return null;
-  // A spreadsheet's number format adds thousands separators.
-  const text = /^\d{1,3}(,\d{3})+$/.test(cell) ? cell.replaceAll(',', '') : cell;
-  for (const part of text.split(/:::|[,;|\n]| \/ | or /)) {
+  // A slash within the first characters only ends an area code.
+  for (const part of removeNumberFormat(cell).split(/:::|[,;|\n]|(?<=.{9})\/| or /)) {
     const phone = normalizePhone(part, country);
     if (phone) return phone;
   }
   return null;
 }
+
+export const isMobileLabel = (label) => /mobil|cel|iphone|m[oó]vil/i.test(label);
+export const isVoiceLabel = (label) => !/fax|pager/i.test(label);

@@ -8,7 +8,8 @@ import { extractEmail, isNo, isYes } from './cellValues.js';
 import { matchHeader, matchHeaderKeyword } from './matchHeader.js';
 
 const MAX_HEADER_ROW_INDEX = 30;
-const SAMPLE_ROW_COUNT = 50;
+const SAMPLE_ROW_COUNT = 2000;
+const SAMPLE_CELL_COUNT = 50;
 const PHONE_ROLES = ['mobile', 'phone'];
 const NAME_ROLES = ['name', 'first_name', 'last_name'];
 export const ADDRESS_ROLES = ['email', ...PHONE_ROLES];
@@ -83,12 +84,21 @@ function assignByContent(columns, { hasHeader, country }) {
   }
 }
 
-/** Beside "Surname", "Name" is the given name; beside "Vorname", it is the family name. */
+/** Beside "Surname", "Name" is the given name; beside "First name", a different single word is the family name. */
 function resolvePartialName(columns) {
   const [name, firstName, lastName] = NAME_ROLES.map((role) => findColumn(columns, role));
   if (!name || /full|display/i.test(name.header)) return;
   if (lastName && !firstName) name.role = 'first_name';
-  else if (!lastName && /^vorname$/i.test(firstName?.header)) name.role = 'last_name';
+  if (lastName || !firstName) return;
+  const isFamilyName = (cell) => !cell.includes(' ') && !firstName.cells.includes(cell);
+  if (isMostly(name, isFamilyName)) name.role = 'last_name';
+}
+
+function markSecondSurname(columns) {
+  const column = columns.find(
+    ({ role, header }) => role === 'last_name' && /segundo|materno|apellido.?2/i.test(header),
+  );
+  if (column) column.role = 'second_last_name';
 }
 
 /** Splits `rows`, each `{ number, cells }`, into `headers` and `dataRows`, and adds the columns' `roles`. */
@@ -102,10 +112,14 @@ export function matchColumns(rows, country) {
     index,
     header: headers[index] ?? '',
     role: matchHeader(headers[index] ?? ''),
-    cells: sampleRows.map(({ cells }) => cells[index]).filter(Boolean),
+    cells: sampleRows
+      .map(({ cells }) => cells[index])
+      .filter(Boolean)
+      .slice(0, SAMPLE_CELL_COUNT),
   }));
   assignByKeyword(columns, country);
   assignByContent(columns, { hasHeader: headerIndex !== -1, country });
   resolvePartialName(columns);
+  markSecondSurname(columns);
   return { headers, dataRows, roles: columns.map(({ role }) => role) };
 }

@@ -1,27 +1,41 @@
 import { normalizeForSearch } from '../../domain/text.js';
 
 const QUALIFIER =
-  '(preferred|primary|personal|home|work|business|other|main|day|evening|car|company|contact|your|best|supporter|donor|voter|volunteer|member)';
+  '(preferred|primary|personal|home|work|business|other|main|day|evening|car|company|contact|your|best|supporter|donor|voter|volunteer|member|attendee)';
 const EMAIL = '(e?mail|correo( electronico)?|courriel)';
-const SMS = '(sms|texts?|mobile|cell|phone)';
-const OPT_OUT = '(unsub(scribed?)?|opt(ed)? ?out)';
-const PHONE = '(phone|telephone|tel|telefono?|landline)';
-const MOBILE = '(mobile|cell|cellphone|cellular|sms|celular|movil|portable|handy|whatsapp)';
+const SMS = '(sms|texts?|text messages?|mobile|cell|phone)';
+const OPT_OUT = '(unsub(scribed?)?|opt(ed)? ?out|bl[ao]cklisted)';
+const DO_NOT = '(do ?not|don ?t|no)';
+const PHONE = '(phone|telephone|tel|telefonos?|telefon|landline|ph|tfno|tlf)';
+const MOBILE = '(mobile|mob|cell?|cellphone|cellular|sms|celular|movil|portable|handy|whatsapp)';
+const NUMBER_PREFIX = `((${QUALIFIER} ?)*|(numero|num|no|nº|n)( de)? )`;
 const NUMBER_SUFFIX = '( (number|no|num|nr|value))?';
 
 /** Each pattern must match a whole normalised header. The first match wins. */
 const HEADER_PATTERNS = [
   [
     'name',
-    `(${QUALIFIER} )?((full|display) ?)?name|nombre (completo|y apellidos?)|nom complet|first and last name`,
+    `(${QUALIFIER} )?((full|display) ?)?name|nombres? (completos?|y apellidos?)|apellidos? y nombres?|nom complet|first (and )?last name`,
   ],
-  ['first_name', `(${QUALIFIER} )?((first|given|fore|f) ?name|first)|nombre|prenom|vorname`],
-  ['last_name', `(${QUALIFIER} )?((last|family|sur|l) ?name|last)|apellidos?|nom|nachname`],
-  ['email', `(${QUALIFIER} ?)*(adresse )?${EMAIL}( ?(address|addr|adresse|value))?`],
+  [
+    'first_name',
+    `(${QUALIFIER} )?((first|given|fore|f) ?name( ?s)?|first)|(primer )?nombre( ?s)?|prenom|vorname`,
+  ],
+  [
+    'last_name',
+    `(${QUALIFIER} )?((last|family|sur|l) ?name|last)|(primer |segundo )?apellidos?( [pm]aterno)?|nom|nachname`,
+  ],
+  ['email', `(${QUALIFIER} ?)*(adresse |direccion de )?${EMAIL}( ?(address|addr|adresse|value))?`],
   ['phone_label', `${PHONE} (label|type)`],
-  ['mobile', `(${QUALIFIER} ?)*(${MOBILE}( ?${PHONE})?|${PHONE} ${MOBILE})${NUMBER_SUFFIX}`],
-  ['phone', `(${QUALIFIER} ?)*${PHONE}( ${QUALIFIER})?${NUMBER_SUFFIX}|contact number|phonenumber`],
-  ['tags', 'tags?|tag list|labels|categories|groups?|group membership|activist codes?'],
+  ['mobile', `${NUMBER_PREFIX}(${MOBILE}( ?${PHONE})?|${PHONE} ${MOBILE})${NUMBER_SUFFIX}`],
+  [
+    'phone',
+    `${NUMBER_PREFIX}${PHONE}( ${QUALIFIER}| fijo| particular| del trabajo)?${NUMBER_SUFFIX}|contact (number|no)|phonenumber`,
+  ],
+  [
+    'tags',
+    'tags?|tag list|labels|categories|groups?|group membership|activist codes?|etiquetas?|categorias|grupos?',
+  ],
   ['scopes', 'rostrum audience'],
   ...['email', 'sms'].flatMap((channel) =>
     ['time', 'source', 'wording'].map((part) => [
@@ -31,11 +45,11 @@ const HEADER_PATTERNS = [
   ),
   ['email_consent', 'email (consent|permission)|(consent|ok|permission) to email|can email'],
   ['sms_consent', `${SMS} (consent|permission)|(consent|ok|permission) to ${SMS}|can text`],
-  ['all_opt_out', 'do ?not ?contact|(is )?deceased'],
-  ['sms_opt_out', `${OPT_OUT}( of| from)? ${SMS}|${SMS} ${OPT_OUT}|(do ?not|no) ?(text|sms)`],
+  ['all_opt_out', `${DO_NOT} ?contact(ar)?|(is )?deceased`],
+  ['sms_opt_out', `${OPT_OUT}( of| from)? ${SMS}|${SMS} ${OPT_OUT}|${DO_NOT} ?(text|sms)`],
   [
     'email_opt_out',
-    `(email |is )?${OPT_OUT}( of| from)?( (time|at|date|on|emails?))?|(do ?not|no) ?email|clean time`,
+    `(email |is )?${OPT_OUT}( of| from)?( (time|at|date|on|emails?))?|${DO_NOT} ?email|clean time|((dad[oa]|fecha) de )?baja`,
   ],
   [
     'sms_status',
@@ -43,15 +57,15 @@ const HEADER_PATTERNS = [
   ],
   [
     'email_status',
-    '(email )?(opt(ed)? ?in( status)?|subscribed|(marketing |subscription |member )?status)|accepts (email )?marketing',
+    '(email )?(opt(ed)? ?in( status)?|subscribed|(marketing |subscription |member )?status)|accepts (email )?marketing|suscrit[oa]|estado',
   ],
 ].map(([role, source]) => [role, new RegExp(`^(${source})$`)]);
 
-/** For headers such as "What is your name?" or "can2_subscription_status". The first match wins. */
+/** For headers such as "What is your name?" or "Newsletter subscription status". The first match wins. */
 const KEYWORD_PATTERNS = [
   [
     'ignored',
-    'reason|campaign|link|url|id|ip|source|type|label|bad|fax|pager|phonetic|middle|nick|assistant|spouse|emergency|org(anization)?|company|employer|street|event|list|form|file|display',
+    'reason|campaign|link|url|id|ip|source|type|label|bad|fax|pager|phonetic|middle|nick|assistant|spouse|emergency|org(anization)?|company|employer|street|event|list|form|file|display|empresa|calle|evento|segundo|ayudante',
   ],
   ['sms_opt_out', `${SMS} .*${OPT_OUT}|${OPT_OUT}.* ${SMS}`],
   ['email_opt_out', OPT_OUT],
@@ -59,18 +73,21 @@ const KEYWORD_PATTERNS = [
   ['email_status', 'subscription status'],
   ['first_name', 'first name'],
   ['last_name', 'last name|surname'],
-  ['name', 'names?|^(contact|person|supporter|constituent|resident|attendee)$'],
-  ['email', 'emails?'],
+  [
+    'name',
+    'names?|nombres?|^(contacto?|persona?|supporter|constituent|resident|attendee|volunteer|donor|voter)$',
+  ],
+  ['email', 'emails?|correos?'],
   ['mobile', MOBILE],
-  ['phone', `${PHONE}s?`],
+  ['phone', `${PHONE}s?|^number$`],
 ].map(([role, source]) => [role, new RegExp(`\\b(${source})\\b`)]);
 
 const CAMEL_CASE_BOUNDARY_PATTERN = /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2})/gu;
 
-/** "E-mail 1 - Value", "SMSOptInStatus" and "EMAIL_OPT_IN" become lower-case words. */
+/** "E-mail 1 - Value", "SMSOptInStatus" and Action Network's "can2_phone" become lower-case words. */
 function normalizeHeader(header) {
   return normalizeForSearch(header.slice(0, 100).replace(CAMEL_CASE_BOUNDARY_PATTERN, ' '))
-    .replace(/\((optional|required)\)/, '')
+    .replace(/^can2_(user_)?|\((optional|required)\)/, '')
     .replace(/\P{L}+/gu, ' ')
     .replace(/\be mail/g, 'email')
     .trim();

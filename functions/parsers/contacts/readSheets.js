@@ -1,7 +1,6 @@
-import { isAscii, isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
 import { maxBy } from 'es-toolkit/array';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { unescapeFormula } from '../../domain/contacts/contactsCsv.js';
 import { AppError } from '../../domain/errors.js';
@@ -12,6 +11,10 @@ import { readWorkbook } from './readWorkbook.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20000;
+// Further code pages would compete with Windows-1252: a few names are too little text to tell them apart.
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'cp1252'];
+// Papa leaves the quotation marks of a cell that follows a delimiter and a space.
+const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 
 /** Numbers the rows as a spreadsheet does, and drops the empty ones. */
@@ -19,7 +22,7 @@ function convertToRows(table, firstNumber = 1) {
   return table
     .map((cells, index) => ({
       number: firstNumber + index,
-      cells: cells.map((cell) => unescapeFormula(cell.trim())),
+      cells: cells.map((cell) => unescapeFormula(cell.replace(PADDED_QUOTES_PATTERN, '$1').trim())),
     }))
     .filter(({ cells }) => cells.some((cell) => cell !== ''));
 }
@@ -55,11 +58,6 @@ function readDelimitedText(rawText, country) {
     : rows;
 }
 
-// chardet ranks Latin-1 above valid UTF-8 when English text has only a few accented letters.
-function detectEncoding(bytes) {
-  return isUtf8(bytes) && !isAscii(bytes) ? 'utf-8' : chardet.detect(bytes);
-}
-
 /** Resolves to `[{ name, rows }]`, with rows as `{ number, cells }`. The content decides the format. */
 export async function readSheets(bytes, country) {
   if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
@@ -68,8 +66,12 @@ export async function readSheets(bytes, country) {
       rows: convertToRows(table),
     }));
   }
-  const text = iconv.decode(bytes, detectEncoding(bytes));
-  if (text.includes('\0')) throw new SyntaxError('The file is binary');
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
+  if (encoding === null) throw new SyntaxError('The file is binary');
+  const text = iconv.decode(bytes, encoding);
   // A card's number is its position, so the header row that readVcards adds is number 0.
   const rows = /^\s*BEGIN:VCARD/i.test(text)
     ? convertToRows(readVcards(text), 0)

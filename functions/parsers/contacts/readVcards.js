@@ -1,6 +1,7 @@
 import iconv from 'iconv-lite';
 import quotedPrintable from 'libqp';
 import VCard from 'vcf';
+import { isMobileLabel, isVoiceLabel } from './cellValues.js';
 
 const HEADERS = ['Name', 'First name', 'Last name', 'Email', 'Mobile', 'Phone', 'Categories'];
 
@@ -17,21 +18,27 @@ function decodeValue(property) {
   return iconv.decode(quotedPrintable.decode(value), property.charset ?? 'utf-8');
 }
 
+/** Apple and Google put a label that is no standard type in a second property of the same group. */
+function getLabel(card, property) {
+  const label = listProperties(card, 'xAbLabel').find(({ group }) => group === property.group);
+  return `${getTypes(property)},${decodeValue(label)}`;
+}
+
 function readCard(card) {
   const joinValues = (properties) =>
     properties.map((property) => unescapeText(decodeValue(property))).join(' ::: ');
   const [lastName = '', firstName = ''] = decodeValue(listProperties(card, 'n')[0])
     .split(/(?<!\\);/)
     .map(unescapeText);
-  const voiceNumbers = listProperties(card, 'tel').filter(
-    (property) => !/fax|pager/.test(getTypes(property)),
+  const voiceNumbers = listProperties(card, 'tel').filter((property) =>
+    isVoiceLabel(getLabel(card, property)),
   );
   return [
     joinValues(listProperties(card, 'fn').slice(0, 1)),
     firstName,
     lastName,
     joinValues(listProperties(card, 'email')).replace(/\s/g, ''),
-    joinValues(voiceNumbers.filter((property) => /cell|iphone/.test(getTypes(property)))),
+    joinValues(voiceNumbers.filter((property) => isMobileLabel(getLabel(card, property)))),
     joinValues(voiceNumbers),
     joinValues(listProperties(card, 'categories')).replace(/\b(myContacts|starred)\b/g, ''),
   ];

@@ -175,6 +175,12 @@ for (const [header, value, expected] of [
   ['Status', 'Unsubscribed', true],
   ['can2_subscription_status', 'unsubscribed', true],
   ['Unsubscribed from all email', 'true', true],
+  ['EMAIL_BLACKLISTED', 'Yes', true],
+  ['Don’t email', 'x', true],
+  ['Dado de baja', 'Sí', true],
+  ['No contactar', 'x', true],
+  ['Estado', 'Baja', true],
+  ['Estado', 'Baja California', false],
   ['Unsubscribe link', 'https://example.org/u', false],
   ['Unsubscribed', 'no', false],
   ['do_not_call', 'true', false],
@@ -200,6 +206,7 @@ const REFUSED_FILES = [
     () => buildWorkbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
   ],
   ['contact_file_unreadable', () => buildWorkbook(renderSheet(TABLE)).subarray(0, 200)],
+  ['contact_file_unreadable', () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex')],
   ['contact_file_quote_unclosed', () => 'Name,Email\n"Ann,a@example.org\nBo,b@example.org\n'],
 ];
 REFUSED_FILES.forEach(([code, buildContent], index) => {

@@ -43,6 +43,7 @@ export const importFile = {
     name: 'Full name',
     first_name: 'First name',
     last_name: 'Last name',
+    second_last_name: 'Second last name',
     email: 'Email',
     mobile: 'Mobile phone',
     phone: 'Phone',
