@@ -1,9 +1,8 @@
 import { StyleSheet, Text, TextInput, View } from 'react-native';
-import { strings } from '../i18n/strings.js';
 import AppText from './AppText.js';
-import { useSnackbar } from './SnackbarProvider.js';
 import { TONES, TYPOGRAPHY } from './tokens.js';
 import { useColors } from './useColors.js';
+import { useLengthLimit } from './useLengthLimit.js';
 
 const NO_HIGHLIGHTS = [];
 
@@ -28,25 +27,19 @@ function renderHighlights({ text, highlights, colors }) {
 /**
  * A borderless multi-line input that grows with its text. An invisible copy of the text behind the
  * input sets the height and draws `highlights`: `[{ start, end, tone }]` in ascending order.
- * A change past `maxLength` is refused with a message, where TextInput would cut it silently.
  */
 export default function TextArea({
   label,
   value,
   onChangeText,
-  maxLength = Infinity,
+  maxLength,
   highlights = NO_HIGHLIGHTS,
   variant = 'body',
   minLines = 3,
   ...inputProps
 }) {
   const colors = useColors();
-  const showSnackbar = useSnackbar();
-
-  function handleChangeText(text) {
-    if (text.length <= maxLength || text.length < value.length) onChangeText(text);
-    else showSnackbar({ message: strings.common.textTooLong(maxLength) });
-  }
+  const handleChangeText = useLengthLimit({ value, maxLength, onChangeText });
 
   return (
     <View style={{ minHeight: minLines * TYPOGRAPHY[variant].lineHeight }}>

@@ -6,6 +6,7 @@ import Row from './Row.js';
 import TextArea from './TextArea.js';
 import { SIZES, SPACING, TYPOGRAPHY } from './tokens.js';
 import { useColors } from './useColors.js';
+import { useLengthLimit } from './useLengthLimit.js';
 
 const COUNTER_THRESHOLD = 0.8;
 
@@ -13,6 +14,9 @@ const COUNTER_THRESHOLD = 0.8;
 export default function TextField({
   label,
   isLabelHidden = false,
+  value,
+  onChangeText,
+  maxLength,
   hint,
   error,
   multiline = false,
@@ -24,11 +28,13 @@ export default function TextField({
 }) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const { value, maxLength } = inputProps;
+  const handleChangeText = useLengthLimit({ value, maxLength, onChangeText });
   const isNearLimit = value.length > maxLength * COUNTER_THRESHOLD;
   const counter = isNearLimit ? `${formatNumber(value.length)} / ${formatNumber(maxLength)}` : null;
   const boxStyle = getFieldBoxStyle(colors, { hasError: Boolean(error), isFocused });
-  const focusProps = {
+  const controlProps = {
+    value,
+    onChangeText: handleChangeText,
     onFocus: () => setIsFocused(true),
     onBlur() {
       setIsFocused(false);
@@ -40,7 +46,7 @@ export default function TextField({
     <FieldFrame label={isLabelHidden ? null : label} hint={hint} error={error} counter={counter}>
       {multiline ? (
         <View style={[boxStyle, styles.multilineBox]}>
-          <TextArea label={label} {...focusProps} {...inputProps} />
+          <TextArea label={label} {...controlProps} {...inputProps} />
         </View>
       ) : (
         <Row style={boxStyle}>
@@ -51,7 +57,7 @@ export default function TextField({
             placeholderTextColor={colors.textPlaceholder}
             cursorColor={colors.primary}
             style={[styles.input, { color: colors.text }, inputStyle]}
-            {...focusProps}
+            {...controlProps}
             {...inputProps}
           />
           {trailing}
