@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../i18n/strings.js';
 import AppText from './AppText.js';
@@ -7,15 +8,18 @@ import Row from './Row.js';
 import Snackbar from './Snackbar.js';
 import { RADII, SPACING } from './tokens.js';
 import { useColors } from './useColors.js';
+import { useEntranceStyle } from './useEntranceStyle.js';
 
 /**
  * A modal panel that Android's back button, the backdrop and the close button dismiss.
  * iOS presents one modal from a parent at a time, so render a second sheet inside the first. It
- * also refuses to present during a dismissal's animation, so the modal has none.
+ * also refuses to present during a dismissal's animation, so only the entrance is animated.
  */
 export default function BottomSheet({ title, isOpen = true, onClose, footer, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const fadeStyle = useEntranceStyle('fade');
+  const slideStyle = useEntranceStyle('slide');
   if (!isOpen) return null;
   return (
     <Modal
@@ -26,19 +30,23 @@ export default function BottomSheet({ title, isOpen = true, onClose, footer, chi
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
-      >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable
           aria-hidden
           accessible={false}
           tabIndex={-1}
           onPress={() => onClose()}
-          style={[styles.backdrop, { minHeight: insets.top + SPACING.xl }]}
+          style={[styles.fill, { minHeight: insets.top + SPACING.xl }]}
         />
-        <View
-          style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+        <Animated.View
+          style={[
+            styles.panel,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+            slideStyle,
+          ]}
         >
           <Row style={styles.header}>
             <AppText variant="title" numberOfLines={2} style={styles.title}>
@@ -53,14 +61,14 @@ export default function BottomSheet({ title, isOpen = true, onClose, footer, chi
             <Snackbar />
           </View>
           {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1 },
+  fill: { flex: 1 },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   body: { flexShrink: 1 },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.md },
