@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { PROFILE } from '../../functions/domain/profile/collections.js';
+import FaultBar from '../components/common/FaultBar.js';
 import LoadErrorView from '../components/common/LoadErrorView.js';
-import SaveFailureBar from '../components/common/SaveFailureBar.js';
 import AppearanceProvider from '../components/settings/AppearanceProvider.js';
 import { useWorkspace } from '../contexts/WorkspaceContext.js';
 import LoadingView from '../design/LoadingView.js';
@@ -38,7 +38,7 @@ export default function WorkspaceRoot() {
   return (
     <AppearanceProvider>
       {hasProfile ? <RootNavigator /> : <ProfileSetup />}
-      <SaveFailureBar />
+      <FaultBar />
     </AppearanceProvider>
   );
 }
