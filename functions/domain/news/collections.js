@@ -48,6 +48,8 @@ export const NEWS_SOURCES = defineCollection({
     error_code: null,
     /** A hash of the feed's items and the user's names at the last delivery. */
     delivery_hash: null,
+    /** { names_hash, changed_at }: the user's names and the newest item at the last delivery. */
+    delivery_cursor: null,
   },
 });
 

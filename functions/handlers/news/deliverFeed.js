@@ -20,25 +20,39 @@ const MAX_DELIVERED_ITEM_COUNT = 30;
 const MAX_NOTIFIED_AGE_MS = 2 * DAY_MS;
 const MAX_NOTIFIED_TITLE_COUNT = 3;
 
-/** Returns the newest of `items`, and every mention whatever its age, as ARTICLES values. */
-function buildArticles(items, { source, names, now }) {
-  return items
-    .map((item) => {
-      const mentionContext = findMentionContext(item, names);
-      return {
-        ...item,
-        text: truncateText(item.text, MAX_ARTICLE_TEXT_LENGTH),
-        source: source.name,
-        source_id: source.id,
-        section: source.section,
-        is_mention: mentionContext !== null,
-        mention_context: mentionContext,
-      };
-    })
-    .filter(({ is_mention, published_at }, index) => {
-      const isCurrent = now - Date.parse(published_at) < ARTICLE_LIFETIME_MS;
-      return is_mention || (isCurrent && index < MAX_DELIVERED_ITEM_COUNT);
-    });
+function buildArticle({ changed_at, ...item }, { source, names }) {
+  const mentionContext = findMentionContext(item, names);
+  return {
+    ...item,
+    text: truncateText(item.text, MAX_ARTICLE_TEXT_LENGTH),
+    source: source.name,
+    source_id: source.id,
+    section: source.section,
+    is_mention: mentionContext !== null,
+    mention_context: mentionContext,
+  };
+}
+
+/**
+ * Returns the next `cursor`, and as `articles` the newest of `items` and every mention whatever its
+ * age. Items up to the source's cursor are skipped, unless `names` have changed since.
+ */
+function planDelivery(items, { source, names, now }) {
+  const namesHash = computeContentHash(names);
+  const deliveredUntil =
+    source.delivery_cursor?.names_hash === namesHash ? source.delivery_cursor.changed_at : '';
+  const currentIds = items
+    .slice(0, MAX_DELIVERED_ITEM_COUNT)
+    .filter(({ published_at }) => now - Date.parse(published_at) < ARTICLE_LIFETIME_MS)
+    .map(({ id }) => id);
+  const changedItems = items.filter(({ changed_at }) => changed_at > deliveredUntil);
+  const changeTimes = [deliveredUntil, ...changedItems.map(({ changed_at }) => changed_at)];
+  return {
+    cursor: { names_hash: namesHash, changed_at: changeTimes.sort().at(-1) },
+    articles: changedItems
+      .map((item) => buildArticle(item, { source, names }))
+      .filter(({ id, is_mention }) => is_mention || currentIds.includes(id)),
+  };
 }
 
 /** An opened mention stays one. An unread one is withdrawn when it no longer holds a name. */
@@ -128,11 +142,11 @@ export async function deliverFeed(context, { profile, source, feed }) {
     return source.status;
 
   const items = sourceChanges.delivery_hash === source.delivery_hash ? [] : await feed.loadItems();
-  const articles = buildArticles(items, { source, names, now: context.clock.now() });
+  const { articles, cursor } = planDelivery(items, { source, names, now: context.clock.now() });
   const createdArticles = await storeArticles(context, {
     profileId: profile.id,
     source,
-    sourceChanges,
+    sourceChanges: { ...sourceChanges, delivery_cursor: cursor },
     articles,
   });
   await notifyOfMentions(context, profile.id, createdArticles);

@@ -4,6 +4,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { orderBy, uniqBy } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
+import { isEqual } from 'es-toolkit/predicate';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { AppError } from '../../domain/errors.js';
 import { computeContentHash } from '../../domain/hash.js';
@@ -33,7 +34,8 @@ const getExpiry = (now) => new Date(now.getTime() + CACHE_LIFETIME_MS);
 
 async function readItems(firestore, url) {
   const snapshot = await getItemsReference(firestore, url).get();
-  return snapshot.exists ? JSON.parse(gunzipSync(snapshot.get('items_gzip'))) : [];
+  const items = snapshot.exists ? JSON.parse(gunzipSync(snapshot.get('items_gzip'))) : [];
+  return items.map((item) => ({ changed_at: item.published_at, ...item }));
 }
 
 /** Drops the older half until the items fit. */
@@ -44,14 +46,24 @@ function compressItems(items) {
     : compressItems(items.slice(0, items.length / 2));
 }
 
-/** An item keeps its first date, so a missing or clamped date does not advance with each fetch. */
-function prepareItems(items, previousItems, now) {
-  const knownDates = new Map(previousItems.map(({ id, published_at }) => [id, published_at]));
-  const datedItems = uniqBy(items, ({ id }) => id).map((item) => ({
+/** `changed_at` is the time of the fetch that first found the item with its present content. */
+function prepareItem(item, previousItem, now) {
+  const { changed_at: previousChangedAt, ...previousContent } = previousItem ?? {};
+  const content = {
     ...item,
     text: truncateText(item.text, MAX_CACHED_TEXT_LENGTH),
-    published_at: knownDates.get(item.id) ?? item.published_at ?? now.toISOString(),
-  }));
+    // An item keeps its first date, so a missing or clamped date does not advance with each fetch.
+    published_at: previousContent.published_at ?? item.published_at ?? now.toISOString(),
+  };
+  const isUnchanged = isEqual(content, previousContent);
+  return { ...content, changed_at: isUnchanged ? previousChangedAt : now.toISOString() };
+}
+
+function prepareItems(items, previousItems, now) {
+  const previousItemsById = new Map(previousItems.map((item) => [item.id, item]));
+  const datedItems = uniqBy(items, ({ id }) => id).map((item) =>
+    prepareItem(item, previousItemsById.get(item.id), now),
+  );
   return orderBy(datedItems, ['published_at'], ['desc']).slice(0, MAX_CACHED_ITEM_COUNT);
 }
 

@@ -3,9 +3,11 @@ import { ARTICLES } from '../../domain/news/collections.js';
 import { MAX_SOURCE_ADDRESS_LENGTH } from '../../domain/news/limits.js';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { defineCallable, idSchema } from '../../server/callable.js';
+import { defineTaskFunction } from '../../server/triggers.js';
 import { MODEL_CALLABLE_TIMEOUT_SECONDS } from '../assistant/index.js';
 import { addNewsSource, removeNewsSource } from './customSources.js';
-import { refreshDueProfiles, refreshNews, SCHEDULES_COLLECTION } from './refreshNews.js';
+import { refreshNews, refreshNewsBatch } from './refreshNews.js';
+import { enqueueDueRefreshes, SCHEDULES_COLLECTION } from './schedules.js';
 import { summariseArticle } from './summariseArticle.js';
 
 const FETCH_OPTIONS = { memory: '1GiB', timeoutSeconds: 70 };
@@ -15,6 +17,14 @@ export const functions = {
     ...FETCH_OPTIONS,
     rateLimit: { maxCount: 12, windowMs: MINUTE_MS },
     handler: refreshNews,
+  }),
+  refreshNewsBatch: defineTaskFunction({
+    ...FETCH_OPTIONS,
+    timeoutSeconds: 300,
+    concurrency: 4,
+    // The next refresh delivers whatever a failed one missed.
+    retryConfig: { maxAttempts: 1 },
+    handler: refreshNewsBatch,
   }),
   addNewsSource: defineCallable({
     ...FETCH_OPTIONS,
@@ -34,7 +44,7 @@ export const functions = {
   }),
 };
 
-export const scheduledJobs = [refreshDueProfiles];
+export const scheduledJobs = [enqueueDueRefreshes];
 export const profileOwnedCollections = [SCHEDULES_COLLECTION];
 export const expiringCollections = ['feed_cache', 'feed_items', ARTICLES.name];
 

@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import { EVENTS } from '../../domain/calendar/collections.js';
 import { getReminderOffsetMs, REMINDER_OFFSETS_MS } from '../../domain/notifications/schedule.js';
 import { isValidTimeZone, MINUTE_MS } from '../../domain/time.js';
@@ -6,6 +7,8 @@ import { notifyOwner } from './notifyOwner.js';
 
 // Covers scheduler runs that were missed, without rereading each event for a whole hour.
 const REMINDER_WINDOW_MS = 15 * MINUTE_MS;
+// Many events start on the same hour, and each email takes an SMTP connection.
+const SEND_CONCURRENCY = 20;
 
 function describeEvent({ title, is_all_day, starts_at, time_zone, location }) {
   const timeZone = isValidTimeZone(time_zone) ? time_zone : 'UTC';
@@ -45,5 +48,8 @@ export async function sendEventReminders(context) {
       title: `Reminder: ${event.title}`,
       body: describeEvent(event),
     });
-  await Promise.all(eventLists.flat().map(sendReminder));
+  await pMap(eventLists.flat(), sendReminder, {
+    concurrency: SEND_CONCURRENCY,
+    stopOnError: false,
+  });
 }

@@ -1,17 +1,25 @@
 import { ARTICLES, NEWS_SOURCES } from '../../../functions/domain/news/collections.js';
+import { refreshNewsBatch } from '../../../functions/handlers/news/refreshNews.js';
 import {
-  refreshDueProfiles,
+  enqueueDueRefreshes,
   REFRESH_INTERVAL_MS,
-} from '../../../functions/handlers/news/refreshNews.js';
+} from '../../../functions/handlers/news/schedules.js';
 import { getCollectionReference, queryRecords } from '../../../functions/server/records.js';
 import { startFeedServer } from '../../fakes/startFeedServer.js';
+import { createOperationCounter } from '../../support/createOperationCounter.js';
 import { createTestServer } from '../../support/createTestServer.js';
 
 /** A server whose catalogue holds only what `addCatalogFeed` adds, a loopback site and an account. */
 export async function createNewsFixture(adapters) {
   const pushes = [];
   const pushChannel = { send: async (profileId, type, payload) => pushes.push(payload) };
-  const server = await createTestServer({ adapters: { pushChannel, ...adapters } });
+  const tasks = [];
+  const taskQueue = { enqueue: async (name, data) => tasks.push(data) };
+  const { counts: operationCounts, observeCall } = createOperationCounter();
+  const server = await createTestServer({
+    adapters: { pushChannel, taskQueue, ...adapters },
+    transformFirestoreCall: observeCall,
+  });
   const { context } = server;
   const catalog = [];
   context.feedClient = { ...context.feedClient, loadCatalog: async () => catalog };
@@ -27,6 +35,7 @@ export async function createNewsFixture(adapters) {
     server,
     account,
     pushes,
+    operationCounts,
     listArticles,
     listTitles: async (owner) => (await listArticles(owner)).map(({ title }) => title).sort(),
     listSources: () => listRecords(NEWS_SOURCES, account),
@@ -41,10 +50,11 @@ export async function createNewsFixture(adapters) {
         language: 'en',
         topic: 'general',
       }),
-    /** Advances the clock and runs the scheduled job. */
-    runSchedule(elapsedMs = REFRESH_INTERVAL_MS) {
+    /** Advances the clock and runs the scheduled job and the tasks that it enqueues. */
+    async runSchedule(elapsedMs = REFRESH_INTERVAL_MS) {
       context.clock.advanceTime(elapsedMs);
-      return refreshDueProfiles(context);
+      await enqueueDueRefreshes(context);
+      await Promise.all(tasks.splice(0).map((data) => refreshNewsBatch(context, data)));
     },
     close() {
       site.close();
