@@ -6,6 +6,9 @@ import { getProfileReference } from '../../server/records.js';
 
 export const DELETION_RESUME_DELAY_MS = 6 * MINUTE_MS;
 const DELETE_BATCH_SIZE = 100;
+// At the default of 500, a user with 20,000 contacts waits a minute. BulkWriter backs off and
+// retries when Firestore reports contention.
+const DELETES_PER_SECOND = 4000;
 
 const getDeletions = (firestore) => firestore.collection('account_deletions');
 
@@ -30,7 +33,12 @@ async function finishDeletion(context, profile) {
     for (const name of profileOwnedCollections)
       await deleteOwnedDocuments(firestore, name, profile.id);
   }
-  await firestore.recursiveDelete(getProfileReference(firestore, profile.id));
+  const bulkWriter = firestore.bulkWriter({
+    throttling: { initialOpsPerSecond: DELETES_PER_SECOND },
+  });
+  await firestore
+    .recursiveDelete(getProfileReference(firestore, profile.id), bulkWriter)
+    .finally(() => bulkWriter.close());
   await getDeletions(firestore).doc(profile.id).delete();
 }
 
