@@ -1,9 +1,10 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../i18n/strings.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
+import ModalLayer from './ModalLayer.js';
 import Row from './Row.js';
 import Snackbar from './Snackbar.js';
 import { RADII, SPACING } from './tokens.js';
@@ -12,8 +13,7 @@ import { useEntranceStyle } from './useEntranceStyle.js';
 
 /**
  * A modal panel that Android's back button, the backdrop and the close button dismiss.
- * iOS presents one modal from a parent at a time, so render a second sheet inside the first. It
- * also refuses to present during a dismissal's animation, so only the entrance is animated.
+ * iOS presents one modal from a parent at a time, so render a second sheet inside the first.
  */
 export default function BottomSheet({ title, isOpen = true, onClose, footer, children }) {
   const colors = useColors();
@@ -22,14 +22,7 @@ export default function BottomSheet({ title, isOpen = true, onClose, footer, chi
   const slideStyle = useEntranceStyle('slide');
   if (!isOpen) return null;
   return (
-    <Modal
-      transparent
-      animationType="none"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}
       />
@@ -63,7 +56,7 @@ export default function BottomSheet({ title, isOpen = true, onClose, footer, chi
           {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
