@@ -25,34 +25,37 @@ export default function Banner({
   return (
     <Row style={[styles.banner, { backgroundColor: useColors()[background] }]}>
       <Icon name={icon} color={foreground} size={20} />
-      <AppText
-        role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
-        variant="label"
-        color={foreground}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {actionLabel && (
-        <Touchable label={actionLabel} onPress={() => onAction()} style={styles.action}>
-          <AppText variant="label" color={foreground} style={styles.actionLabel}>
-            {actionLabel}
-          </AppText>
-        </Touchable>
-      )}
+      <Row wrap flex={1} gap="none" style={styles.content}>
+        <AppText
+          role={tone === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+          variant="label"
+          color={foreground}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {actionLabel && (
+          <Touchable label={actionLabel} onPress={() => onAction()} style={styles.action}>
+            <AppText variant="label" color={foreground} style={styles.actionLabel}>
+              {actionLabel}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>{' '}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.control, paddingHorizontal: SPACING.md },
-  message: { flex: 1, paddingVertical: 10 },
+  content: { columnGap: SPACING.sm },
+  // An action wider than the remaining width wraps below the message.
+  message: { flexBasis: '60%', flexGrow: 1, paddingVertical: 10 },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    maxWidth: '38%',
-    alignItems: 'flex-end',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },

@@ -12,8 +12,8 @@ export default function ProgressBar({ label, value, max = 100, color = 'primary'
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={max}
-      aria-valuenow={value}
+      aria-valuemax={Math.round(max)}
+      aria-valuenow={Math.round(value)}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }, style]}
     >
       <View style={[styles.track, { width: `${percentage}%`, backgroundColor: colors[color] }]} />

@@ -17,7 +17,7 @@ export default function ProgressRing({ label, value, size = 64 }) {
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={value}
+      aria-valuenow={Math.round(value)}
       style={[styles.ring, { width: size, height: size }]}
     >
       <Svg width={size} height={size} style={styles.arc}>
