@@ -141,7 +141,7 @@ service cloud.firestore {
 
     match /profiles/{uid}/contacts/{id} {
       function isValid(before, after) {
-        return isWriteOf(before, after, ['name', 'email', 'phone', 'tags', 'scopes', 'email_consent', 'sms_consent', 'email_consent_record', 'sms_consent_record', 'unsubscribed_email', 'unsubscribed_sms', 'created_at', 'updated_at', 'is_deleted'])
+        return isWriteOf(before, after, ['name', 'email', 'phone', 'tags', 'scopes', 'email_consent', 'sms_consent', 'email_consent_record', 'sms_consent_record', 'unsubscribed_email', 'unsubscribed_sms', 'undeliverable_email', 'created_at', 'updated_at', 'is_deleted'])
           && isText(after.get('name', ''), 200)
           && (after.get('email', null) == null || isText(after.get('email', ''), 254))
           && (after.get('phone', null) == null || isText(after.get('phone', ''), 16))
@@ -153,6 +153,7 @@ service cloud.firestore {
           && (after.get('sms_consent_record', null) == null || isMap(after.get('sms_consent_record', {}), 4))
           && after.get('unsubscribed_email', false) is bool
           && after.get('unsubscribed_sms', false) is bool
+          && (after.get('undeliverable_email', null) == null || isText(after.get('undeliverable_email', ''), 254))
           && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
           && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
           && after.get('is_deleted', false) is bool
@@ -287,13 +288,14 @@ service cloud.firestore {
 
     match /profiles/{uid}/inbox_messages/{id} {
       function isValid(before, after) {
-        return isWriteOf(before, after, ['scope', 'status', 'follow_up_date', 'notes', 'reply_draft', 'entered', 'created_at', 'updated_at', 'is_deleted'])
+        return isWriteOf(before, after, ['scope', 'status', 'follow_up_date', 'notes', 'reply_draft', 'entered', 'erase_at', 'created_at', 'updated_at', 'is_deleted'])
           && after.get('scope', 'campaign') in ['campaign', 'official']
           && after.get('status', 'open') in ['open', 'waiting', 'replied', 'closed']
           && (after.get('follow_up_date', null) == null || isText(after.get('follow_up_date', ''), 10))
           && isText(after.get('notes', ''), 5000)
           && isText(after.get('reply_draft', ''), 5000)
           && (after.get('entered', null) == null || isMap(after.get('entered', {}), 5))
+          && (after.get('erase_at', null) == null || isText(after.get('erase_at', ''), 24))
           && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
           && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
           && after.get('is_deleted', false) is bool;

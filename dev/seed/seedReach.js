@@ -1,8 +1,8 @@
 import { CAMPAIGNS } from '../../functions/domain/campaigns/collections.js';
+import { buildJob } from '../../functions/handlers/campaigns/jobs.js';
 import { loadAudience } from '../../functions/handlers/campaigns/loadAudience.js';
+import { loadEnvelope } from '../../functions/handlers/campaigns/loadEnvelope.js';
 import { getCampaignReferences } from '../../functions/handlers/campaigns/references.js';
-import { loadEnvelope } from '../../functions/handlers/campaigns/reviewCampaign.js';
-import { buildJob } from '../../functions/handlers/campaigns/sendCampaign.js';
 import { computeAddressHash } from '../../functions/handlers/contacts/suppressions.js';
 import { getCollectionReference, queryRecords } from '../../functions/server/records.js';
 

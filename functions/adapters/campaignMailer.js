@@ -3,13 +3,22 @@ import { SMTP_TIMEOUTS } from './mailer.js';
 
 export const SMTP_CONNECTION_COUNT = 14;
 
+// The enhanced status codes (RFC 3463, 7505) and the usual wording for a mailbox that does not exist.
+const UNKNOWN_ADDRESS_PATTERN =
+  /\b5\.(1\.(1|2|3|6|10)|2\.1)\b|no such (user|mailbox|recipient)|unknown (user|recipient)|(user|mailbox|recipient) (unknown|unavailable|not found|does not exist)/i;
+// Servers also refuse a sender, or a relay, only at RCPT TO. That says nothing about the recipient.
+const POLICY_PATTERN = /\b5\.7\.\d|sender (address|verif)/i;
+
+function getRejectionReason({ command, response }) {
+  if (command === 'DATA') return 'message_rejected';
+  if (command !== 'RCPT TO' || POLICY_PATTERN.test(response)) return 'sender_rejected';
+  return UNKNOWN_ADDRESS_PATTERN.test(response) ? 'address_unknown' : 'address_rejected';
+}
+
 /** Maps a nodemailer error to `{ outcome, reason }`. SMTP 4xx is transient and 5xx permanent. */
-function classifySmtpError({ responseCode, command }, isBodyTransmitted) {
-  if (responseCode >= 500) {
-    const reasonsByCommand = { 'RCPT TO': 'address_rejected', DATA: 'message_rejected' };
-    return { outcome: 'failed', reason: reasonsByCommand[command] ?? 'sender_rejected' };
-  }
-  if (responseCode >= 400) return { outcome: 'transient', reason: 'server_busy' };
+function classifySmtpError(error, isBodyTransmitted) {
+  if (error.responseCode >= 500) return { outcome: 'failed', reason: getRejectionReason(error) };
+  if (error.responseCode >= 400) return { outcome: 'transient', reason: 'server_busy' };
   // Without a reply to the body, the server may have accepted the message.
   return isBodyTransmitted
     ? { outcome: 'unconfirmed', reason: 'connection_lost' }

@@ -4,7 +4,6 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { countBy } from 'es-toolkit/array';
-import { SMTP_CONNECTION_COUNT } from '../../functions/adapters/campaignMailer.js';
 import {
   countFinishedDeliveries,
   FINAL_STATUSES,
@@ -23,7 +22,8 @@ import { createReachServer, createSmtpError } from '../support/createReachServer
 
 const SEED = process.env.FAULT_SEED ?? '1';
 const CONTACTS = buildContacts(1000);
-const CRASH_PROBABILITY = 0.1;
+const SENDING_CRASH_COUNT = 13;
+const SNAPSHOT_TRANSACTION_NUMBER = 5;
 const MAX_ROUND_COUNT = 200;
 
 class InjectedCrash extends Error {}
@@ -36,6 +36,10 @@ const drawRandom = (...keys) =>
     .readUInt32BE() /
   2 ** 32;
 
+/** The attempt counts from which the next transaction crashes, in ascending order. */
+const crashPoints = Array.from({ length: SENDING_CRASH_COUNT }, (_, index) =>
+  Math.ceil(drawRandom('crash', index) * CONTACTS.length),
+).sort((left, right) => left - right);
 const attempts = [];
 const acceptedAddresses = [];
 const optOutRequests = new Map();
@@ -85,28 +89,25 @@ const smtpOptions = {
   },
 };
 
-/** Crashes a worker before or after a commit. The fifth transaction, in mid-snapshot, always crashes. */
+/** Crashes a worker once in mid-snapshot, and before or after the commit at each crash point. */
 async function runFaultyTransaction(operation) {
   transactionCount += 1;
-  const faultValue = transactionCount === 5 ? 0 : drawRandom('crash', transactionCount);
-  if (faultValue < CRASH_PROBABILITY / 2) throw new InjectedCrash();
+  if (transactionCount === SNAPSHOT_TRANSACTION_NUMBER) throw new InjectedCrash();
+  const crashPoint = attempts.length >= crashPoints[0] ? crashPoints.shift() : null;
+  if (crashPoint !== null && drawRandom('commit', crashPoint) < 0.5) throw new InjectedCrash();
   const result = await server.context.firestore.runTransaction(operation);
-  if (faultValue < CRASH_PROBABILITY) throw new InjectedCrash();
+  if (crashPoint !== null) throw new InjectedCrash();
   return result;
 }
 
 async function runFaultyWorker(task) {
-  const { firestore } = server.context;
   // A crashed process runs no further transaction, so each one waits on the one before.
   let lastTransaction = Promise.resolve();
-  const faultyFirestore = {
-    collection: (name) => firestore.collection(name),
-    getAll: (...references) => firestore.getAll(...references),
-    runTransaction: (operation) =>
-      (lastTransaction = lastTransaction.then(() => runFaultyTransaction(operation))),
-  };
+  const context = server.replaceTransactionRunner(
+    (operation) => (lastTransaction = lastTransaction.then(() => runFaultyTransaction(operation))),
+  );
   try {
-    await deliverCampaign({ ...server.context, firestore: faultyFirestore }, task);
+    await deliverCampaign(context, task);
   } catch (error) {
     if (!(error instanceof InjectedCrash)) throw error;
     faultCounts.crash += 1;
@@ -136,9 +137,11 @@ before(async () => {
 });
 after(() => server.close());
 
-test('the run met crashes and every final status', async (t) => {
+test('the run met crashes and every final status', async (testContext) => {
   const statusCounts = countBy([...deliveriesByAddress.values()], ({ status }) => status);
-  t.diagnostic(JSON.stringify({ ...statusCounts, ...faultCounts, optOuts: optOutRequests.size }));
+  testContext.diagnostic(
+    JSON.stringify({ ...statusCounts, ...faultCounts, optOuts: optOutRequests.size }),
+  );
   assert.ok(faultCounts.crash > 0);
   assert.deepEqual(Object.keys(statusCounts).sort(), ['failed', 'sent', 'skipped', 'unconfirmed']);
 });
@@ -187,7 +190,9 @@ test('a confirmed status agrees with what the SMTP server accepted', () => {
   }
 });
 
-test('a crash leaves at most twice the connection count unconfirmed', async () => {
-  const maxCount = faultCounts.dropAfterBody + faultCounts.crash * 2 * SMTP_CONNECTION_COUNT;
-  assert.ok((await account.readCampaign()).unconfirmed_count <= maxCount);
+test('each crash halves what the next one can leave unconfirmed', () => {
+  // The snapshot's crash holds no claim. Concurrency then falls from 14 to 7, 3 and 2.
+  const maxCount = 2 * (7 + 3 + 2 * (SENDING_CRASH_COUNT - 2));
+  const { interrupted } = countBy([...deliveriesByAddress.values()], ({ reason }) => reason);
+  assert.ok(interrupted <= maxCount, `${interrupted} interrupted deliveries exceed ${maxCount}`);
 });

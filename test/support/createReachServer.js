@@ -11,8 +11,8 @@ export const WEBHOOK_SECRET = 'test-webhook-secret';
 /** Noon in the sample profile's time zone, America/New_York. */
 export const START_INSTANT = '2027-03-01T17:00:00.000Z';
 
-export function createSmtpError(responseCode) {
-  return Object.assign(new Error('Refused'), { responseCode });
+export function createSmtpError(responseCode, responseText = 'Refused') {
+  return Object.assign(new Error(responseText), { responseCode });
 }
 
 /** A test server with its own SMTP server, a fake SMS gateway and a task queue that the test drains. */
@@ -53,6 +53,16 @@ export async function createReachServer({ smtpOptions, settings, adapters } = {}
     runTasks,
     createReachAccount: (options) => createReachAccount(server, options),
     listRecipients: () => smtp.messages.flatMap(({ recipients }) => recipients).sort(),
+
+    /** Returns a handler context whose Firestore transactions go through `runTransaction`. */
+    replaceTransactionRunner: (runTransaction) => ({
+      ...context,
+      firestore: {
+        collection: (name) => context.firestore.collection(name),
+        getAll: (...references) => context.firestore.getAll(...references),
+        runTransaction,
+      },
+    }),
 
     /** Advances the fake clock, then runs the scheduled job and the tasks that it enqueues. */
     async runAfter(durationMs) {

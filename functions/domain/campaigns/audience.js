@@ -1,4 +1,4 @@
-import { CHANNEL_FIELDS } from '../contacts/channels.js';
+import { CHANNEL_FIELDS, hasUndeliverableEmail } from '../contacts/channels.js';
 import { getConsentStatus } from '../contacts/consent.js';
 import { ROLE_TABLE } from '../roles/roleTable.js';
 
@@ -6,6 +6,7 @@ export const EXCLUSION_REASONS = [
   'unsubscribed',
   'no_consent',
   'no_address',
+  'undeliverable',
   'other_scope',
   'duplicate',
 ];
@@ -32,6 +33,7 @@ export function findExclusionReason({ contact, campaign, role, suppression }) {
     ? 'unsubscribed'
     : getConsentStatus(contact, campaign.channel);
   if (status !== 'consented') return status;
+  if (campaign.channel === 'email' && hasUndeliverableEmail(contact)) return 'undeliverable';
   return isInScope({ contact, scope: campaign.scope, role, suppression }) ? null : 'other_scope';
 }
 

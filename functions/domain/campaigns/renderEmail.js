@@ -2,6 +2,7 @@ import { html } from 'hono/html';
 import { deriveBrandTheme } from '../brand/deriveBrandTheme.js';
 import { getBrandFont } from '../brand/fonts.js';
 import { fillFirstName, getFirstName } from './personalize.js';
+import { getSupporterStrings } from './supporterStrings.js';
 
 const URL_PATTERN = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)'’”])/;
 
@@ -36,10 +37,16 @@ function buildStyles(message) {
   };
 }
 
+/** A British imprint already holds the postal address. */
+function buildFooterText({ disclaimer, postal_address: postalAddress }) {
+  return disclaimer.includes(postalAddress) ? disclaimer : `${disclaimer}\n${postalAddress}`;
+}
+
 /** Returns `renderEmail({ name, unsubscribeUrl })`, which gives `{ subject, text, html }`. */
 export function createEmailRenderer(message) {
   const styles = buildStyles(message);
-  const footerText = [message.disclaimer, message.postal_address].filter(Boolean).join('\n');
+  const footerText = buildFooterText(message);
+  const unsubscribeLabel = getSupporterStrings(message.locale).unsubscribe.action;
   const footerHtml = renderParagraphs(footerText);
 
   return function renderEmail({ name, unsubscribeUrl }) {
@@ -47,7 +54,7 @@ export function createEmailRenderer(message) {
     const subject = fillFirstName(message.subject, firstName);
     const body = fillFirstName(message.body, firstName);
     const document = html`<!doctype html>
-      <html>
+      <html lang="${message.locale}">
         <head>
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width,initial-scale=1" />
@@ -69,7 +76,8 @@ export function createEmailRenderer(message) {
             </tr>
             <tr>
               <td style="${styles.footer}">
-                ${footerHtml}<a href="${unsubscribeUrl}" style="color:inherit">Unsubscribe</a>
+                ${footerHtml}
+                <a href="${unsubscribeUrl}" style="color:inherit">${unsubscribeLabel}</a>
               </td>
             </tr>
           </table>
@@ -77,7 +85,7 @@ export function createEmailRenderer(message) {
       </html>`;
     return {
       subject,
-      text: `${body}\n\n-- \n${footerText}\nUnsubscribe: ${unsubscribeUrl}\n`,
+      text: `${body}\n\n-- \n${footerText}\n${unsubscribeLabel}: ${unsubscribeUrl}\n`,
       html: String(document),
     };
   };

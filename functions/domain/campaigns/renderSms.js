@@ -1,26 +1,25 @@
 import { maxBy, partition } from 'es-toolkit/array';
+import { replaceNonGsmPunctuation } from '../channels/gsmText.js';
 import { measureChannelText } from '../channels/measureChannelText.js';
-import { straightenPunctuation } from '../channels/straightenPunctuation.js';
 import { fillFirstName, getFirstName } from './personalize.js';
+import { getSupporterStrings } from './supporterStrings.js';
 
-export const SMS_OPT_OUT_TEXT = 'Reply STOP to opt out';
-
-const TYPED_OPT_OUT_PATTERN = new RegExp(`${SMS_OPT_OUT_TEXT}\\.?$`, 'i');
-
-/** Returns the text that a contact named `name` receives. It ends with SMS_OPT_OUT_TEXT. */
+/** Returns the text that a contact named `name` receives. It ends with the opt-out text, once. */
 export function renderSms(message, name) {
+  const { smsOptOut } = getSupporterStrings(message.locale);
   const body = fillFirstName(message.body, getFirstName(name) ?? message.name_fallback);
-  return `${straightenPunctuation(body).replace(TYPED_OPT_OUT_PATTERN, '').trimEnd()}\n${SMS_OPT_OUT_TEXT}`;
+  const typedOptOutPattern = new RegExp(`${smsOptOut}\\.?$`, 'i');
+  return `${replaceNonGsmPunctuation(body).replace(typedOptOutPattern, '').trimEnd()}\n${smsOptOut}`;
 }
 
-export function requiresUnicode(text) {
+function requiresUnicode(text) {
   return /[^\w .'-]/.test(text) && measureChannelText('sms', text).encoding === 'UCS-2';
 }
 
 /** Returns the longest first name in each encoding: one "ë" can cost more than ten letters. */
 export function findLongestNames(contacts) {
   const firstNames = new Set(
-    contacts.map(({ name }) => straightenPunctuation(getFirstName(name) ?? '')),
+    contacts.map(({ name }) => replaceNonGsmPunctuation(getFirstName(name) ?? '')),
   );
   const longestNames = partition([...firstNames], requiresUnicode).map((names) =>
     maxBy(names, (name) => name.length),

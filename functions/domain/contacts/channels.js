@@ -19,3 +19,7 @@ export const SEND_CHANNELS = Object.keys(CHANNEL_FIELDS);
 export function listAddresses(contact) {
   return [contact.email, contact.phone].filter(Boolean);
 }
+
+export function hasUndeliverableEmail(contact) {
+  return contact.email !== null && contact.email === contact.undeliverable_email;
+}

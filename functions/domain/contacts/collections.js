@@ -47,6 +47,8 @@ export const CONTACTS = defineCollection({
     sms_consent_record: field.map(4, null),
     unsubscribed_email: field.boolean(),
     unsubscribed_sms: field.boolean(),
+    /** The address that a mail server reported as unknown. It counts while it equals `email`. */
+    undeliverable_email: field.text(254, null),
   },
 });
 

@@ -11,6 +11,7 @@ export const SELECTABLE_COLUMN_ROLES = [
   'tags',
   'email_consent',
   'sms_consent',
+  'all_consent',
   'email_opt_out',
   'sms_opt_out',
   'all_opt_out',
@@ -32,3 +33,7 @@ export const COLUMN_ROLES = [
 ];
 
 export const MAX_COLUMN_COUNT = 1000;
+
+export function hasConsentColumn(columns, channel) {
+  return columns.some(({ role }) => role === `${channel}_consent` || role === 'all_consent');
+}

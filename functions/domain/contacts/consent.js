@@ -32,6 +32,16 @@ export function buildConsentChanges(contact, { channel, source, wording = '', no
   };
 }
 
+/** Returns the changes of a grant made for many contacts. It overrules no opt-out or withdrawal. */
+export function buildBulkConsentChanges(contact, { channels, source, now }) {
+  const isUndecided = (channel) =>
+    getConsentStatus(contact, channel) === 'no_consent' && !isConsentWithdrawn(contact, channel);
+  const changes = channels
+    .filter(isUndecided)
+    .map((channel) => buildConsentChanges(contact, { channel, source, now }));
+  return Object.assign({}, ...changes);
+}
+
 /** Returns the fields in which `server` wins over the unpushed edits of `local`. */
 export function listOverriddenContactFields(local, server) {
   return SEND_CHANNELS.flatMap((channel) => {

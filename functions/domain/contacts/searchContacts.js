@@ -1,5 +1,5 @@
 import { normalizeForSearch } from '../text.js';
-import { SEND_CHANNELS } from './channels.js';
+import { hasUndeliverableEmail, SEND_CHANNELS } from './channels.js';
 import { getConsentStatus, hasAnyConsent } from './consent.js';
 
 const PHONE_QUERY_PATTERN = /^[+(]*\d[\d\s().-]{2,}$/;
@@ -8,10 +8,12 @@ const isUnsubscribed = (contact) =>
   SEND_CHANNELS.some((channel) => getConsentStatus(contact, channel) === 'unsubscribed');
 
 export const CONSENT_FILTERS = {
-  email: (contact) => getConsentStatus(contact, 'email') === 'consented',
+  email: (contact) =>
+    getConsentStatus(contact, 'email') === 'consented' && !hasUndeliverableEmail(contact),
   sms: (contact) => getConsentStatus(contact, 'sms') === 'consented',
   none: (contact) => !hasAnyConsent(contact) && !isUnsubscribed(contact),
   unsubscribed: isUnsubscribed,
+  undeliverable: hasUndeliverableEmail,
 };
 
 export function getContactLabel(contact) {

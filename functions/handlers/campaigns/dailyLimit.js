@@ -1,4 +1,5 @@
 import { getDailyLimit } from '../../domain/campaigns/collections.js';
+import { AppError } from '../../domain/errors.js';
 import { getCalendarDate } from '../../domain/time.js';
 import { getProfileReference } from '../../server/records.js';
 
@@ -19,4 +20,9 @@ export async function reserveMessages(context, transaction, { profile, channel, 
   if (usedCount > getDailyLimit(profile, channel)) return false;
   transaction.set(reference, { [channel]: usedCount }, { merge: true });
   return true;
+}
+
+export function createDailyLimitError(messageCount, remainingCount) {
+  const message = `messageCount ${messageCount} exceeds today's remaining ${remainingCount}`;
+  return new AppError('daily_limit_reached', message, { remaining_count: remainingCount });
 }

@@ -1,4 +1,5 @@
-import { CAMPAIGN_JOBS, enqueueJob } from './references.js';
+import { enqueueJob } from './jobs.js';
+import { CAMPAIGN_JOBS } from './references.js';
 
 const MAX_JOB_COUNT = 500;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { parseSmsKeyword } from '../../domain/campaigns/parseSmsKeyword.js';
-import { SMS_OPT_OUT_TEXT } from '../../domain/campaigns/renderSms.js';
+import { isBareStopKeyword, parseSmsKeyword } from '../../domain/campaigns/parseSmsKeyword.js';
+import { getCampaignLocale, getSupporterStrings } from '../../domain/campaigns/supporterStrings.js';
 import { MAX_MESSAGE_LENGTH } from '../../domain/inbox/collections.js';
 import { isBlank, truncateText } from '../../domain/text.js';
 import { computeKeyedHash, isSameSecret } from '../../server/keyedHash.js';
@@ -39,7 +39,8 @@ async function forwardToInbox(context, route, { id, phone, text }) {
 async function sendHelp(context, route, { phone, senderNumber }) {
   const profile = await readProfile(context.firestore, route.profile_id);
   if (profile === null || context.smsGateway === null) return;
-  const text = `These texts are from ${profile.display_name}. For help, email ${context.config.operatorEmail}\n${SMS_OPT_OUT_TEXT}`;
+  const { smsHelp, smsOptOut } = getSupporterStrings(getCampaignLocale(profile));
+  const text = `${smsHelp(profile.display_name, context.config.operatorEmail)}\n${smsOptOut}`;
   const { outcome, reason } = await context.smsGateway.sendSms({
     from: senderNumber,
     to: phone,
@@ -65,6 +66,7 @@ async function processReply(context, reply) {
   const keyword = parseSmsKeyword(reply.text);
   if (keyword === 'stop') {
     await updateAccounts(storeOptOut);
+    if (!isBareStopKeyword(reply.text)) await forwardToInbox(context, routes[0], reply);
   } else if (keyword === 'help') {
     await sendHelp(context, routes[0], reply);
   } else {

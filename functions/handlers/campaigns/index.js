@@ -3,20 +3,11 @@ import { normalizeCode } from '../../domain/auth/signInCode.js';
 import { FINAL_STATUSES, RESENDABLE_STATUSES } from '../../domain/campaigns/deliveryStatus.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { defineCallable, idSchema } from '../../server/callable.js';
+import { createLazyHandler } from '../../server/createLazyHandler.js';
 import { defineHttpFunction, defineTaskFunction } from '../../server/triggers.js';
 import { enqueueDueCampaigns } from './enqueueDueCampaigns.js';
-import { handleSmsWebhook } from './handleSmsWebhook.js';
-import { handleUnsubscribe } from './handleUnsubscribe.js';
-import { listDeliveries } from './listDeliveries.js';
 import { CAMPAIGN_JOBS } from './references.js';
-import { resendCampaign } from './resendCampaign.js';
-import { reviewCampaign } from './reviewCampaign.js';
-import { sendCampaign } from './sendCampaign.js';
-import { sendTestMessage } from './sendTestMessage.js';
 import { SMS_ROUTES } from './smsRoutes.js';
-import { stopCampaign } from './stopCampaign.js';
-import { confirmPhoneCode, requestPhoneCode } from './testPhone.js';
-import { deliverCampaign } from './worker/deliverCampaign.js';
 
 const AUDIENCE_OPTIONS = { memory: '1GiB', concurrency: 4 };
 
@@ -29,7 +20,7 @@ export const functions = {
   reviewCampaign: defineCallable({
     ...AUDIENCE_OPTIONS,
     inputSchema: campaignSchema,
-    handler: reviewCampaign,
+    handler: createLazyHandler(() => import('./reviewCampaign.js'), 'reviewCampaign'),
   }),
   sendCampaign: defineCallable({
     ...AUDIENCE_OPTIONS,
@@ -37,43 +28,50 @@ export const functions = {
       review_hash: z.string().max(64),
       scheduled_at: instantSchema.nullish(),
     }),
-    handler: sendCampaign,
+    handler: createLazyHandler(() => import('./sendCampaign.js'), 'sendCampaign'),
   }),
   resendCampaign: defineCallable({
     inputSchema: runSchema.extend({ delivery_status: z.enum(RESENDABLE_STATUSES) }),
-    handler: resendCampaign,
+    handler: createLazyHandler(() => import('./resendCampaign.js'), 'resendCampaign'),
   }),
-  stopCampaign: defineCallable({ inputSchema: campaignSchema, handler: stopCampaign }),
+  stopCampaign: defineCallable({
+    inputSchema: campaignSchema,
+    handler: createLazyHandler(() => import('./stopCampaign.js'), 'stopCampaign'),
+  }),
   sendTestMessage: defineCallable({
     rateLimit: { maxCount: 30, windowMs: HOUR_MS },
     inputSchema: campaignSchema,
-    handler: sendTestMessage,
+    handler: createLazyHandler(() => import('./sendTestMessage.js'), 'sendTestMessage'),
   }),
   requestPhoneCode: defineCallable({
     rateLimit: { maxCount: 5, windowMs: DAY_MS },
     inputSchema: phoneSchema,
-    handler: requestPhoneCode,
+    handler: createLazyHandler(() => import('./testPhone.js'), 'requestPhoneCode'),
   }),
   confirmPhoneCode: defineCallable({
     inputSchema: phoneSchema.extend({ code: z.string().max(64).transform(normalizeCode) }),
-    handler: confirmPhoneCode,
+    handler: createLazyHandler(() => import('./testPhone.js'), 'confirmPhoneCode'),
   }),
   listDeliveries: defineCallable({
     inputSchema: campaignSchema.extend({
       delivery_status: z.enum(FINAL_STATUSES),
       cursor: idSchema.nullish(),
     }),
-    handler: listDeliveries,
+    handler: createLazyHandler(() => import('./listDeliveries.js'), 'listDeliveries'),
   }),
   deliverCampaign: defineTaskFunction({
     ...AUDIENCE_OPTIONS,
     timeoutSeconds: 600,
     // enqueueDueCampaigns retries a job once its lease has expired.
     retryConfig: { maxAttempts: 1 },
-    handler: deliverCampaign,
+    handler: createLazyHandler(() => import('./worker/deliverCampaign.js'), 'deliverCampaign'),
   }),
-  unsubscribe: defineHttpFunction({ handler: handleUnsubscribe }),
-  smsWebhook: defineHttpFunction({ handler: handleSmsWebhook }),
+  unsubscribe: defineHttpFunction({
+    handler: createLazyHandler(() => import('./handleUnsubscribe.js'), 'handleUnsubscribe'),
+  }),
+  smsWebhook: defineHttpFunction({
+    handler: createLazyHandler(() => import('./handleSmsWebhook.js'), 'handleSmsWebhook'),
+  }),
 };
 
 export const scheduledJobs = [enqueueDueCampaigns];

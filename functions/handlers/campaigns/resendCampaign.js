@@ -1,10 +1,11 @@
 import { getCountField } from '../../domain/campaigns/deliveryStatus.js';
 import { findMessageBlockers } from '../../domain/campaigns/findSendBlockers.js';
 import { buildUpdateData } from '../../server/records.js';
-import { readRemainingCount, reserveMessages } from './dailyLimit.js';
-import { enqueueJob, getCampaignReferences, requireCampaign } from './references.js';
-import { loadEnvelope } from './reviewCampaign.js';
-import { buildJob, createDailyLimitError, requireNoBlockers } from './sendCampaign.js';
+import { createDailyLimitError, readRemainingCount, reserveMessages } from './dailyLimit.js';
+import { buildJob, enqueueJob } from './jobs.js';
+import { loadEnvelope } from './loadEnvelope.js';
+import { getCampaignReferences, requireCampaign } from './references.js';
+import { requireNoBlockers } from './requireNoBlockers.js';
 import { requireSenderNumber } from './smsRoutes.js';
 
 /** Sends a finished campaign to the recipients in `delivery_status` alone. */

@@ -2,34 +2,12 @@ import { findScheduleProblem, getEarliestSendTime } from '../../domain/campaigns
 import { AppError } from '../../domain/errors.js';
 import { getCalendarDate } from '../../domain/time.js';
 import { buildUpdateData } from '../../server/records.js';
-import { enqueueJob, getCampaignReferences, requireCampaign } from './references.js';
-import { buildReview, loadEnvelope } from './reviewCampaign.js';
-
-/**
- * @param recipientSource 'list', or the status of the deliveries to send again. The worker sets it
- *   to null once it has queued them.
- */
-export function buildJob({ envelope, profile, startTime, recipientSource }) {
-  return {
-    ...envelope,
-    time_zone: profile.time_zone,
-    run_at: startTime.toISOString(),
-    lease_id: null,
-    recipient_source: recipientSource,
-    is_limit_reserved: false,
-    is_stopped: false,
-  };
-}
-
-export function requireNoBlockers([blocker]) {
-  if (!blocker) return;
-  throw new AppError('campaign_blocked', `Sending is blocked by ${blocker.code}`, { blocker });
-}
-
-export function createDailyLimitError(messageCount, remainingCount) {
-  const message = `messageCount ${messageCount} exceeds today's remaining ${remainingCount}`;
-  return new AppError('daily_limit_reached', message, { remaining_count: remainingCount });
-}
+import { createDailyLimitError } from './dailyLimit.js';
+import { buildJob, enqueueJob } from './jobs.js';
+import { loadEnvelope } from './loadEnvelope.js';
+import { getCampaignReferences, requireCampaign } from './references.js';
+import { requireNoBlockers } from './requireNoBlockers.js';
+import { buildReview } from './reviewCampaign.js';
 
 function resolveStartTime({ clock, smsHours }, { scheduledAt, channel, timeZone }) {
   const now = clock.now();

@@ -1,9 +1,9 @@
 import { AppError } from '../../domain/errors.js';
 import { computeContentHash } from '../../domain/hash.js';
 import { buildUpdateData } from '../../server/records.js';
+import { loadEnvelope } from './loadEnvelope.js';
 import { openSender } from './openSender.js';
 import { getCampaignReferences } from './references.js';
-import { loadEnvelope } from './reviewCampaign.js';
 import { requireSenderNumber } from './smsRoutes.js';
 
 /** Sends to the account's own address or confirmed number. The caller cannot name another. */

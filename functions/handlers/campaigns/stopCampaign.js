@@ -1,5 +1,6 @@
 import { buildUpdateData } from '../../server/records.js';
-import { enqueueJob, getCampaignReferences, requireCampaign } from './references.js';
+import { enqueueJob } from './jobs.js';
+import { getCampaignReferences, requireCampaign } from './references.js';
 
 /** Makes a scheduled campaign a draft again, or ends a sending one before its next claim. */
 export async function stopCampaign(context, { input, profile }) {

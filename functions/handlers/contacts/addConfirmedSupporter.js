@@ -60,6 +60,7 @@ function buildChanges(contact, supporter) {
     email_consent: true,
     email_consent_record: emailConsentRecord,
     unsubscribed_email: false,
+    undeliverable_email: null,
     ...(hasSmsConsent && { sms_consent: true, sms_consent_record: smsConsentRecord }),
   };
 }

@@ -1,11 +1,36 @@
+import { chunk, uniq } from 'es-toolkit/array';
 import { Filter } from 'firebase-admin/firestore';
 import { CHANNEL_FIELDS } from '../../domain/contacts/channels.js';
 import { CONTACT_SUMMARY, CONTACTS } from '../../domain/contacts/collections.js';
+import { idSchema } from '../../server/callable.js';
 import { getCollectionReference, parseRecord } from '../../server/records.js';
 import { mergeSingleton } from './mergeSingleton.js';
 
+const READ_BATCH_SIZE = 1000;
+
+/** The owner writes lists' and contacts' ids, and the rules cannot check that each names one document. */
+export const isValidId = (id) => idSchema.safeParse(id).success;
+
 export function getContactsReference({ firestore }, profileId) {
   return getCollectionReference(firestore, profileId, CONTACTS);
+}
+
+export async function readDocuments({ firestore }, references) {
+  const snapshots = [];
+  for (const batch of chunk(references, READ_BATCH_SIZE)) {
+    snapshots.push(...(await firestore.getAll(...batch)));
+  }
+  return snapshots;
+}
+
+/** Resolves to those of the contacts with `contactIds` that exist. */
+export async function readContacts(context, profileId, contactIds) {
+  const contactsReference = getContactsReference(context, profileId);
+  const references = uniq(contactIds)
+    .filter(isValidId)
+    .map((id) => contactsReference.doc(id));
+  const snapshots = await readDocuments(context, references);
+  return snapshots.map((snapshot) => parseRecord(CONTACTS, snapshot)).filter(Boolean);
 }
 
 export function buildAddressQuery(context, { profileId, channel, address }) {

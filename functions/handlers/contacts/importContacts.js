@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { chunk, difference, union } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { CHANNEL_FIELDS, listAddresses } from '../../domain/contacts/channels.js';
+import { CHANNEL_FIELDS } from '../../domain/contacts/channels.js';
 import {
   CONTACT_LISTS,
   CONTACT_SUMMARY,
@@ -19,24 +19,20 @@ import {
 import { addToList } from './addToList.js';
 import { buildImportPlan } from './buildImportPlan.js';
 import { getContactsReference, refreshConsentedCount } from './contactQueries.js';
+import { getImportedContactId } from './loadMergeCandidates.js';
 import { mergeSingleton } from './mergeSingleton.js';
-import {
-  buildOptOutData,
-  computeAddressHash,
-  getSuppressionReference,
-  storeOptOut,
-} from './suppressions.js';
+import { buildOptOutData, getSuppressionReference, storeOptOut } from './suppressions.js';
 
 const BATCH_SIZE = 250;
 const BATCH_CONCURRENCY = 4;
 
-/** A new contact's id derives from its address, so two simultaneous imports create it once. */
-function assignIds(context, profileId, { entries, existingContacts }) {
-  const usedIds = new Set(existingContacts.map(({ id }) => id));
+function assignIds(context, profileId, { entries, candidates }) {
+  const usedIds = new Set(candidates.map(({ id }) => id));
   return entries.map(({ original, contact }) => {
     if (original) return { id: original.id, original, contact };
-    const addressHash = computeAddressHash(context, profileId, listAddresses(contact)[0]);
-    return { id: usedIds.has(addressHash) ? randomUUID() : addressHash, original, contact };
+    // An imported contact keeps its id when its address is edited.
+    const id = getImportedContactId(context, profileId, contact);
+    return { id: usedIds.has(id) ? randomUUID() : id, original, contact };
   });
 }
 

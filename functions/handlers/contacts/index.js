@@ -5,10 +5,8 @@ import { COLUMN_ROLES, MAX_COLUMN_COUNT } from '../../domain/contacts/columnRole
 import { SCOPES } from '../../domain/records/fields.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { defineCallable, idSchema } from '../../server/callable.js';
+import { createLazyHandler } from '../../server/createLazyHandler.js';
 import { defineCreateTrigger } from '../../server/triggers.js';
-import { applySuppressionRequest } from './applySuppressionRequest.js';
-import { importContacts } from './importContacts.js';
-import { previewContactImport } from './previewContactImport.js';
 
 const IMPORT_OPTIONS = {
   memory: '2GiB',
@@ -29,7 +27,7 @@ export const functions = {
   previewContactImport: defineCallable({
     ...IMPORT_OPTIONS,
     inputSchema: fileSchema,
-    handler: previewContactImport,
+    handler: createLazyHandler(() => import('./previewContactImport.js'), 'previewContactImport'),
   }),
   importContacts: defineCallable({
     ...IMPORT_OPTIONS,
@@ -40,10 +38,13 @@ export const functions = {
       consent_wording: z.string().max(1000),
       list: z.object({ id: idSchema, name: z.string().min(1).max(MAX_LIST_NAME_LENGTH) }).nullish(),
     }),
-    handler: importContacts,
+    handler: createLazyHandler(() => import('./importContacts.js'), 'importContacts'),
   }),
   applySuppressionRequest: defineCreateTrigger({
     document: `profiles/{profileId}/${SUPPRESSION_REQUESTS.name}/{id}`,
-    handler: applySuppressionRequest,
+    handler: createLazyHandler(
+      () => import('./applySuppressionRequest.js'),
+      'applySuppressionRequest',
+    ),
   }),
 };

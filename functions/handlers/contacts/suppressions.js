@@ -5,8 +5,10 @@ import { CHANNEL_FIELDS } from '../../domain/contacts/channels.js';
 import { computeKeyedHash } from '../../server/keyedHash.js';
 import { buildUpdateData, getProfileReference, readProfile } from '../../server/records.js';
 import {
+  countDocuments,
   getContactsReference,
   lockContactsWithAddress,
+  readDocuments,
   refreshConsentedCount,
 } from './contactQueries.js';
 
@@ -24,10 +26,15 @@ export function getSuppressionReference(context, profileId, address) {
   );
 }
 
-/** Reads all of a profile's suppressions, and resolves to `getSuppression(address)`. */
-export async function loadSuppressions(context, profileId) {
-  const { docs } = await getSuppressionsReference(context, profileId).get();
-  const suppressionsByHash = new Map(docs.map((snapshot) => [snapshot.id, snapshot.data()]));
+/** Resolves to `getSuppression(address)` for `addresses`. It reads those, or all if they are fewer. */
+export async function loadSuppressions(context, profileId, addresses) {
+  const collectionReference = getSuppressionsReference(context, profileId);
+  const getReference = (address) => getSuppressionReference(context, profileId, address);
+  const snapshots =
+    addresses.length < (await countDocuments(collectionReference))
+      ? await readDocuments(context, addresses.map(getReference))
+      : (await collectionReference.get()).docs;
+  const suppressionsByHash = new Map(snapshots.map((snapshot) => [snapshot.id, snapshot.data()]));
   return (address) => suppressionsByHash.get(computeAddressHash(context, profileId, address));
 }
 

@@ -33,18 +33,20 @@ function readChannelValues(readRole, channel) {
   // An opt-out column holds a flag or a time, so anything but "no" counts.
   const optOutCells = [...readRole(`${channel}_opt_out`), ...readRole('all_opt_out')];
   const values = {
-    [consent]: readRole(`${channel}_consent`).some(isYes),
+    [consent]: [...readRole(`${channel}_consent`), ...readRole('all_consent')].some(isYes),
     [optOut]:
       optOutCells.some((cell) => !isNo(cell) && !isMissing(cell)) ||
       readRole(`${channel}_status`).some(
         (cell) => isNo(cell) || OPTED_OUT_STATUS_PATTERN.test(cell),
       ),
   };
-  const [at, source, wording] = ['time', 'source', 'wording'].map((part) =>
+  const [instant, source, wording] = ['time', 'source', 'wording'].map((part) =>
     truncateText(readRole(`${channel}_consent_${part}`)[0] ?? '', MAX_CONSENT_TEXT_LENGTH),
   );
-  const isIsoInstant = /^\d{4}-\d\d-\d\dT.*Z$/.test(at) && !Number.isNaN(Date.parse(at));
-  return isIsoInstant && source ? { ...values, [consentRecord]: { at, source, wording } } : values;
+  const isIsoInstant = /^\d{4}-\d\d-\d\dT.*Z$/.test(instant) && !Number.isNaN(Date.parse(instant));
+  return isIsoInstant && source
+    ? { ...values, [consentRecord]: { at: instant, source, wording } }
+    : values;
 }
 
 /**

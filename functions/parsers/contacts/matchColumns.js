@@ -5,7 +5,7 @@ import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { normalizePhone } from '../../domain/contacts/phone.js';
 import { extractEmail, isNo, isYes } from './cellValues.js';
-import { matchHeader, matchHeaderKeyword } from './matchHeader.js';
+import { matchConsentHeader, matchHeader, matchHeaderKeyword } from './matchHeader.js';
 
 const MAX_HEADER_ROW_INDEX = 30;
 const SAMPLE_ROW_COUNT = 2000;
@@ -59,6 +59,17 @@ function assignByKeyword(columns, country) {
     if (!isMatch || (!hasAnyRole(knownColumns, rivalRoles) && column.cells.some(isMatch)))
       column.role = role;
   }
+}
+
+/** A consent column for one channel overrules a general one. */
+function assignConsentRoles(columns) {
+  const flagColumns = columns.filter(
+    (column) => column.role === 'ignored' && isMostly(column, (cell) => isYes(cell) || isNo(cell)),
+  );
+  flagColumns.forEach((column) => (column.role = matchConsentHeader(column.header)));
+  const generalColumn = findColumn(columns, 'all_consent');
+  if (generalColumn && hasAnyRole(columns, ['email_consent', 'sms_consent']))
+    generalColumn.role = 'ignored';
 }
 
 function assignByContent(columns, { hasHeader, country }) {
@@ -118,6 +129,7 @@ export function matchColumns(rows, country) {
       .slice(0, SAMPLE_CELL_COUNT),
   }));
   assignByKeyword(columns, country);
+  assignConsentRoles(columns);
   assignByContent(columns, { hasHeader: headerIndex !== -1, country });
   resolvePartialName(columns);
   markSecondSurname(columns);

@@ -82,6 +82,20 @@ const KEYWORD_PATTERNS = [
   ['phone', `${PHONE}s?|^number$`],
 ].map(([role, source]) => [role, new RegExp(`\\b(${source})\\b`)]);
 
+const CONSENT =
+  '(consent(ed|imiento)?|permis(sion|o)|agreed?|ok|(can|may) we|receive|acept[ao]s?|autoriz[ao]s?|recibir)';
+
+/** For a column of yes and no under a header such as "Can we text you?" or "Acepta correos". */
+const CONSENT_PATTERNS = [
+  ['ignored', `\\b${DO_NOT}\\b`],
+  ['sms_consent', `\\b${CONSENT}\\b.* (sms|texts?)\\b`],
+  ['email_consent', `\\b${CONSENT}\\b.* (emails?|correos?)\\b|^(mailing|newsletter) consent$`],
+  [
+    'all_consent',
+    '^(gdpr|(gdpr |marketing )?consent(ed|imiento| given)?|(ok|permission|consent) to contact)$',
+  ],
+].map(([role, source]) => [role, new RegExp(source)]);
+
 const CAMEL_CASE_BOUNDARY_PATTERN = /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2})/gu;
 
 /** "E-mail 1 - Value", "SMSOptInStatus" and Action Network's "can2_phone" become lower-case words. */
@@ -103,3 +117,6 @@ export const matchHeader = (header) => findRole(HEADER_PATTERNS, header);
 
 /** Returns the role that a word in `header` suggests, or 'ignored'. */
 export const matchHeaderKeyword = (header) => findRole(KEYWORD_PATTERNS, header);
+
+/** Returns the consent role that `header` asks about, or 'ignored'. */
+export const matchConsentHeader = (header) => findRole(CONSENT_PATTERNS, header);

@@ -11,7 +11,6 @@ export async function captureScreens({
   signIn,
   captureScreen,
   pressControl,
-
   waitForText,
   openTab,
 }) {
@@ -22,6 +21,10 @@ export async function captureScreens({
   await pressControl('Select');
   await pressControl(/^Aisha Okafor/, 'checkbox');
   await captureScreen('02-selection');
+  await pressControl('Actions');
+  await pressControl('Record consent');
+  await captureScreen('02-selection-consent');
+  await pressControl('Close');
   await pressControl('Cancel');
   await pressControl(/^Aisha Okafor/);
   await captureScreen('03-contact');
@@ -44,6 +47,8 @@ export async function captureScreens({
   await pressControl('Show 1 unused column');
   await captureScreen('06-import-columns');
   await pressControl('Import 3 contacts');
+  await waitForText('2 contacts added');
+  await captureScreen('06-import-done');
   await pressControl('See contacts');
 
   await openTab('Lists');

@@ -1,10 +1,7 @@
-import Banner from '../../design/Banner.js';
 import SegmentedControl from '../../design/SegmentedControl.js';
-import SelectField from '../../design/SelectField.js';
-import { useContactLists } from '../../hooks/contacts/useContactLists.js';
-import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { strings } from '../../i18n/strings.js';
 import ContactScopeField from '../contacts/ContactScopeField.js';
+import ListField from './ListField.js';
 
 const text = strings.campaigns.composer;
 const CHANNEL_OPTIONS = Object.entries(strings.campaigns.channels).map(([value, label]) => ({
@@ -12,9 +9,7 @@ const CHANNEL_OPTIONS = Object.entries(strings.campaigns.channels).map(([value, 
   label,
 }));
 
-export default function AudienceFields({ campaign, list, recipientCount, onChange }) {
-  const lists = useContactLists();
-  const openLink = useOpenLink();
+export default function AudienceFields({ campaign, audience, onChange }) {
   return (
     <>
       <SegmentedControl
@@ -28,26 +23,11 @@ export default function AudienceFields({ campaign, list, recipientCount, onChang
         value={campaign.scope}
         onChange={(scope) => onChange({ scope })}
       />
-      {lists.length === 0 ? (
-        <Banner
-          tone="primary"
-          message={text.noLists}
-          actionLabel={text.createList}
-          onAction={() => openLink({ name: 'lists' })}
-        />
-      ) : (
-        <SelectField
-          label={text.list}
-          hint={list && text.audience(recipientCount, list.members.length)}
-          options={lists.map(({ id, name, members }) => ({
-            value: id,
-            label: name,
-            description: strings.contacts.countPeople(members.length),
-          }))}
-          value={campaign.list_id}
-          onChange={(listId) => onChange({ list_id: listId })}
-        />
-      )}
+      <ListField
+        campaign={campaign}
+        audience={audience}
+        onChange={(listId) => onChange({ list_id: listId })}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { SENDER_SETTINGS } from '../../../functions/domain/campaigns/collections.js';
 import { findSendBlockers } from '../../../functions/domain/campaigns/findSendBlockers.js';
@@ -6,7 +7,6 @@ import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import Banner from '../../design/Banner.js';
 import Button from '../../design/Button.js';
 import Screen from '../../design/Screen.js';
-import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { useCampaignMessage } from '../../hooks/campaigns/useCampaignMessage.js';
 import { useActionGuard } from '../../hooks/useActionGuard.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -15,6 +15,7 @@ import { useSingleton } from '../../hooks/useRecords.js';
 import { strings } from '../../i18n/strings.js';
 import GuardedButton from '../common/GuardedButton.js';
 import SyncIndicator from '../common/SyncIndicator.js';
+import CheckLine from '../reach/CheckLine.js';
 import AudienceFields from './AudienceFields.js';
 import CampaignMenu from './CampaignMenu.js';
 import EmailFooterFields from './EmailFooterFields.js';
@@ -28,18 +29,12 @@ const text = strings.campaigns;
 export default function CampaignComposer({ campaign, isStored, storeCampaign, updateCampaign }) {
   const navigation = useNavigation();
   const workspace = useWorkspace();
-  const showSnackbar = useSnackbar();
   const [{ test_phone: testPhone }] = useSingleton(SENDER_SETTINGS);
   const { blockReason, guardAction } = useActionGuard({ kind: 'send' });
-  const { message, list, recipients, longestNames } = useCampaignMessage(campaign);
-  const [blocker] = findSendBlockers({
-    message,
-    list,
-    recipients,
-    longestNames,
-    profile: useProfile(),
-  });
+  const { message, audience } = useCampaignMessage(campaign);
+  const [blocker] = findSendBlockers({ ...audience, message, profile: useProfile() });
   const [review, setReview] = useState(null);
+  const [sentTest, setSentTest] = useState(null);
   const [isPhoneSheetOpen, setIsPhoneSheetOpen] = useState(false);
   const isSms = campaign.channel === 'sms';
   const openPhoneSheet = () => setIsPhoneSheetOpen(true);
@@ -55,12 +50,11 @@ export default function CampaignComposer({ campaign, isStored, storeCampaign, up
   }
 
   const reviewAction = useAsyncAction(async () => {
-    showSnackbar(null);
     setReview(await callWithCampaign('reviewCampaign'));
   });
   const testAction = useAsyncAction(async () => {
     const { address } = await callWithCampaign('sendTestMessage');
-    showSnackbar({ message: text.test.sent(address) });
+    setSentTest({ address, message });
   });
 
   const testButton = (
@@ -76,15 +70,25 @@ export default function CampaignComposer({ campaign, isStored, storeCampaign, up
     />
   );
   const footer = (
-    <GuardedButton
-      kind="send"
-      icon="paper-plane"
-      label={text.composer.send}
-      isLoading={reviewAction.isRunning}
-      disabledReason={blocker && !workspace.isSandbox ? text.describeBlocker(blocker) : null}
-      sibling={testButton}
-      onPress={reviewAction.runAction}
-    />
+    <>
+      {isEqual(sentTest?.message, message) && (
+        <CheckLine
+          aria-live="polite"
+          variant="label"
+          numberOfLines={1}
+          text={text.test.sent(sentTest.address)}
+        />
+      )}
+      <GuardedButton
+        kind="send"
+        icon="paper-plane"
+        label={text.composer.send}
+        isLoading={reviewAction.isRunning}
+        disabledReason={blocker && !workspace.isSandbox ? text.describeBlocker(blocker) : null}
+        sibling={testButton}
+        onPress={reviewAction.runAction}
+      />
+    </>
   );
   const phoneItem = isSms &&
     testPhone && { icon: 'call-outline', title: text.test.changePhone, onPress: openPhoneSheet };
@@ -98,16 +102,11 @@ export default function CampaignComposer({ campaign, isStored, storeCampaign, up
   return (
     <Screen title={text.titles[campaign.channel]} trailing={headerControls} footer={footer}>
       {campaign.hold_reason && <Banner message={text.holdReasons[campaign.hold_reason]} />}
-      <AudienceFields
-        campaign={campaign}
-        list={list}
-        recipientCount={recipients.length}
-        onChange={updateCampaign}
-      />
+      <AudienceFields campaign={campaign} audience={audience} onChange={updateCampaign} />
       <MessageFields
         campaign={campaign}
         message={message}
-        longestNames={longestNames}
+        longestNames={audience.longestNames}
         onChange={updateCampaign}
         onPreview={openPreview}
       />
@@ -115,10 +114,9 @@ export default function CampaignComposer({ campaign, isStored, storeCampaign, up
       {review && (
         <SendConfirmationSheet
           campaign={campaign}
-          listName={list?.name ?? text.item.noList}
+          listName={audience.list?.name ?? text.item.noList}
           review={review}
           onStale={reviewAction.runAction}
-
           onClose={() => setReview(null)}
         />
       )}

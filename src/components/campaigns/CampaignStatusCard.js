@@ -40,11 +40,15 @@ export default function CampaignStatusCard({ campaign }) {
   const status = getDisplayStatus(campaign);
   return (
     <Card>
-      <Row wrap>
+      <Row>
         <Badge label={text.statuses[status]} {...BADGES[status]} />
-        {list && <Badge icon="people-outline" tone="neutral" label={list.name} />}
       </Row>
       <AppText variant="heading">{getCampaignTitle(campaign)}</AppText>
+      {list && (
+        <AppText variant="caption" color="textSecondary">
+          {text.listLine(list.name)}
+        </AppText>
+      )}
       {status === 'scheduled' ? (
         <AppText variant="title">{formatTime(campaign.scheduled_at)}</AppText>
       ) : (

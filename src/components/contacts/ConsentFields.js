@@ -1,20 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { CHANNEL_FIELDS, SEND_CHANNELS } from '../../../functions/domain/contacts/channels.js';
-import { MANUAL_CONSENT_SOURCES } from '../../../functions/domain/contacts/consent.js';
 import { isBlank } from '../../../functions/domain/text.js';
 import FormField from '../../design/FormField.js';
 import ListItem from '../../design/ListItem.js';
 import ListSection from '../../design/ListSection.js';
-import SelectField from '../../design/SelectField.js';
 import ToggleItem from '../../design/ToggleItem.js';
 import { formatInstant } from '../../i18n/format.js';
 import { strings } from '../../i18n/strings.js';
+import ConsentSourceField from './ConsentSourceField.js';
 
 const text = strings.contacts.form;
-const SOURCE_OPTIONS = MANUAL_CONSENT_SOURCES.map((value) => ({
-  value,
-  label: text.consentSources[value],
-}));
 
 function describeRecord(record) {
   if (!record) return null;
@@ -69,13 +64,7 @@ export default function ConsentFields({ control, contact }) {
     <>
       <ListSection title={text.consentHeading}>{SEND_CHANNELS.map(renderChannel)}</ListSection>
       {isGranting && (
-        <FormField
-          component={SelectField}
-          control={control}
-          name="consent_source"
-          label={text.consentSource}
-          options={SOURCE_OPTIONS}
-        />
+        <FormField component={ConsentSourceField} control={control} name="consent_source" />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
+import { hasUndeliverableEmail } from '../../../functions/domain/contacts/channels.js';
 import {
   CONTACTS,
   MAX_CONTACT_NAME_LENGTH,
@@ -16,7 +17,7 @@ import { isBlank } from '../../../functions/domain/text.js';
 import Banner from '../../design/Banner.js';
 import FormTextField from '../../design/FormTextField.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useCollectionStore, useRecords } from '../../hooks/useRecords.js';
 import { strings } from '../../i18n/strings.js';
 import TagChips from './TagChips.js';
 
@@ -27,14 +28,14 @@ function validateEmail(email, { phone }) {
   return isValidEmail(normalizeEmail(email)) || text.emailInvalid;
 }
 
-export default function ContactDetailFields({ form: { control, setValue }, contactId }) {
+/** `contact` is the stored contact, or null for a new one. */
+export default function ContactDetailFields({ form: { control, setValue }, contact }) {
   const navigation = useNavigation();
+  const store = useCollectionStore(CONTACTS);
   const { country } = useProfile();
   const [email, phone, tagText] = useWatch({ control, name: ['email', 'phone', 'tags'] });
-  const duplicate = findDuplicateContact(useRecords(CONTACTS), {
-    id: contactId,
-    ...parseAddresses({ email, phone }, country),
-  });
+  const addresses = parseAddresses({ email, phone }, country);
+  const duplicate = findDuplicateContact(useRecords(CONTACTS), { id: contact?.id, ...addresses });
   const tags = parseTags(tagText);
   const validatePhone = (value) =>
     isBlank(value) || normalizePhone(value, country) !== null || text.phoneInvalid;
@@ -58,6 +59,13 @@ export default function ContactDetailFields({ form: { control, setValue }, conta
         autoCorrect={false}
         rules={{ validate: validateEmail }}
       />
+      {hasUndeliverableEmail({ ...contact, ...addresses }) && (
+        <Banner
+          message={text.undeliverable}
+          actionLabel={text.clearUndeliverable}
+          onAction={() => store.updateRecord(contact.id, { undeliverable_email: null })}
+        />
+      )}
       <FormTextField
         control={control}
         name="phone"

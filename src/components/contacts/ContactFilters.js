@@ -23,7 +23,7 @@ export default function ContactFilters({ filters, tags, onToggle }) {
   return (
     <ChipGroup isScrollable>
       {scopes.length > 1 &&
-        scopes.map((scope) => renderChip('scope', scope, strings.contacts.form.scopes[scope]))}
+        scopes.map((scope) => renderChip('scope', scope, strings.roles.scopes[scope]))}
       {Object.entries(strings.contacts.consentFilters).map(([value, label]) =>
         renderChip('consentFilter', value, label),
       )}

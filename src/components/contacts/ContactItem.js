@@ -18,6 +18,7 @@ const CONSENT_ICONS = {
   sms: { name: 'chatbubble', color: 'primary' },
   none: { name: 'help-circle-outline', color: 'textSecondary' },
   unsubscribed: { name: 'ban', color: 'error' },
+  undeliverable: { name: 'warning', color: 'warning' },
 };
 
 function ContactAvatar({ name }) {

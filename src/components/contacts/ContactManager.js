@@ -1,12 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useContactSearch } from '../../hooks/contacts/useContactSearch.js';
 import ContactBrowser from './ContactBrowser.js';
 import SelectionBar from './SelectionBar.js';
 
 /** Lists `contacts` with search, filters and multi-select. `listId` names the list that they form. */
-export default function ContactManager({ contacts, listId }) {
+export default function ContactManager({ contacts, listId, selectedIds, onChangeSelection }) {
   const search = useContactSearch(contacts);
-  const [selectedIds, setSelectedIds] = useState(null);
   const selectedContacts = useMemo(() => {
     const selection = new Set(selectedIds);
     return contacts.filter(({ id }) => selection.has(id));
@@ -17,14 +16,14 @@ export default function ContactManager({ contacts, listId }) {
       <ContactBrowser
         search={search}
         selectedIds={selectedIds}
-        onChangeSelection={setSelectedIds}
+        onChangeSelection={onChangeSelection}
       />
       {selectedIds && (
         <SelectionBar
           contacts={selectedContacts}
           listId={listId}
           activeTag={search.filters.tag}
-          onFinish={() => setSelectedIds(null)}
+          onFinish={() => onChangeSelection(null)}
         />
       )}
     </>

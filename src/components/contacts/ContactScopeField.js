@@ -17,7 +17,7 @@ export default function ContactScopeField({
   return (
     <FieldFrame label={label} hint={value === 'official' ? officialHint : null}>
       <SegmentedControl
-        options={scopes.map((scope) => ({ value: scope, label: text.scopes[scope] }))}
+        options={scopes.map((scope) => ({ value: scope, label: strings.roles.scopes[scope] }))}
         value={value}
         onChange={onChange}
       />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { CONTACTS } from '../../../functions/domain/contacts/collections.js';
 import Button from '../../design/Button.js';
 import StatusView from '../../design/StatusView.js';
@@ -11,7 +12,16 @@ const text = strings.contacts;
 export default function ContactsSection() {
   const navigation = useNavigation();
   const contacts = useRecords(CONTACTS);
-  if (contacts.length > 0) return <ContactManager contacts={contacts} />;
+  const [selectedIds, setSelectedIds] = useState(null);
+  if (contacts.length > 0) {
+    return (
+      <ContactManager
+        contacts={contacts}
+        selectedIds={selectedIds}
+        onChangeSelection={setSelectedIds}
+      />
+    );
+  }
   return (
     <StatusView
       icon="people-outline"

@@ -15,6 +15,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { strings } from '../../i18n/strings.js';
 import AddToListSheet from './AddToListSheet.js';
 import NameSheet from './NameSheet.js';
+import RecordConsentSheet from './RecordConsentSheet.js';
 import TagChips from './TagChips.js';
 
 const text = strings.contacts.selection;
@@ -41,6 +42,10 @@ export default function SelectionBar({ contacts, listId, activeTag, onFinish }) 
   function removeTag() {
     actions.updateTags(ids, (tags) => tags.filter((tag) => tag !== activeTag));
     finishSelection({ message: text.untagged(ids.length) });
+  }
+
+  function recordConsent(grant) {
+    finishSelection({ message: text.consentRecorded(actions.recordConsent(contacts, grant)) });
   }
 
   function removeFromList() {
@@ -102,6 +107,11 @@ export default function SelectionBar({ contacts, listId, activeTag, onFinish }) 
             onPress: removeFromList,
           },
           {
+            icon: 'checkmark-circle-outline',
+            title: text.recordConsent,
+            onPress: () => setSheetName('consent'),
+          },
+          {
             icon: 'trash-outline',
             tone: 'error',
             title: strings.common.delete,
@@ -123,6 +133,9 @@ export default function SelectionBar({ contacts, listId, activeTag, onFinish }) 
       )}
       {sheetName === 'list' && (
         <AddToListSheet onSelect={addToListAction.runAction} onClose={closeSheet} />
+      )}
+      {sheetName === 'consent' && (
+        <RecordConsentSheet onSubmit={recordConsent} onClose={closeSheet} />
       )}
     </Row>
   );

@@ -18,7 +18,7 @@ export const MESSAGE_COLLECTIONS = [
   ...CONTACT_COLLECTIONS,
 ];
 
-/** Returns the `message` of `campaign`, and its `list`, `recipients` and `longestNames` on this device. */
+/** Returns the `message` of `campaign`, and its `audience` as this device knows it. */
 export function useCampaignMessage(campaign) {
   const profile = useProfile();
   const [page] = useSingleton(PUBLIC_PAGE);
@@ -29,7 +29,7 @@ export function useCampaignMessage(campaign) {
   const { role } = profile;
   // Typing changes none of these, so a keystroke costs the same for any list size.
   const audience = useMemo(() => {
-    const { recipients } = buildAudience({
+    const { recipients, exclusionCounts } = buildAudience({
       contacts: list?.members ?? [],
       campaign: { channel, scope },
       role,
@@ -37,11 +37,12 @@ export function useCampaignMessage(campaign) {
     return {
       list,
       recipients,
+      exclusionCounts,
       longestNames: channel === 'sms' ? findLongestNames(recipients) : [],
     };
   }, [list, channel, scope, role]);
   return {
-    ...audience,
+    audience,
     message: buildMessage({ campaign, profile, page, brandKit, senderSettings }),
   };
 }

@@ -12,7 +12,7 @@ import { useScope } from '../useScope.js';
 import { useContactActions } from './useContactActions.js';
 
 /** Edits `storedContact`, or a new contact when it is null. Only what the user changed is saved. */
-export function useContactForm(storedContact, lists) {
+export function useContactForm(storedContact, lists, initialListId) {
   const { clock } = useServices();
   const { country } = useProfile();
   const { scope } = useScope();
@@ -32,7 +32,7 @@ export function useContactForm(storedContact, lists) {
       sms_consent: contact.sms_consent,
       consent_source: MANUAL_CONSENT_SOURCES[0],
       scope,
-      list_ids: listIds,
+      list_ids: initialListId ? [initialListId] : listIds,
     },
   });
 

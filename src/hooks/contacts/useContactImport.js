@@ -44,13 +44,9 @@ export function useContactImport() {
   }
 
   async function importFile(options) {
-    setResult(
-      await workspace.callFunction(
-        'importContacts',
-        { ...upload.file, ...options, import_id: upload.importId },
-        CALL_OPTIONS,
-      ),
-    );
+    const input = { ...upload.file, ...options, import_id: upload.importId };
+    const counts = await workspace.callFunction('importContacts', input, CALL_OPTIONS);
+    setResult({ ...counts, list: options.list, scope: options.scope });
   }
 
   return {

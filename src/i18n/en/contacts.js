@@ -28,7 +28,7 @@ export const contacts = {
   empty: {
     title: 'No contacts yet',
     message:
-      'Bring the supporter list you already have, or add people as you meet them. Sign-ups from your page land here too.',
+      'Bring the list you already have, or add people as you meet them. Sign-ups from your page land here too.',
   },
   noResults: { title: 'Nobody matches', message: 'Try fewer letters, or turn off a filter.' },
   search: 'Search contacts',
@@ -37,6 +37,7 @@ export const contacts = {
     sms: 'Can text',
     none: 'No consent',
     unsubscribed: 'Unsubscribed',
+    undeliverable: 'Bad email',
   },
   export: 'Export',
   selection: {
@@ -56,6 +57,11 @@ export const contacts = {
     added: (count, listName) => `Added ${countPeople(count)} to ${listName}`,
     removeFromList: 'Remove from this list',
     removed: (count) => `Removed ${countPeople(count)} from the list`,
+    recordConsent: 'Record consent',
+    consentMessage:
+      'Only for people who agreed. Anyone who unsubscribed or withdrew stays that way.',
+    consentRequired: 'Turn on what they agreed to.',
+    consentRecorded: (count) => `Consent recorded for ${countPeople(count)}`,
     export: 'Export as CSV',
     deleted: (count) => `${countContacts(count)} deleted`,
   },
@@ -74,8 +80,10 @@ export const contacts = {
     phoneInvalid: 'That doesn’t look like a phone number. Include the area code.',
     duplicate: (name) => `${name} already has this email or phone.`,
     openDuplicate: 'Open',
+    undeliverable:
+      'Their mail server says this address doesn’t exist, so campaigns skip it. Check the spelling.',
+    clearUndeliverable: 'It’s right',
     scope: 'How do you know them?',
-    scopes: { campaign: 'Campaign', official: 'Office' },
     officeOnly:
       'People who came through your office get no campaign messages unless they sign up for them.',
     consentHeading: 'Consent',
@@ -128,7 +136,10 @@ export const contacts = {
     summary: ({ memberCount, emailCount, smsCount }) =>
       `${countPeople(memberCount)} · ${formatNumber(emailCount)} by email · ${formatNumber(smsCount)} by text`,
     noMembers: { title: 'Nobody is on this list', message: 'Add people from your contacts.' },
-    noCandidates: { title: 'Nobody left to add', message: 'Add or import more contacts first.' },
+    noCandidates: {
+      title: 'Nobody left to add',
+      message: 'All your contacts are on this list.',
+    },
     addPeople: 'Add people',
     addSelected: (count) => (count === 0 ? 'Add to list' : `Add ${countPeople(count)}`),
     write: 'Write to this list',

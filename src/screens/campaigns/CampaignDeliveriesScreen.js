@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { CHANNEL_FIELDS } from '../../../functions/domain/contacts/channels.js';
 import { CONTACTS } from '../../../functions/domain/contacts/collections.js';
 import { getContactLabel } from '../../../functions/domain/contacts/searchContacts.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
@@ -17,10 +18,11 @@ const { report: text, reasons } = strings.campaigns;
 
 function DeliveryItem({ delivery, channel, navigation }) {
   const contact = useRecord(CONTACTS, delivery.contact_id);
+  const address = contact?.name && contact[CHANNEL_FIELDS[channel].address];
   return (
     <ListItem
       title={contact ? getContactLabel(contact) : text.deletedContact}
-      subtitle={reasons[channel][delivery.reason]}
+      subtitle={[address, reasons[channel][delivery.reason]].filter(Boolean).join('\n')}
       onPress={
         contact ? () => navigation.navigate('ContactEditor', { contactId: contact.id }) : undefined
       }

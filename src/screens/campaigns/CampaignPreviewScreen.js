@@ -16,12 +16,12 @@ const { preview: text, composer } = strings.campaigns;
 /** Shows the message that the first recipient gets, from the renderer that the server uses. */
 export default function CampaignPreviewScreen({ route }) {
   const { HtmlView } = useServices();
-  const { message, recipients } = useCampaignMessage(
+  const { message, audience } = useCampaignMessage(
     useRecord(CAMPAIGNS, route.params.campaignId) ?? CAMPAIGNS.defaults,
   );
-  const name = recipients[0]?.name ?? '';
+  const name = audience.recipients[0]?.name ?? '';
   const addressLine = (
-    <AppText variant="caption" color="textSecondary">
+    <AppText variant="caption" color="textSecondary" numberOfLines={2}>
       {text.addressLine(message.sender_name, name)}
     </AppText>
   );

@@ -13,7 +13,7 @@ import { strings } from '../../i18n/strings.js';
 
 const text = strings.contacts;
 
-/** Opens from a list's screen, which has loaded the contacts. */
+/** Opens from a list or a campaign, whose screen has loaded the contacts. */
 export default function AddListMembersScreen({ navigation, route }) {
   const { listId } = route.params;
   const list = useRecord(CONTACT_LISTS, listId);
@@ -36,10 +36,16 @@ export default function AddListMembersScreen({ navigation, route }) {
       <Screen title={text.lists.addPeople}>
         <StatusView
           icon="people-outline"
-          {...text.lists.noCandidates}
+          {...(contacts.length === 0 ? text.empty : text.lists.noCandidates)}
           actionLabel={text.addMenu.import}
           onAction={() => navigation.replace('ContactImport', { listId })}
-        />
+        >
+          <Button
+            variant="text"
+            label={text.addMenu.type}
+            onPress={() => navigation.replace('ContactEditor', { listId })}
+          />
+        </StatusView>
       </Screen>
     );
   }

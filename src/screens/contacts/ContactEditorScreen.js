@@ -23,12 +23,12 @@ import { strings } from '../../i18n/strings.js';
 
 const text = strings.contacts.form;
 
-function ContactEditor({ navigation, contactId }) {
+function ContactEditor({ navigation, contactId, listId }) {
   const { contactPicker } = useServices();
   const contact = useRecord(CONTACTS, contactId);
   const lists = useContactLists();
   const { scopes } = useScope();
-  const { form, isSaved, saveContact } = useContactForm(contact, lists);
+  const { form, isSaved, saveContact } = useContactForm(contact, lists, listId);
   const isFocused = useIsFocused();
   const isFinished = isSaved || (contactId !== undefined && contact === null);
   const title = contactId ? text.title : text.newTitle;
@@ -55,7 +55,7 @@ function ContactEditor({ navigation, contactId }) {
           onPress={pickAction.runAction}
         />
       )}
-      <ContactDetailFields form={form} contactId={contactId} />
+      <ContactDetailFields form={form} contact={contact} />
       {!contact && <FormField component={ContactScopeField} control={form.control} name="scope" />}
       <ConsentFields control={form.control} contact={contact} />
       {contact && scopes.includes('campaign') && !contact.scopes.includes('campaign') && (
@@ -71,7 +71,7 @@ function ContactEditor({ navigation, contactId }) {
 export default function ContactEditorScreen({ navigation, route }) {
   return (
     <CollectionBoundary collections={CONTACT_COLLECTIONS} screenTitle={text.title}>
-      <ContactEditor navigation={navigation} contactId={route.params?.contactId} />
+      <ContactEditor navigation={navigation} {...route.params} />
     </CollectionBoundary>
   );
 }

@@ -3,6 +3,7 @@ import { CONTACT_LISTS } from '../../../functions/domain/contacts/collections.js
 import CollectionBoundary from '../../components/common/CollectionBoundary.js';
 import ContactManager from '../../components/contacts/ContactManager.js';
 import ListNameSheet from '../../components/contacts/ListNameSheet.js';
+import Button from '../../design/Button.js';
 import IconButton from '../../design/IconButton.js';
 import MenuSheet from '../../design/MenuSheet.js';
 import Screen from '../../design/Screen.js';
@@ -16,12 +17,13 @@ import { strings } from '../../i18n/strings.js';
 
 const text = strings.contacts.lists;
 
-function ListDetails({ navigation, listId }) {
+function ListDetails({ navigation, listId, isFromCampaign }) {
   const list = useContactList(listId);
   const store = useCollectionStore(CONTACT_LISTS);
   const deleteWithUndo = useUndoableDelete(CONTACT_LISTS);
   const { startCampaign } = useCampaignNavigation();
   const [sheetName, setSheetName] = useState(null);
+  const [selectedIds, setSelectedIds] = useState(null);
   const closeSheet = () => setSheetName(null);
   const addPeople = () => navigation.navigate('AddListMembers', { listId });
 
@@ -45,14 +47,26 @@ function ListDetails({ navigation, listId }) {
         onPress={() => setSheetName('menu')}
       />
       {list.members.length > 0 && (
-        <IconButton isFilled icon="person-add-outline" label={text.addPeople} onPress={addPeople} />
+        <IconButton icon="person-add-outline" label={text.addPeople} onPress={addPeople} />
       )}
     </>
   );
+  const footer = list.members.length > 0 && selectedIds === null && !isFromCampaign && (
+    <Button
+      icon="mail-outline"
+      label={text.write}
+      onPress={() => startCampaign({ list_id: listId })}
+    />
+  );
   return (
-    <Screen title={list.name} isScrollable={false} trailing={headerButtons}>
+    <Screen title={list.name} isScrollable={false} trailing={headerButtons} footer={footer}>
       {list.members.length > 0 ? (
-        <ContactManager contacts={list.members} listId={listId} />
+        <ContactManager
+          contacts={list.members}
+          listId={listId}
+          selectedIds={selectedIds}
+          onChangeSelection={setSelectedIds}
+        />
       ) : (
         <StatusView
           icon="people-outline"
@@ -66,11 +80,6 @@ function ListDetails({ navigation, listId }) {
         isOpen={sheetName === 'menu'}
         onClose={closeSheet}
         items={[
-          {
-            icon: 'mail-outline',
-            title: text.write,
-            onPress: () => startCampaign({ list_id: listId }),
-          },
           { icon: 'pencil-outline', title: text.rename, onPress: () => setSheetName('rename') },
           {
             icon: 'trash-outline',
@@ -96,7 +105,7 @@ function ListDetails({ navigation, listId }) {
 export default function ContactListScreen({ navigation, route }) {
   return (
     <CollectionBoundary collections={CONTACT_COLLECTIONS} screenTitle={text.title}>
-      <ListDetails navigation={navigation} listId={route.params.listId} />
+      <ListDetails navigation={navigation} {...route.params} />
     </CollectionBoundary>
   );
 }

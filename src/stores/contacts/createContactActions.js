@@ -7,6 +7,7 @@ import {
   MAX_LIST_SIZE,
   SUPPRESSION_REQUESTS,
 } from '../../../functions/domain/contacts/collections.js';
+import { buildBulkConsentChanges } from '../../../functions/domain/contacts/consent.js';
 import { formatContactsCsv } from '../../../functions/domain/contacts/contactsCsv.js';
 import { AppError } from '../../../functions/domain/errors.js';
 
@@ -65,6 +66,16 @@ export function createContactActions(workspace) {
     recordOptOut(contact, channel) {
       requestSuppression(contact, channel, 'opt_out');
       contacts.updateRecord(contact.id, { [CHANNEL_FIELDS[channel].optOut]: true });
+    },
+
+    /** Returns how many of `records` changed. */
+    recordConsent(records, { channels, source }) {
+      const now = workspace.services.clock.now();
+      const edits = records.flatMap((contact) => {
+        const changes = buildBulkConsentChanges(contact, { channels, source, now });
+        return Object.keys(changes).length > 0 ? [{ id: contact.id, ...changes }] : [];
+      });
+      return contacts.saveRecords(edits).length;
     },
 
     updateTags(contactIds, getTags) {

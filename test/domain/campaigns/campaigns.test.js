@@ -56,6 +56,7 @@ test('counts each excluded contact under one reason', () => {
       no_consent: 1,
       no_address: 1,
       other_scope: 1,
+      undeliverable: 0,
       duplicate: 1,
     },
   });
@@ -167,4 +168,23 @@ test('the SMS hours start at 09:00 local time on the day the clocks change', () 
     getEarliestSendTime(new Date('2027-03-27T20:00:00Z'), options),
     new Date('2027-03-28T08:00:00Z'),
   );
+});
+
+test('a Spanish text ends with the Spanish opt-out text', () => {
+  assert.equal(
+    renderSms({ ...MESSAGE, locale: 'es', body: 'Hola' }, ''),
+    'Hola\nResponde STOP para darte de baja',
+  );
+});
+
+test('the Spanish opt-out text does not force UCS-2', () => {
+  assert.equal(measureLongestSms({ ...MESSAGE, locale: 'es' }, ['']).encoding, 'GSM-7');
+});
+
+test('the footer does not repeat a postal address that the disclaimer holds', () => {
+  const renderEmail = createEmailRenderer({
+    ...MESSAGE,
+    disclaimer: 'Promoted by Dana, PO Box 312',
+  });
+  assert.equal(renderEmail({ name: '', unsubscribeUrl: '#' }).text.match(/PO Box/g).length, 1);
 });

@@ -100,3 +100,18 @@ for (const cell of [
   test(`email cell ${cell} gives its first address`, () =>
     assertLastContact(`Name,Email\nAnn,${cell}`, { email: EMAIL }));
 }
+
+for (const [header, expectedRole] of [
+  ['Acepta correos', 'email_consent'],
+  ['Acepta SMS', 'sms_consent'],
+  ['Can we text you?', 'sms_consent'],
+  ['GDPR Consent', 'all_consent'],
+  ['Photo consent', 'ignored'],
+  ['Email verified', 'ignored'],
+  ['I do not agree to emails', 'ignored'],
+]) {
+  test(`yes and no under "${header}" are ${expectedRole}`, async () => {
+    const { columns } = await parseText(`Email,${header}\n${EMAIL},Sí\nbo@example.org,N`);
+    assert.equal(columns[1].role, expectedRole);
+  });
+}

@@ -5,8 +5,8 @@ import { CONTACTS } from '../../../functions/domain/contacts/collections.js';
 import { buildContacts } from '../../support/buildContacts.js';
 import { startReachServer } from '../../support/createReachServer.js';
 
-test('a contact who moves to the office before a retry is skipped', async (t) => {
-  const server = await startReachServer(t);
+test('a contact who moves to the office before a retry is skipped', async (testContext) => {
+  const server = await startReachServer(testContext);
   const [contact] = buildContacts(1);
   server.smsGateway.stubResult(contact.phone, { outcome: 'transient', reason: 'server_busy' });
   const account = await server.sendCampaign({ contacts: [contact], campaign: { channel: 'sms' } });
@@ -16,8 +16,8 @@ test('a contact who moves to the office before a retry is skipped', async (t) =>
   assert.deepEqual([delivery.get('status'), delivery.get('reason')], ['skipped', 'other_scope']);
 });
 
-test("an imported opt-out holds for a phone that the row's contact does not have", async (t) => {
-  const server = await startReachServer(t);
+test("an imported opt-out holds for a phone that the row's contact does not have", async (testContext) => {
+  const server = await startReachServer(testContext);
   const contacts = buildContacts(2);
   const account = await server.createReachAccount({ contacts, campaign: { channel: 'sms' } });
   await account.importCsv(`Email,Phone,Do not text\n${contacts[0].email},${contacts[1].phone},yes`);

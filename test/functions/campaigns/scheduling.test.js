@@ -8,24 +8,24 @@ import { START_INSTANT, startReachServer } from '../../support/createReachServer
 
 const SCHEDULED_AT = new Date(Date.parse(START_INSTANT) + HOUR_MS).toISOString();
 
-async function scheduleCampaign(t) {
-  const server = await startReachServer(t);
+async function scheduleCampaign(testContext) {
+  const server = await startReachServer(testContext);
   const account = await server.createReachAccount({ contacts: buildContacts(1) });
   const request = { ...(await account.callFunction('reviewCampaign')), scheduled_at: SCHEDULED_AT };
   await account.callFunction('sendCampaign', request);
   return { server, account, request };
 }
 
-test('sends a scheduled campaign at its time and not before', async (t) => {
-  const { server } = await scheduleCampaign(t);
+test('sends a scheduled campaign at its time and not before', async (testContext) => {
+  const { server } = await scheduleCampaign(testContext);
   await server.runAfter(HOUR_MS - 1);
   assert.equal(server.smtp.messages.length, 0);
   await server.runAfter(1);
   assert.equal(server.smtp.messages.length, 1);
 });
 
-test('a cancelled schedule stays a draft when its request is repeated', async (t) => {
-  const { server, account, request } = await scheduleCampaign(t);
+test('a cancelled schedule stays a draft when its request is repeated', async (testContext) => {
+  const { server, account, request } = await scheduleCampaign(testContext);
   await account.callFunction('stopCampaign');
   await account.callFunction('sendCampaign', request);
   await server.runAfter(2 * HOUR_MS);
@@ -33,15 +33,15 @@ test('a cancelled schedule stays a draft when its request is repeated', async (t
   assert.equal(server.smtp.messages.length, 0);
 });
 
-test('a deleted campaign is not sent', async (t) => {
-  const { server, account } = await scheduleCampaign(t);
+test('a deleted campaign is not sent', async (testContext) => {
+  const { server, account } = await scheduleCampaign(testContext);
   await account.references.campaign.set({ is_deleted: true });
   await server.runAfter(HOUR_MS);
   assert.equal(server.smtp.messages.length, 0);
 });
 
-test('a scheduled office message is skipped once the user has left office', async (t) => {
-  const server = await startReachServer(t);
+test('a scheduled office message is skipped once the user has left office', async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.createReachAccount({
     contacts: buildContacts(1).map((contact) => ({ ...contact, scopes: ['official'] })),
     campaign: { scope: 'official' },
@@ -55,23 +55,23 @@ test('a scheduled office message is skipped once the user has left office', asyn
   assert.deepEqual({ sent_count, skipped_count }, { sent_count: 0, skipped_count: 1 });
 });
 
-test('holds a campaign that is over MAX_OVERDUE_MS late', async (t) => {
-  const { server, account } = await scheduleCampaign(t);
+test('holds a campaign that is over MAX_OVERDUE_MS late', async (testContext) => {
+  const { server, account } = await scheduleCampaign(testContext);
   await server.runAfter(HOUR_MS + MAX_OVERDUE_MS + 1);
   const { status, hold_reason } = await account.readCampaign();
   assert.deepEqual([status, hold_reason, server.smtp.messages.length], ['draft', 'overdue', 0]);
 });
 
-test('refuses a time in the past', async (t) => {
-  const server = await startReachServer(t);
+test('refuses a time in the past', async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.createReachAccount({ contacts: buildContacts(1) });
   await assert.rejects(account.confirmSend({ scheduled_at: START_INSTANT }), {
     code: 'schedule_in_past',
   });
 });
 
-test('an SMS confirmed at 21:00 waits until 09:00', async (t) => {
-  const server = await startReachServer(t);
+test('an SMS confirmed at 21:00 waits until 09:00', async (testContext) => {
+  const server = await startReachServer(testContext);
   server.context.clock.advanceTime(9 * HOUR_MS);
   await server.sendCampaign({ contacts: buildContacts(1), campaign: { channel: 'sms' } });
   await server.runAfter(12 * HOUR_MS - 1);
@@ -80,8 +80,8 @@ test('an SMS confirmed at 21:00 waits until 09:00', async (t) => {
   assert.equal(server.smsGateway.messages.length, 1);
 });
 
-test('an SMS retry that falls due after 20:00 waits until 09:00', async (t) => {
-  const server = await startReachServer(t);
+test('an SMS retry that falls due after 20:00 waits until 09:00', async (testContext) => {
+  const server = await startReachServer(testContext);
   const contacts = buildContacts(1);
   server.context.clock.advanceTime(8 * HOUR_MS - MINUTE_MS);
   server.smsGateway.stubResult(contacts[0].phone, { outcome: 'transient', reason: 'server_busy' });

@@ -22,8 +22,8 @@ async function assertCampaign(account, expected) {
   assert.deepEqual(pick(await account.readCampaign(), Object.keys(expected)), expected);
 }
 
-test('sends one message to each distinct consenting address', async (t) => {
-  const server = await startReachServer(t);
+test('sends one message to each distinct consenting address', async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.sendCampaign({
     contacts: [
       ...buildContacts(2),
@@ -36,8 +36,8 @@ test('sends one message to each distinct consenting address', async (t) => {
   await assertCampaign(account, { status: 'sent', recipient_count: 2, sent_count: 2 });
 });
 
-test('an email has the greeting, the footer, Reply-To and one-click headers', async (t) => {
-  const server = await startReachServer(t);
+test('an email has the greeting, the footer, Reply-To and one-click headers', async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.sendCampaign({ contacts: buildContacts(1) });
   const [{ text, html, from, replyTo, headerLines }] = server.smtp.messages;
   const [unsubscribeUrl] = text.match(/http\S+/);
@@ -52,8 +52,8 @@ test('an email has the greeting, the footer, Reply-To and one-click headers', as
   );
 });
 
-test('a line break in a name or a subject adds no header', async (t) => {
-  const server = await startReachServer(t);
+test('a line break in a name or a subject adds no header', async (testContext) => {
+  const server = await startReachServer(testContext);
   const suffix = '\r\nBcc: other@example.org';
   await server.sendCampaign({
     contacts: [buildContact(0, { name: `Ann${suffix}` })],
@@ -64,16 +64,16 @@ test('a line break in a name or a subject adds no header', async (t) => {
   assert.equal(server.smtp.messages[0].headers.has('bcc'), false);
 });
 
-test('a stored email that lists two addresses reaches neither', async (t) => {
-  const server = await startReachServer(t);
+test('a stored email that lists two addresses reaches neither', async (testContext) => {
+  const server = await startReachServer(testContext);
   await server.sendCampaign({
     contacts: [buildContact(0, { email: 'a@example.org, b@example.org' })],
   });
   assert.deepEqual(server.listRecipients(), []);
 });
 
-test('repeated send requests deliver once', async (t) => {
-  const server = await startReachServer(t);
+test('repeated send requests deliver once', async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.createReachAccount({ contacts: buildContacts(3) });
   const review = await account.callFunction('reviewCampaign');
   await Promise.all([1, 2].map(() => account.callFunction('sendCampaign', review)));
@@ -83,29 +83,29 @@ test('repeated send requests deliver once', async (t) => {
   assert.equal(server.smtp.messages.length, 3);
 });
 
-test('refuses a campaign that changed after its review', async (t) => {
-  const server = await startReachServer(t);
+test('refuses a campaign that changed after its review', async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.createReachAccount({ contacts: buildContacts(1) });
   const review = await account.callFunction('reviewCampaign');
   await account.references.campaign.update({ body: 'Another text' });
   await assert.rejects(account.callFunction('sendCampaign', review), { code: 'campaign_changed' });
 });
 
-test('refuses an empty list', async (t) => {
-  const server = await startReachServer(t);
+test('refuses an empty list', async (testContext) => {
+  const server = await startReachServer(testContext);
   await assert.rejects(
     server.sendCampaign(),
     ({ details }) => details.blocker.code === 'list_empty',
   );
 });
 
-test('retries a 4xx twice, each time after its delay', async (t) => {
+test('retries a 4xx twice, each time after its delay', async (testContext) => {
   let attemptCount = 0;
   const smtpOptions = buildRcptOptions(() => {
     attemptCount += 1;
     return 451;
   });
-  const server = await startReachServer(t, { smtpOptions });
+  const server = await startReachServer(testContext, { smtpOptions });
   await server.sendCampaign({ contacts: buildContacts(1) });
   const attemptCounts = [];
   for (const delayMs of [RETRY_DELAYS_MS[0] - 1, 1, RETRY_DELAYS_MS[1] - 1, 1, HOUR_MS]) {
@@ -115,8 +115,8 @@ test('retries a 4xx twice, each time after its delay', async (t) => {
   assert.deepEqual(attemptCounts, [1, 2, 2, 3, 3]);
 });
 
-test('stays sending while an unreachable server has retries left', async (t) => {
-  const server = await startReachServer(t, {
+test('stays sending while an unreachable server has retries left', async (testContext) => {
+  const server = await startReachServer(testContext, {
     smtpOptions: { onConnect: (session, callback) => callback(createSmtpError(421)) },
   });
   const account = await server.sendCampaign({ contacts: buildContacts(2) });
@@ -129,8 +129,10 @@ for (const [reason, changes] of Object.entries({
   address_changed: { email: 'new@example.org' },
   deleted: { is_deleted: true },
 })) {
-  test(`skips a queued delivery with reason ${reason}`, async (t) => {
-    const server = await startReachServer(t, { smtpOptions: buildRcptOptions(() => 451) });
+  test(`skips a queued delivery with reason ${reason}`, async (testContext) => {
+    const server = await startReachServer(testContext, {
+      smtpOptions: buildRcptOptions(() => 451),
+    });
     const account = await server.sendCampaign({ contacts: buildContacts(1) });
     await account.writeRecords(CONTACTS, [buildContact(0, changes)]);
     await server.runAfter(HOUR_MS);
@@ -144,8 +146,8 @@ for (const [reason, changes] of Object.entries({
   });
 }
 
-test('fails the campaign, and tells the owner, when over half of the messages fail', async (t) => {
-  const server = await startReachServer(t, {
+test('fails the campaign, and tells the owner, when over half of the messages fail', async (testContext) => {
+  const server = await startReachServer(testContext, {
     smtpOptions: buildRcptOptions((address) => address !== 'person0@example.org' && 550),
   });
   const account = await server.sendCampaign({ contacts: buildContacts(3) });
@@ -156,9 +158,9 @@ test('fails the campaign, and tells the owner, when over half of the messages fa
   );
 });
 
-test('resends to the failed recipients alone', async (t) => {
+test('resends to the failed recipients alone', async (testContext) => {
   const refusedAddresses = new Set(['person1@example.org']);
-  const server = await startReachServer(t, {
+  const server = await startReachServer(testContext, {
     smtpOptions: buildRcptOptions((address) => refusedAddresses.has(address) && 550),
   });
   const account = await server.sendCampaign({ contacts: buildContacts(2) });
@@ -169,8 +171,8 @@ test('resends to the failed recipients alone', async (t) => {
   await assertCampaign(account, { status: 'sent', sent_count: 2, failed_count: 0 });
 });
 
-test('refuses to resend an email whose postal address was removed', async (t) => {
-  const server = await startReachServer(t, { smtpOptions: buildRcptOptions(() => 550) });
+test('refuses to resend an email whose postal address was removed', async (testContext) => {
+  const server = await startReachServer(testContext, { smtpOptions: buildRcptOptions(() => 550) });
   const account = await server.sendCampaign({ contacts: buildContacts(1) });
   await account.writeRecords(SENDER_SETTINGS, [{ id: 'main', campaign_postal_address: '' }]);
   await assert.rejects(
@@ -179,13 +181,13 @@ test('refuses to resend an email whose postal address was removed', async (t) =>
   );
 });
 
-test('a stop in mid-send leaves the remaining recipients unsent', async (t) => {
+test('a stop in mid-send leaves the remaining recipients unsent', async (testContext) => {
   let stopRequest = null;
   function onRcptTo(address, session, callback) {
     stopRequest ??= account.callFunction('stopCampaign');
     stopRequest.then(() => callback());
   }
-  const server = await startReachServer(t, { smtpOptions: { onRcptTo } });
+  const server = await startReachServer(testContext, { smtpOptions: { onRcptTo } });
   const account = await server.createReachAccount({ contacts: buildContacts(60) });
   await account.confirmSend();
   await server.runTasks();
@@ -198,8 +200,8 @@ test('a stop in mid-send leaves the remaining recipients unsent', async (t) => {
   });
 });
 
-test('counts earlier campaigns against the daily limit', async (t) => {
-  const server = await startReachServer(t);
+test('counts earlier campaigns against the daily limit', async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.sendCampaign({
     contacts: buildContacts(2),
     profile: { daily_email_limit: 3 },
@@ -208,8 +210,8 @@ test('counts earlier campaigns against the daily limit', async (t) => {
   await assert.rejects(account.confirmSend(), { code: 'daily_limit_reached' });
 });
 
-test("a test goes to the account's own address, whatever the request names", async (t) => {
-  const server = await startReachServer(t);
+test("a test goes to the account's own address, whatever the request names", async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.createReachAccount({ contacts: buildContacts(2) });
   await account.callFunction('sendTestMessage', { email: 'other@example.org' });
   assert.deepEqual(server.listRecipients(), [account.email]);

@@ -7,10 +7,10 @@ import { createSmsGateway } from '../../../functions/adapters/smsGateway.js';
 
 const MESSAGE = { from: '+12025550199', to: '+12025550100', text: 'Hello' };
 
-async function startGateway(t, handleRequest) {
+async function startGateway(testContext, handleRequest) {
   const server = createServer(handleRequest).listen(0, LOOPBACK_HOST);
   await once(server, 'listening');
-  t.after(() => server.close());
+  testContext.after(() => server.close());
   const baseUrl = `http://${LOOPBACK_HOST}:${server.address().port}`;
   return { server, ...createSmsGateway({ baseUrl, username: 'user', password: 'password' }) };
 }
@@ -21,26 +21,28 @@ for (const [status, expected] of [
   [503, 'transient'],
   [504, 'unconfirmed'],
 ]) {
-  test(`status ${status} is ${expected}`, async (t) => {
-    const { sendSms } = await startGateway(t, (request, response) =>
+  test(`status ${status} is ${expected}`, async (testContext) => {
+    const { sendSms } = await startGateway(testContext, (request, response) =>
       response.writeHead(status).end(),
     );
     assert.equal((await sendSms(MESSAGE)).outcome, expected);
   });
 }
 
-test('a connection dropped after the request is unconfirmed', async (t) => {
-  const { sendSms } = await startGateway(t, (request) => request.socket.destroy());
+test('a connection dropped after the request is unconfirmed', async (testContext) => {
+  const { sendSms } = await startGateway(testContext, (request) => request.socket.destroy());
   assert.equal((await sendSms(MESSAGE)).outcome, 'unconfirmed');
 });
 
-test('a refused connection is transient', async (t) => {
-  const { server, sendSms } = await startGateway(t);
+test('a refused connection is transient', async (testContext) => {
+  const { server, sendSms } = await startGateway(testContext);
   await once(server.close(), 'close');
   assert.equal((await sendSms(MESSAGE)).outcome, 'transient');
 });
 
-test('a text past three segments fails instead of being cut', async (t) => {
-  const { sendSms } = await startGateway(t, (request, response) => response.writeHead(202).end());
+test('a text past three segments fails instead of being cut', async (testContext) => {
+  const { sendSms } = await startGateway(testContext, (request, response) =>
+    response.writeHead(202).end(),
+  );
   assert.equal((await sendSms({ ...MESSAGE, text: 'ë'.repeat(202) })).reason, 'too_long');
 });

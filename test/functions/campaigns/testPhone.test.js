@@ -6,14 +6,14 @@ import { startReachServer } from '../../support/createReachServer.js';
 const PHONE = '+13125550142';
 const SMS_OPTIONS = { contacts: buildContacts(1), campaign: { channel: 'sms' } };
 
-test('a test SMS needs a confirmed number', async (t) => {
-  const account = await (await startReachServer(t)).createReachAccount(SMS_OPTIONS);
+test('a test SMS needs a confirmed number', async (testContext) => {
+  const account = await (await startReachServer(testContext)).createReachAccount(SMS_OPTIONS);
   await account.callFunction('requestPhoneCode', { phone: PHONE });
   await assert.rejects(account.callFunction('sendTestMessage'), { code: 'phone_unconfirmed' });
 });
 
-test('a test SMS goes to the number that a code confirmed', async (t) => {
-  const server = await startReachServer(t);
+test('a test SMS goes to the number that a code confirmed', async (testContext) => {
+  const server = await startReachServer(testContext);
   const account = await server.createReachAccount(SMS_OPTIONS);
   await account.callFunction('requestPhoneCode', { phone: PHONE });
   const [code] = server.smsGateway.messages[0].text.match(/\d{6}/);
@@ -23,8 +23,8 @@ test('a test SMS goes to the number that a code confirmed', async (t) => {
   assert.deepEqual([to, text], [PHONE, 'Hi Dana, see you Thursday.\nReply STOP to opt out']);
 });
 
-test('without a gateway, an SMS campaign is refused with its reason', async (t) => {
-  const server = await startReachServer(t, { adapters: { smsGateway: null } });
+test('without a gateway, an SMS campaign is refused with its reason', async (testContext) => {
+  const server = await startReachServer(testContext, { adapters: { smsGateway: null } });
   await assert.rejects(
     server.sendCampaign(SMS_OPTIONS),
     ({ details }) => details.blocker.code === 'sms_unconfigured',

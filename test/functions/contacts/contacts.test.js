@@ -9,7 +9,7 @@ import {
 import { addConfirmedSupporter } from '../../../functions/handlers/contacts/addConfirmedSupporter.js';
 import { storeOptOut } from '../../../functions/handlers/contacts/suppressions.js';
 import { getCollectionReference } from '../../../functions/server/records.js';
-import { buildContact } from '../../support/buildContacts.js';
+import { buildContact, buildContacts } from '../../support/buildContacts.js';
 import { createReachServer, START_INSTANT } from '../../support/createReachServer.js';
 
 const CONTACT = buildContact(0);
@@ -73,6 +73,44 @@ test('importing twice adds nobody', async () => {
   await account.importCsv(CSV);
   assert.equal((await account.importCsv(CSV)).new_count, 0);
   assert.equal((await account.listRecords(CONTACT_LISTS))[0].contact_ids.length, 2);
+});
+
+test('a short file merges into a large address book by email and by phone', async () => {
+  const account = await server.createReachAccount({ contacts: buildContacts(40) });
+  const counts = await account.importCsv(
+    'Email,Phone\nperson7@example.org,\n,202-555-0108\nnew@example.org,',
+  );
+  assert.deepEqual([counts.merged_count, counts.new_count], [2, 1]);
+});
+
+test('an import does not overwrite an imported contact whose address was edited', async () => {
+  const account = await server.createReachAccount({ contacts: buildContacts(40) });
+  await account.importCsv('Email\nold@example.org');
+  const imported = (await account.listRecords(CONTACTS)).find(
+    ({ email }) => email === 'old@example.org',
+  );
+  await account.writeRecords(CONTACTS, [{ ...imported, email: 'edited@example.org' }]);
+  await account.importCsv('Email\nold@example.org');
+  assert.equal((await account.listRecords(CONTACTS)).length, 42);
+});
+
+test('a short file finds its opt-out among many suppressions', async () => {
+  const account = await server.createReachAccount();
+  for (const { email: address } of buildContacts(3)) {
+    await storeOptOut(server.context, {
+      profileId: account.uid,
+      channel: 'email',
+      address,
+      source: 'link',
+    });
+  }
+  assert.equal((await account.importCsv(`Email\n${CONTACT.email}`)).opted_out_count, 1);
+});
+
+test('stated consent skips the rows that a general consent column marks no', async () => {
+  const account = await server.createReachAccount();
+  const counts = await account.importCsv('Email,GDPR Consent\na@example.org,Y\nb@example.org,N');
+  assert.equal(counts.consented_count, 1);
 });
 
 test('two simultaneous imports create each contact once', async () => {

@@ -64,7 +64,12 @@ export function acquireLease(context, ids) {
       transaction.delete(references.job);
       return null;
     }
-    const changes = { lease_id: randomUUID(), run_at: getLeaseExpiry(now) };
+    const { lease_id: expiredLeaseId, expired_lease_count: expiredCount = 0 } = jobSnapshot.data();
+    const changes = {
+      lease_id: randomUUID(),
+      run_at: getLeaseExpiry(now),
+      expired_lease_count: expiredLeaseId === null ? expiredCount : expiredCount + 1,
+    };
     transaction.update(references.job, changes);
     return createLease(context, {
       references,

@@ -1,16 +1,15 @@
 import { findExclusionReason, hasOfficeEnded } from '../../../domain/campaigns/audience.js';
-import { CHANNEL_FIELDS } from '../../../domain/contacts/channels.js';
 import { CONTACTS } from '../../../domain/contacts/collections.js';
 import { parseRecord } from '../../../server/records.js';
 import { getContactsReference } from '../../contacts/contactQueries.js';
-import { computeAddressHash, getSuppressionsReference } from '../../contacts/suppressions.js';
+import { getSuppressionsReference } from '../../contacts/suppressions.js';
 import { buildRouteWrite } from '../smsRoutes.js';
+import { getDeliveryId } from './deliveries.js';
 
 function findSkipReason(context, { profile, campaign, delivery, contact, suppression }) {
   if (hasOfficeEnded(campaign.scope, profile.role)) return 'office_ended';
   if (contact === null) return 'deleted';
-  const address = contact[CHANNEL_FIELDS[campaign.channel].address] ?? '';
-  if (computeAddressHash(context, profile.id, address) !== delivery.id) return 'address_changed';
+  if (getDeliveryId(context, campaign, contact) !== delivery.id) return 'address_changed';
   return findExclusionReason({ contact, campaign, role: profile.role, suppression });
 }
 

@@ -1,9 +1,10 @@
 import { getFinalCampaignStatus } from '../../../domain/campaigns/deliveryStatus.js';
 import { buildUpdateData, readProfile } from '../../../server/records.js';
-import { enqueueJob } from '../references.js';
+import { enqueueJob } from '../jobs.js';
 import { acquireLease, LeaseLostError } from './acquireLease.js';
 import { announceResult } from './announceResult.js';
 import { countDeliveries, findNextDueTime, updateDeliveriesInStatus } from './deliveries.js';
+import { flagUnknownAddresses } from './flagUnknownAddresses.js';
 import { queueRecipients } from './queueRecipients.js';
 import { getJobSendTime, sendDueDeliveries } from './sendDueDeliveries.js';
 
@@ -49,6 +50,7 @@ async function runJob(context, lease, profile) {
     reason: 'interrupted',
   });
   await sendDueDeliveries(context, lease, profile);
+  await flagUnknownAddresses(context, lease);
 
   const isStopped = await lease.runTransaction((transaction, { job }) => job.is_stopped);
   if (isStopped)

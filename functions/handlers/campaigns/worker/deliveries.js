@@ -3,9 +3,17 @@
 
 import { chunk } from 'es-toolkit/array';
 import { FINAL_STATUSES, getCountField } from '../../../domain/campaigns/deliveryStatus.js';
+import { CHANNEL_FIELDS } from '../../../domain/contacts/channels.js';
 import { countDocuments } from '../../contacts/contactQueries.js';
+import { computeAddressHash } from '../../contacts/suppressions.js';
 
-const WRITE_BATCH_SIZE = 450;
+export const WRITE_BATCH_SIZE = 450;
+
+/** Returns the id of a delivery to the contact's current address, or null when it has none. */
+export function getDeliveryId(context, campaign, contact) {
+  const address = contact[CHANNEL_FIELDS[campaign.channel].address];
+  return address ? computeAddressHash(context, campaign.profile_id, address) : null;
+}
 
 export function buildPendingDelivery(now) {
   return { status: 'pending', reason: null, attempt_count: 0, due_at: now.toISOString() };

@@ -1,9 +1,8 @@
 import { MAX_OVERDUE_MS } from '../../../domain/campaigns/schedule.js';
-import { CHANNEL_FIELDS } from '../../../domain/contacts/channels.js';
-import { computeAddressHash } from '../../contacts/suppressions.js';
 import { reserveMessages } from '../dailyLimit.js';
 import { loadAudience } from '../loadAudience.js';
-import { buildPendingDelivery, updateDeliveriesInStatus, writeInBatches } from './deliveries.js';
+import { buildPendingDelivery, getDeliveryId, writeInBatches } from './deliveries.js';
+import { requeueDeliveries } from './requeueDeliveries.js';
 
 function startSending(context, lease, { profile, messageCount }) {
   const { channel } = lease.campaign;
@@ -17,13 +16,12 @@ function startSending(context, lease, { profile, messageCount }) {
 }
 
 /** Creates the missing deliveries, so an interrupted snapshot resumes. Resolves to their total count. */
-async function createDeliveries(context, lease, { profile, recipients }) {
+async function createDeliveries(context, lease, recipients) {
   const { deliveries } = lease.references;
-  const { address } = CHANNEL_FIELDS[lease.campaign.channel];
   const existingIds = new Set((await deliveries.select().get()).docs.map(({ id }) => id));
   const missingDeliveries = recipients
     .map((contact) => ({
-      id: computeAddressHash(context, profile.id, contact[address]),
+      id: getDeliveryId(context, lease.campaign, contact),
       contactId: contact.id,
     }))
     .filter(({ id }) => !existingIds.has(id));
@@ -54,7 +52,7 @@ async function queueList(context, lease, profile) {
       return 'daily_limit';
   }
   await completeQueueing(lease, {
-    recipient_count: await createDeliveries(context, lease, { profile, recipients }),
+    recipient_count: await createDeliveries(context, lease, recipients),
   });
   return null;
 }
@@ -64,7 +62,7 @@ export async function queueRecipients(context, lease, profile) {
   const source = lease.job.recipient_source;
   if (source === 'list') return queueList(context, lease, profile);
   if (source !== null) {
-    await updateDeliveriesInStatus(lease, source, buildPendingDelivery(context.clock.now()));
+    await requeueDeliveries(context, lease, source);
     await completeQueueing(lease, {});
   }
   return null;

@@ -8,6 +8,7 @@ import { countDeliveries } from './deliveries.js';
 /** One task sends at most this many messages, for at most this long, and then enqueues the next. */
 const MAX_TASK_DELIVERY_COUNT = 10000;
 const MAX_SENDING_DURATION_MS = 6 * MINUTE_MS;
+const MIN_CONCURRENCY = 2;
 // Firestore sustains about one write a second to one document.
 const PROGRESS_INTERVAL_MS = SECOND_MS;
 
@@ -17,6 +18,16 @@ export function getJobSendTime({ smsHours }, job, instant) {
     timeZone: job.time_zone,
     smsHours,
   });
+}
+
+/** A crash leaves its claims unconfirmed, so each crash of a job halves what the next can cost. */
+function getConcurrency({ connectionCount }, job) {
+  return Math.max(MIN_CONCURRENCY, Math.floor(connectionCount / 2 ** job.expired_lease_count));
+}
+
+/** Returns the result that makes `delivery` pending again without counting an attempt. */
+function buildReleaseResult({ id, attempt_count }, now) {
+  return { id, changes: { status: 'pending', attempt_count, due_at: now.toISOString() } };
 }
 
 async function listDueDeliveries(lease, now) {
@@ -32,7 +43,7 @@ async function listDueDeliveries(lease, now) {
 
 /**
  * Sends the deliveries that are due. The next claim runs while the connections are busy, and at most
- * twice the connection count is ever claimed without a recorded result.
+ * twice the concurrency is ever claimed without a recorded result.
  */
 export async function sendDueDeliveries(context, lease, profile) {
   const { clock } = context;
@@ -42,6 +53,7 @@ export async function sendDueDeliveries(context, lease, profile) {
     countDeliveries(lease),
   ]);
   const sender = openSender(context, lease.job);
+  const concurrency = getConcurrency(sender, lease.job);
   const activeSends = new Set();
   const unrecordedResults = [];
   let progressTimeMs = 0;
@@ -71,19 +83,27 @@ export async function sendDueDeliveries(context, lease, profile) {
 
   async function recordAndClaim(candidates) {
     const results = [...unrecordedResults];
-    const claimResult = await claimDeliveries(context, lease, {
-      profile,
-      candidates,
-      results,
-      progress: takeProgress(),
-    });
-    unrecordedResults.splice(0, results.length);
-    return claimResult;
+    try {
+      const claimResult = await claimDeliveries(context, lease, {
+        profile,
+        candidates,
+        results,
+        progress: takeProgress(),
+      });
+      unrecordedResults.splice(0, results.length);
+      return claimResult;
+    } catch (error) {
+      // The claim may have committed, but none of its messages was sent.
+      unrecordedResults.push(
+        ...candidates.map((delivery) => buildReleaseResult(delivery, clock.now())),
+      );
+      throw error;
+    }
   }
 
   try {
     while (queue.length > 0 && canContinue()) {
-      const candidates = queue.splice(0, 2 * sender.connectionCount - activeSends.size);
+      const candidates = queue.splice(0, 2 * concurrency - activeSends.size);
       const { isStopped, claims, skippedCount } = await recordAndClaim(candidates);
       if (isStopped) break;
       counts.skipped_count += skippedCount;
@@ -91,7 +111,7 @@ export async function sendDueDeliveries(context, lease, profile) {
         const send = sendClaim(claim).finally(() => activeSends.delete(send));
         activeSends.add(send);
       }
-      while (activeSends.size > sender.connectionCount) await Promise.race(activeSends);
+      while (activeSends.size > concurrency) await Promise.race(activeSends);
     }
   } finally {
     await Promise.all(activeSends);

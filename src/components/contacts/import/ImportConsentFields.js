@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { SEND_CHANNELS } from '../../../../functions/domain/contacts/channels.js';
+import { hasConsentColumn } from '../../../../functions/domain/contacts/columnRoles.js';
 import AppText from '../../../design/AppText.js';
 import FormField from '../../../design/FormField.js';
 import FormTextField from '../../../design/FormTextField.js';
@@ -23,9 +24,7 @@ export default function ImportConsentFields({ control, columns }) {
             control={control}
             name={`consent.${channel}`}
             title={text.consentStatements[channel]}
-            subtitle={
-              columns.some(({ role }) => role === `${channel}_consent`) && text.consentColumnHint
-            }
+            subtitle={hasConsentColumn(columns, channel) && text.consentColumnHint}
           />
         ))}
       </ListSection>

@@ -14,6 +14,7 @@ export const importFile = {
   introMessage:
     'Use a CSV, Excel or vCard file, such as an export from Google, Outlook, Mailchimp, NationBuilder or NGP VAN.',
   introPoints: ['You see a preview first', 'Nobody is added twice', 'Unsubscribes are kept'],
+  failedTitle: 'Nothing was imported',
   chooseFile: 'Choose a file',
   changeFile: 'Choose another file',
   reading: 'Reading your file',
@@ -52,6 +53,7 @@ export const importFile = {
     scopes: 'Audience',
     email_consent: 'Agreed to emails',
     sms_consent: 'Agreed to texts',
+    all_consent: 'Agreed to be contacted',
     email_opt_out: 'Email opt-out',
     sms_opt_out: 'Text opt-out',
     all_opt_out: 'Do not contact',
@@ -79,6 +81,8 @@ export const importFile = {
     count === 0 ? 'Everyone was already here' : `${formatCount(count, 'contact')} added`,
   doneMessage: ({ merged_count, rejected_count }) =>
     `${formatNumber(merged_count)} merged · ${formatNumber(rejected_count)} rejected`,
+  noConsent:
+    'None of them can get a campaign yet. For those who agreed, select them in Contacts and choose Record consent.',
   seeContacts: 'See contacts',
 };
 
