@@ -1,28 +1,6 @@
-// English, Spanish, French, German and Portuguese month names, January first.
-const MONTH_NAMES = [
-  'january jan enero janvier januar janeiro',
-  'february feb febrero février februar fevereiro',
-  'march mar marzo mars märz março',
-  'april apr abril avril',
-  'may mayo mai maio',
-  'june jun junio juin juni junho',
-  'july jul julio juillet juli julho',
-  'august aug agosto août',
-  'september sept sep septiembre septembre setembro',
-  'october oct octubre octobre oktober outubro',
-  'november nov noviembre novembre novembro',
-  'december dec diciembre décembre dezember dezembro',
-].map((names) => names.split(' '));
-// The same languages, Sunday first.
-const WEEKDAY_NAMES = [
-  'sunday sun domingo dimanche sonntag',
-  'monday mon lunes lundi montag segunda-feira',
-  'tuesday tues tue martes mardi dienstag terça-feira',
-  'wednesday weds wed miércoles mercredi mittwoch quarta-feira',
-  'thursday thurs thur thu jueves jeudi donnerstag quinta-feira',
-  'friday fri viernes vendredi freitag sexta-feira',
-  'saturday sat sábado samedi samstag',
-].map((names) => names.split(' '));
+import { MONTH_NAMES, WEEKDAY_NAMES } from './calendarNames.js';
+import { DAY_WORDS_SOURCE, parseNumberWords } from './numberWords.js';
+
 // These are ordinary words too, so they count as weekdays only beside a date, time or preposition.
 const AMBIGUOUS_WEEKDAY = String.raw`(?:sun|mon|weds?|sat)\b`;
 
@@ -31,7 +9,7 @@ const DAY = String.raw`(3[01]|[12]\d|0?[1-9])(?:st|nd|rd|th|er)?\b(?![.,:]\d|%)`
 const YEAR = String.raw`((?:19|20)\d\d)\b`;
 const WEEKDAY = `(${WEEKDAY_NAMES.flat().join('|')})`;
 const WEEKDAY_PREFIX = String.raw`\b(?:${WEEKDAY}(?:(?<=\b[a-z]{3,5})\.)?,? (?:the )?)?`;
-const YEAR_SUFFIX = `(?:,? (?:de )?${YEAR})?`;
+const YEAR_SUFFIX = `(?:,? (?:del? )?${YEAR})?`;
 
 const parseMonth = (name) =>
   MONTH_NAMES.findIndex((names) => names.includes(name.toLowerCase())) + 1;
@@ -124,17 +102,33 @@ export const DATE_MATCHERS = [
       buildDayClaim({ weekdayName, month: parseMonth(monthName), day, year }),
   ),
   createMatcher(
-    String.raw`${WEEKDAY_PREFIX}${DAY}\.? (?:of |de )?${MONTH}${YEAR_SUFFIX}`,
+    String.raw`${WEEKDAY_PREFIX}${DAY}\.?[º°]? (?:of |de )?${MONTH}${YEAR_SUFFIX}`,
     parseDayFirstDate,
+  ),
+  createMatcher(
+    `${WEEKDAY_PREFIX}(${DAY_WORDS_SOURCE}) (?:of|de) ${MONTH}${YEAR_SUFFIX}`,
+    ([, weekdayName, dayWords, monthName, year]) =>
+      buildDayClaim({
+        weekdayName,
+        month: parseMonth(monthName),
+        day: parseNumberWords(dayWords),
+        year,
+      }),
   ),
   createMatcher(String.raw`${WEEKDAY_PREFIX}(\d\d?)/(\d\d?)(?:/(\d{4}|\d\d))?\b`, parseNumericDate),
   createMatcher(String.raw`${WEEKDAY_PREFIX}(\d\d?)[.-](\d\d?)[.-]${YEAR}`, parseNumericDate),
-  createMatcher(String.raw`\b${MONTH},? (?:of |de )?${YEAR}`, ([, monthName, year]) =>
+  createMatcher(String.raw`\b${MONTH},? (?:of |del? )?${YEAR}`, ([, monthName, year]) =>
     buildMonthClaim(parseMonth(monthName), year),
   ),
   createMatcher(
-    String.raw`\b(?<=\b(?:in|by|since|until|through|from|last|next|this|early|late|mid)[ -])${MONTH}`,
+    String.raw`\b(?<=\b(?:in|by|of|since|until|through|from|before|after|during|last|next|this|early|late|mid)[ -])${MONTH}`,
     ([, monthName]) => (isVerb(monthName) ? null : buildMonthClaim(parseMonth(monthName))),
+  ),
+  // Spanish months are in lower case, so "de Julio" names a person, and "mar" is the sea.
+  createMatcher(
+    String.raw`\b(?<=\b(?:en|de|desde|hasta|para|próximo|pasado) )${MONTH}`,
+    ([, monthName]) =>
+      /^[a-z]{4}/.test(monthName) ? buildMonthClaim(parseMonth(monthName)) : null,
   ),
   createMatcher(
     String.raw`\b(?!${AMBIGUOUS_WEEKDAY})${WEEKDAY}(?:(?<=[a-z]{5})s)?(?![\wà-ÿ])`,

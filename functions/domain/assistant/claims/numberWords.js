@@ -1,85 +1,96 @@
-// English number words, and Spanish ones below 100. Digits are recognised in every language.
+// English and Spanish number words. Digits are recognised in every language.
 
-const listValues = (words, getValue) =>
-  words.split(' ').map((word, index) => [word, getValue(index)]);
+const splitList = (words) => words.split(' ');
+const joinAlternatives = (words) => `(?:${words.join('|')})(?![\\wà-ÿ])`;
+const listValues = (words, firstValue, step = 1) =>
+  words.map((word, index) => [word, firstValue + step * index]);
 
-const CARDINALS = new Map([
-  ...listValues(
-    'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen',
-    (index) => index,
-  ),
-  ...listValues(
-    'twenty thirty forty fifty sixty seventy eighty ninety',
-    (index) => 20 + 10 * index,
-  ),
+const CARDINALS = splitList(
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen',
+);
+const TENS = splitList('twenty thirty forty fifty sixty seventy eighty ninety');
+const ORDINALS = splitList(
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth',
+);
+const ENGLISH_MULTIPLIERS = {
+  dozen: 12,
+  hundred: 100,
+  thousand: 1e3,
+  million: 1e6,
+  billion: 1e9,
+  trillion: 1e12,
+};
+
+const SPANISH_CARDINALS = splitList(
+  'uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis diecisiete dieciocho diecinueve veinte veintiuno veintidós veintitrés veinticuatro veinticinco veintiséis veintisiete veintiocho veintinueve',
+);
+const SPANISH_TENS = splitList('treinta cuarenta cincuenta sesenta setenta ochenta noventa');
+const SPANISH_HUNDREDS = splitList(
+  'ciento doscientos trescientos cuatrocientos quinientos seiscientos setecientos ochocientos novecientos',
+);
+const FEMININE_HUNDREDS = SPANISH_HUNDREDS.map((word) => word.replace(/os$/, 'as'));
+const SPANISH_SHORT_FORMS = { un: 1, una: 1, veintiún: 21, veintiuna: 21, cien: 100 };
+const SPANISH_MULTIPLIERS = { mil: 1e3, millón: 1e6, millones: 1e6, billón: 1e12, billones: 1e12 };
+
+const WORD_VALUES = new Map([
+  ...listValues(CARDINALS, 0),
+  ...listValues(TENS, 20, 10),
+  ...listValues(ORDINALS, 1),
+  ...listValues(SPANISH_CARDINALS, 1),
+  ...listValues(SPANISH_TENS, 30, 10),
+  ...listValues(SPANISH_HUNDREDS, 100, 100),
+  ...listValues(FEMININE_HUNDREDS, 100, 100),
+  ...Object.entries({ ...SPANISH_SHORT_FORMS, primero: 1, half: 0.5, medio: 0.5 }),
 ]);
 
-const ORDINALS = new Map(
-  listValues(
-    'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth',
-    (index) => index + 1,
-  ),
+export const MULTIPLIERS = new Map(
+  Object.entries({ ...ENGLISH_MULTIPLIERS, ...SPANISH_MULTIPLIERS }),
 );
 
-const SPANISH_CARDINALS = new Map([
-  ...listValues(
-    'uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis diecisiete dieciocho diecinueve veinte veintiuno veintidós veintitrés veinticuatro veinticinco veintiséis veintisiete veintiocho veintinueve',
-    (index) => index + 1,
-  ),
-  ...listValues(
-    'treinta cuarenta cincuenta sesenta setenta ochenta noventa',
-    (index) => 30 + 10 * index,
-  ),
-]);
-// On their own these are also a Spanish pronoun, a Portuguese preposition and an English adverb.
-const AMBIGUOUS_SPANISH_WORDS = ['uno', 'dos', 'once'];
+function buildEnglishSource() {
+  const unit = joinAlternatives([...CARDINALS.slice(1, 10), ...ORDINALS.slice(0, 9)]);
+  const belowHundred = `(?:${joinAlternatives(TENS)}(?:[- ]${unit})?|${joinAlternatives(CARDINALS)})`;
+  const multiplier = joinAlternatives(Object.keys(ENGLISH_MULTIPLIERS));
+  const firstTerm = `(?:(?:half )?a(?= ${multiplier})|${belowHundred}(?: and a half)?)`;
+  return `${firstTerm}(?:[- ]${multiplier}(?: (?:and )?${belowHundred})?)*|${joinAlternatives(ORDINALS)}`;
+}
 
-const WORD_VALUES = new Map([...CARDINALS, ...ORDINALS, ...SPANISH_CARDINALS, ['half', 0.5]]);
+/** Terms may be digits, as in "2 mil 500 millones". A lone "un" is an article. */
+function buildSpanishSource() {
+  const lastWord = joinAlternatives([...SPANISH_CARDINALS, ...Object.keys(SPANISH_SHORT_FORMS)]);
+  const unit = joinAlternatives([...SPANISH_CARDINALS.slice(0, 9), 'un', 'una']);
+  const belowHundred = `(?:${joinAlternatives(SPANISH_TENS)}(?: y ${unit})?|${lastWord})`;
+  const hundreds = joinAlternatives([...SPANISH_HUNDREDS, ...FEMININE_HUNDREDS]);
+  const words = `(?:${hundreds}(?<!por ciento)(?: ${belowHundred})?|${belowHundred})`;
+  const multiplier = joinAlternatives(Object.keys(SPANISH_MULTIPLIERS));
+  const term = `(?:(?!una? (?!${multiplier}))${words}|\\d{3}(?![.,]?\\d))`;
+  const firstTerm = `(?:medio|\\d{1,3}|${term})`;
+  return `(?:${firstTerm} )?${multiplier}(?: ${term})?(?: ${multiplier}(?: ${term})?)*(?: y medio)?|(?!una?\\b)${words}`;
+}
 
-export const MULTIPLIERS = new Map([
-  ['dozen', 12],
-  ['hundred', 100],
-  ['thousand', 1e3],
-  ['million', 1e6],
-  ['billion', 1e9],
-  ['trillion', 1e12],
-]);
+export const NUMBER_WORDS_SOURCE = `(?:${buildEnglishSource()}|${buildSpanishSource()})`;
 
-const joinAlternatives = (words) => `(?:${words.join('|')})\\b`;
-const cardinalWords = [...CARDINALS.keys()];
-const ordinalWords = [...ORDINALS.keys()];
-
-const UNIT = joinAlternatives([...cardinalWords.slice(1, 10), ...ordinalWords.slice(0, 9)]);
-const BELOW_HUNDRED = `(?:${joinAlternatives(cardinalWords.slice(20))}(?:[- ]${UNIT})?|${joinAlternatives(cardinalWords)})`;
-const MULTIPLIER = joinAlternatives([...MULTIPLIERS.keys()]);
-
-const spanishWords = [...SPANISH_CARDINALS.keys()];
-const SPANISH_NUMBER = [
-  `${joinAlternatives(spanishWords.slice(29))} y ${joinAlternatives(spanishWords.slice(0, 9))}`,
-  joinAlternatives(spanishWords.filter((word) => !AMBIGUOUS_SPANISH_WORDS.includes(word))),
-  `${joinAlternatives(AMBIGUOUS_SPANISH_WORDS)}(?= (?:mil|millones|por ciento)\\b)`,
-].join('|');
-
-export const NUMBER_WORDS_SOURCE = `(?:(?:(?:half )?a(?= ${MULTIPLIER})|${BELOW_HUNDRED}(?: and a half)?)(?:[- ]${MULTIPLIER}(?: (?:and )?${BELOW_HUNDRED})?)*|${joinAlternatives(ordinalWords)}|${SPANISH_NUMBER})`;
+/** A day of the month in words: "the Fourth of July", "el cinco de mayo". */
+export const DAY_WORDS_SOURCE = `(?:(?:twenty|thirty)[- ])?${joinAlternatives([
+  ...ORDINALS,
+  ...SPANISH_CARDINALS,
+  'primero',
+  'treinta',
+])}`;
 
 /** Parses a match of NUMBER_WORDS_SOURCE, such as "one thousand four hundred". */
 export function parseNumberWords(text) {
   const words = text
     .toLowerCase()
     .replace(/a half|half a/, 'half')
+    .replace(/^(?=millón y medio)/, 'un ')
+    .replace(/(\S+) y medio$/, 'medio $1')
     .split(/[- ]/);
-  let total = 0;
-  let groupValue = 0;
-  for (const word of words) {
+  return words.reduce((total, word) => {
     const multiplier = MULTIPLIERS.get(word);
-    if (multiplier >= 1000) {
-      total += (groupValue || 1) * multiplier;
-      groupValue = 0;
-    } else if (multiplier) {
-      groupValue = (groupValue || 1) * multiplier;
-    } else {
-      groupValue += WORD_VALUES.get(word) ?? 0;
-    }
-  }
-  return total + groupValue;
+    if (!multiplier) return total + (WORD_VALUES.get(word) ?? (Number(word) || 0));
+    // A multiplier applies to the part of the total that is smaller than itself.
+    const multiplicand = word === 'dozen' ? total : total % multiplier;
+    return total - multiplicand + (multiplicand || 1) * multiplier;
+  }, 0);
 }

@@ -1,21 +1,10 @@
 import { splitWords } from '../splitWords.js';
+import { QUOTATION_PATTERN } from './quotationPattern.js';
 
 // One quoted word is a label or irony, not a quotation.
 const MIN_QUOTATION_WORDS = 2;
 // The key is the opening words, so a quotation keeps its mark while the rest is edited.
 const KEY_WORD_COUNT = 3;
-
-const QUOTATION_PATTERN = new RegExp(
-  [
-    '[“„][^“”„"\\n]{1,2000}[”“"]',
-    '(?<!\\w)"[^"“”\\n]{1,2000}["”]',
-    '«[^«»\\n]{1,2000}»',
-    '「[^「」\\n]{1,2000}」',
-    // Between letters a single quotation mark is an apostrophe.
-    "(?<!\\S)['‘](?=[a-zA-Z])(?:[^'‘’\\n]|['’](?=\\w)){1,2000}['’](?!\\w)",
-  ].join('|'),
-  'g',
-);
 
 /** Reduces `text` to its words, with a space around each. */
 export function normalizeWording(text) {

@@ -1,6 +1,7 @@
 import { findPlaceholders } from '../findPlaceholders.js';
+import { APPROXIMATION_MATCHERS, FRACTION_MATCHERS } from './approximations.js';
 import { DATE_MATCHERS } from './dates.js';
-import { FIGURE_MATCHER, FRACTION_MATCHER, PHONE_MATCHER } from './figures.js';
+import { FIGURE_MATCHER, PHONE_MATCHER } from './figures.js';
 import { LINK_MATCHERS } from './links.js';
 import { TIME_MATCHERS } from './times.js';
 
@@ -8,10 +9,11 @@ import { TIME_MATCHERS } from './times.js';
 const MATCHERS = [
   ...LINK_MATCHERS,
   PHONE_MATCHER,
-  FRACTION_MATCHER,
+  ...FRACTION_MATCHERS,
   ...DATE_MATCHERS,
   ...TIME_MATCHERS,
   FIGURE_MATCHER,
+  ...APPROXIMATION_MATCHERS,
 ];
 
 // Arabic-Indic, Persian, Devanagari, Bengali and full-width digits.
