@@ -1,6 +1,6 @@
 // A client for any server that speaks the OpenAI-compatible chat protocol.
 
-import { APIConnectionTimeoutError, OpenAI } from 'openai';
+import { once } from 'es-toolkit/function';
 import { AppError } from '../domain/errors.js';
 import { SECOND_MS } from '../domain/time.js';
 
@@ -25,18 +25,20 @@ function parseCompletion(completion) {
 
 /** `generateText({ messages })` resolves to non-empty text or throws a `model_*` AppError. */
 export function createLanguageModel({ baseUrl, modelName, apiKey, timeoutMs = MODEL_TIMEOUT_MS }) {
-  // An empty baseURL makes the client fall back to OpenAI's host, and a missing key throws.
-  const client = baseUrl
-    ? new OpenAI({ baseURL: baseUrl, apiKey: apiKey || 'none', maxRetries: 0 })
-    : null;
+  const loadClient = once(async () => {
+    const { OpenAI } = await import('openai');
+    // The constructor throws without a key, which a local server does not need.
+    return new OpenAI({ baseURL: baseUrl, apiKey: apiKey || 'none', maxRetries: 0 });
+  });
 
   async function requestCompletion(messages) {
+    const client = await loadClient();
     // The client's own timeout ends at the response headers; a signal also covers the body.
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       return await client.chat.completions.create({ model: modelName, messages }, { signal });
     } catch (error) {
-      if (signal.aborted || error instanceof APIConnectionTimeoutError) {
+      if (signal.aborted || error instanceof client.constructor.APIConnectionTimeoutError) {
         throw new AppError('model_timeout', `No completion within ${timeoutMs} ms`);
       }
       // error.message can quote the API key, and this message reaches the client.
@@ -47,7 +49,8 @@ export function createLanguageModel({ baseUrl, modelName, apiKey, timeoutMs = MO
 
   return {
     async generateText({ messages }) {
-      if (client === null) throw new AppError('model_unconfigured', 'MODEL_BASE_URL is not set');
+      // An empty baseURL would make the client fall back to OpenAI's host.
+      if (!baseUrl) throw new AppError('model_unconfigured', 'MODEL_BASE_URL is not set');
       return parseCompletion(await requestCompletion(messages));
     },
   };

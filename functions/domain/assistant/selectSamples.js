@@ -1,7 +1,7 @@
 import { partition, sortBy } from 'es-toolkit/array';
 import { truncateText } from '../text.js';
 
-export const MAX_PROMPT_SAMPLES = 3;
+const MAX_PROMPT_SAMPLES = 3;
 export const MAX_PROMPT_SAMPLE_CHARACTERS = 6000;
 
 const SENTENCES_PATTERN = /^[\s\S]*(?:[.!?…؟।]["”’)]?(?=\s)|[。！？](?=[\s\S])|\S(?=\n))/;
@@ -19,14 +19,16 @@ export function truncateAtSentence(text, maxLength) {
   );
 }
 
-/**
- * Returns the texts of the most recent `samples` (ordered newest first), those of `sampleKind`
- * first. Each gets an equal share of the budget, plus what shorter ones leave unused.
- */
-export function selectSamples(samples, sampleKind) {
-  const selectedSamples = partition(samples, ({ kind }) => kind === sampleKind)
+/** Returns the most recent of `samples` (ordered newest first), those of `sampleKind` first. */
+export function listPromptSamples(samples, sampleKind) {
+  return partition(samples, ({ kind }) => kind === sampleKind)
     .flat()
     .slice(0, MAX_PROMPT_SAMPLES);
+}
+
+/** Returns the prompt's sample texts. Each gets an equal share, plus what shorter ones leave. */
+export function selectSamples(samples, sampleKind) {
+  const selectedSamples = listPromptSamples(samples, sampleKind);
   const excerpts = new Map();
   let remainingLength = MAX_PROMPT_SAMPLE_CHARACTERS;
   for (const sample of sortBy(selectedSamples, [({ text }) => text.length])) {

@@ -27,7 +27,7 @@ export function adaptDraft(context, { input: brief, profile }) {
     usageType: 'adapt',
     maxCreditCost: brief.channels.length,
     async generate() {
-      const author = await loadAuthor(context, profile, brief.event_id);
+      const author = await loadAuthor(context, profile, brief);
       const sections = buildPromptSections(author, brief);
       const outcomes = await Promise.all(
         brief.channels.map((channel) =>

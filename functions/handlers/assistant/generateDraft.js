@@ -20,7 +20,7 @@ export function generateDraft(context, { input: brief, profile }) {
     usageType: 'draft',
     maxCreditCost: 1,
     async generate() {
-      const author = await loadAuthor(context, profile, brief.event_id);
+      const author = await loadAuthor(context, profile, brief, { isScoring: true });
       const { voice } = author;
       const sections = buildPromptSections(author, brief);
       const { angles, sampleKind } = TEXT_KINDS[brief.kind];

@@ -1,10 +1,12 @@
 import { HOUR_MS } from '../../domain/time.js';
 import { defineCallable } from '../../server/callable.js';
-import { adaptDraft } from './adaptDraft.js';
-import { generateDraft } from './generateDraft.js';
+import { createLazyHandler } from '../../server/createLazyHandler.js';
 import { adaptSchema, draftSchema, reportSchema, rewriteSchema } from './inputSchemas.js';
 import { OUTPUT_REPORTS, reportOutput } from './reportOutput.js';
-import { rewriteText } from './rewriteText.js';
+
+const generateDraft = createLazyHandler(() => import('./generateDraft.js'), 'generateDraft');
+const rewriteText = createLazyHandler(() => import('./rewriteText.js'), 'rewriteText');
+const adaptDraft = createLazyHandler(() => import('./adaptDraft.js'), 'adaptDraft');
 
 // Longer than MODEL_TIMEOUT_MS, so a slow model is reported instead of the function being killed.
 export const MODEL_CALLABLE_TIMEOUT_SECONDS = 115;

@@ -74,6 +74,7 @@ export const rewriteSchema = briefSchema
 export const adaptSchema = briefSchema.extend({
   text: bodySchema,
   channels: z.array(z.enum(CHANNELS)).min(1).max(CHANNELS.length).transform(uniq),
+  footer_length: z.int().min(0).max(MAX_BODY_LENGTH).default(0),
 });
 
 export const reportSchema = z.object({

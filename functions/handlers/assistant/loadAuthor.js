@@ -1,3 +1,4 @@
+import { TEXT_KINDS } from '../../domain/assistant/textKinds.js';
 import { EVENTS } from '../../domain/calendar/collections.js';
 import { AppError } from '../../domain/errors.js';
 import { PUBLIC_PAGE } from '../../domain/page/collections.js';
@@ -15,13 +16,13 @@ export function requireConsent(profile) {
 }
 
 /** Loads what a prompt says about the user. Throws unless they have allowed the assistant. */
-export async function loadAuthor(context, profile, eventId = null) {
+export async function loadAuthor(context, profile, brief, { isScoring = false } = {}) {
   requireConsent(profile);
   const { firestore, clock } = context;
   const [voice, page, event, plans] = await Promise.all([
-    loadVoice(context, profile),
+    loadVoice(context, profile, { sampleKind: TEXT_KINDS[brief.kind].sampleKind, isScoring }),
     readRecord(firestore, profile.id, PUBLIC_PAGE, SINGLETON_ID),
-    eventId && readRecord(firestore, profile.id, EVENTS, eventId),
+    brief.event_id && readRecord(firestore, profile.id, EVENTS, brief.event_id),
     queryRecords(PLANS, getCollectionReference(firestore, profile.id, PLANS)),
   ]);
   const today = getCalendarDate(clock.now(), profile.time_zone);

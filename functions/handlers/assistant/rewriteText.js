@@ -13,7 +13,7 @@ export function rewriteText(context, { input: brief, profile }) {
     usageType: 'rewrite',
     maxCreditCost: 1,
     async generate() {
-      const author = await loadAuthor(context, profile, brief.event_id);
+      const author = await loadAuthor(context, profile, brief);
       const messages = buildMessages(
         buildPromptSections(author, brief),
         describeRewriteTask(brief),

@@ -110,9 +110,8 @@ test('an avoided word that code cannot repair is flagged', async () => {
   model.respond = () => ({ content: 'Buses bring synergy.' });
   const { text } = await callAssistant('draft', IDEA, account);
 
-  const violations = findRuleViolations(text, await loadVoice(server.context, account.profile), {
-    kind: 'post',
-  });
+  const voice = await loadVoice(server.context, account.profile, { sampleKind: 'post' });
+  const violations = findRuleViolations(text, voice, { kind: 'post' });
   assert.deepEqual(
     violations.map(({ start, end }) => text.slice(start, end)),
     ['synergy'],

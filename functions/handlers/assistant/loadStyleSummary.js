@@ -1,0 +1,30 @@
+// Traits come from all samples. Their summary is stored, so only the first request after a sample
+// changes reads them all. The collection is undeclared, which denies every client.
+
+import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
+import { MAX_SAMPLE_COUNT, STYLE_SAMPLES } from '../../domain/voice/collections.js';
+import { STYLE_SUMMARY_VERSION, summarizeSamples } from '../../domain/voice/summarizeSamples.js';
+import { getCollectionReference, getProfileReference, queryRecords } from '../../server/records.js';
+
+/** Resolves to the result of summarizeSamples for the current samples of `profileId`. */
+export async function loadStyleSummary(firestore, profileId) {
+  const samplesReference = getCollectionReference(firestore, profileId, STYLE_SAMPLES);
+  const summaryReference = getProfileReference(firestore, profileId)
+    .collection('style_summaries')
+    .doc(SINGLETON_ID);
+  // Every write sets synced_at, a deletion's tombstone included.
+  const [lastWrites, storedSummary] = await Promise.all([
+    samplesReference.orderBy('synced_at', 'desc').limit(1).select().get(),
+    summaryReference.get(),
+  ]);
+  if (lastWrites.empty) return summarizeSamples([]);
+
+  const cacheKey = `${STYLE_SUMMARY_VERSION}/${lastWrites.docs[0].updateTime.valueOf()}`;
+  if (storedSummary.get('cache_key') === cacheKey) return storedSummary.get('summary');
+
+  // Tombstones have no created_at, so the ordering excludes them.
+  const samplesQuery = samplesReference.orderBy('created_at', 'desc').limit(MAX_SAMPLE_COUNT);
+  const summary = summarizeSamples(await queryRecords(STYLE_SAMPLES, samplesQuery));
+  await summaryReference.set({ cache_key: cacheKey, summary });
+  return summary;
+}
