@@ -36,3 +36,15 @@ test('does not replace the user’s own text without asking', async () => {
   await screen.findByText('From the assistant');
   expect(screen.getByLabelText('Bio')).toHaveDisplayValue('My own bio');
 });
+
+test('"Draft for me" is disabled offline, with the reason', async () => {
+  const { network } = await renderLocalApp({
+    records: [{ collection: PUBLIC_PAGE, records: [{ id: SINGLETON_ID, headline: 'Hello' }] }],
+  });
+  await openTab('Page');
+  await pressControl(/^Photo and bio/);
+  await screen.findByRole('button', { name: 'Draft for me' });
+  network.emit(false);
+  await screen.findByText(/The assistant needs a connection/);
+  expect(screen.getByRole('button', { name: 'Draft for me' })).toBeDisabled();
+});

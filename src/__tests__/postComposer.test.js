@@ -23,7 +23,32 @@ async function draftPost(functions, options) {
   return services;
 }
 
+describe('idea step', () => {
+  test('a draft moved to official work is drafted as official', async () => {
+    const draft = ({ scope }) => buildDraftResult(`Scope: ${scope}`);
+    await openDraft({ scope: 'campaign' }, { profile: { role: 'both' }, functions: { draft } });
+    await pressControl('Official', 'tab');
+    await screen.findByRole('checkbox', { name: 'Explain a vote' });
+    await pressControl('Draft · 1 credit');
+    await expectField('Post text', 'Scope: official');
+  });
+
+  test('looking back at the idea keeps the draft under its furthest step', async () => {
+    await openDraft(WRITTEN_POST);
+    await pressControl('Idea', 'tab');
+    await screen.findByLabelText('Your idea');
+    await pressControl('Back');
+    expect(await screen.findByText('Posts · Text')).toBeOnTheScreen();
+  });
+});
+
 describe('text step', () => {
+  test('a model text without samples leads to adding some', async () => {
+    await draftPost(stubDraft('Version A'));
+    await pressControl('Add samples');
+    expect(await screen.findByLabelText('Something you wrote')).toBeOnTheScreen();
+  });
+
   test('steps to the next version', async () => {
     await draftPost(stubDraft('Version A', 'Version B', 'Version C'));
     await pressControl('Next version');
@@ -205,6 +230,13 @@ describe('adapt step', () => {
     await pressControl('Replace');
     await expectField('SMS text', "We're in.");
   });
+
+  test('removes the accents that make a Spanish SMS UCS-2', async () => {
+    await openDraft({ step: 'adapt', body: 'Reunión mañana.' });
+    await pressControl('SMS', 'checkbox');
+    await pressControl('Remove accents');
+    await expectField('SMS text', 'Reunion mañana.');
+  });
 });
 
 describe('publish step', () => {
@@ -230,6 +262,11 @@ describe('publish step', () => {
     await pressControl('Copy Your text');
     await screen.findByText('Copied');
     expect(log.copiedTexts[0]).toMatch(/^We can win\.\n\nPaid for by Dana Reyes/);
+  });
+
+  test('the AI disclosure follows the writing language', async () => {
+    await openDraft({ ...WRITTEN_POST, step: 'publish' }, { profile: { language: 'es' } });
+    expect(await screen.findByText(/^Redactado con ayuda/)).toBeOnTheScreen();
   });
 
   test('opens X with the variant prefilled', async () => {

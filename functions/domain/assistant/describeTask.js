@@ -1,5 +1,6 @@
 // The user message of each request, as lines. Falsy lines are left out of the prompt.
 
+import { getTargetLength } from '../channels/getTargetLength.js';
 import { MAX_INSTAGRAM_HASHTAGS } from '../channels/measureChannelText.js';
 import { DEFAULT_DETAILS, getTargetWordCount } from '../drafts/longForm.js';
 import { getPurpose } from '../roles/purposes.js';
@@ -8,11 +9,11 @@ import { TEXT_KINDS } from './textKinds.js';
 import { wrapData } from './wrapData.js';
 
 const CHANNEL_INSTRUCTIONS = {
-  x: 'X: at most 260 characters, where a link counts as 23. Lead with the point.',
-  facebook: 'Facebook: at most 5,000 characters. Conversational, in short paragraphs.',
-  instagram: `Instagram: at most 2,200 characters and ${MAX_INSTAGRAM_HASHTAGS} hashtags. The first line must stand alone.`,
-  linkedin: 'LinkedIn: at most 3,000 characters. Professional, with the context spelled out.',
-  sms: 'SMS: at most 300 characters. Name the sender first. No emoji, hashtags or curly quotes.',
+  x: 'X: Lead with the point. A link counts as 23 characters.',
+  facebook: 'Facebook: Conversational, in short paragraphs.',
+  instagram: `Instagram: The first line must stand alone. Use at most ${MAX_INSTAGRAM_HASHTAGS} hashtags.`,
+  linkedin: 'LinkedIn: Professional, with the context spelled out.',
+  sms: 'SMS: Name the sender first. No emoji, hashtags or curly quotes.',
 };
 
 export const STANCE_INSTRUCTIONS = {
@@ -77,6 +78,7 @@ export function describeRewriteTask(brief) {
 export function describeAdaptTask(brief, channel) {
   return [
     `Adapt the text element for ${CHANNEL_INSTRUCTIONS[channel]}`,
+    describeMaxLength({ max_length: getTargetLength(channel, brief.text, brief.footer_length) }),
     'Keep its language and its [placeholders], and add no fact.',
     wrapData('text', brief.text),
   ];

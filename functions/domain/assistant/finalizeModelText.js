@@ -1,4 +1,4 @@
-import { straightenPunctuation } from '../channels/straightenPunctuation.js';
+import { replaceNonGsmPunctuation } from '../channels/gsmText.js';
 import { AppError } from '../errors.js';
 import { isBlank } from '../text.js';
 import { enforceRules } from '../voice/enforceRules.js';
@@ -22,7 +22,7 @@ export function finalizeModelText(modelText, { voice, brief, isSms = brief.kind 
   const { text: repairedText } = enforceRules(stripMarkup(modelText), voice, {
     kind: getRuleKind(brief),
   });
-  const text = isSms ? straightenPunctuation(repairedText) : repairedText;
+  const text = isSms ? replaceNonGsmPunctuation(repairedText) : repairedText;
   const maxLength = brief.max_length ?? MAX_BODY_LENGTH;
   if (isBlank(text)) throw new AppError('model_empty', 'The completion holds only markup');
   if (text.length > maxLength) {

@@ -1,3 +1,5 @@
+import { SMS_TARGET_LENGTHS } from '../channels/getTargetLength.js';
+
 const MESSAGE_ANGLES = [
   'Lead with the main point.',
   'Lead with the people whom this affects.',
@@ -68,8 +70,7 @@ export const TEXT_KINDS = {
   },
   sms: {
     sampleKind: 'post',
-    description:
-      'a text message of at most 260 characters that names the author, without emoji, hashtags or an opt-out line',
+    description: `a text message of at most ${SMS_TARGET_LENGTHS['GSM-7']} characters (${SMS_TARGET_LENGTHS['UCS-2']} if it has accented or non-Latin letters) that names the author, without emoji, hashtags or an opt-out line`,
     angles: MESSAGE_ANGLES,
   },
 };

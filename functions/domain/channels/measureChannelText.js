@@ -10,7 +10,7 @@ const SMS_ENCODINGS = {
   'UCS-2': { unitBits: 16, concatenatedSegmentUnits: 67 },
 };
 
-export const CHANNEL_LIMITS = {
+const CHANNEL_LIMITS = {
   x: 280,
   facebook: 5000,
   instagram: 2200,

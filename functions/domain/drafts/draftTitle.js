@@ -1,3 +1,4 @@
+import { truncateAtSentence } from '../assistant/selectSamples.js';
 import { isBlank, truncateText } from '../text.js';
 
 export const MAX_TITLE_LENGTH = 120;
@@ -11,10 +12,10 @@ export function getDraftTitle(draft) {
   const source = [title, details.headline, details.occasion, idea, body, source_text].find(
     (text) => !isBlank(text),
   );
-  return truncateText(source?.match(/\S.*/)[0] ?? '', MAX_TITLE_LENGTH).trimEnd();
+  return truncateAtSentence(source?.match(/\S.*/)[0] ?? '', MAX_TITLE_LENGTH).trimEnd();
 }
 
-export function appendCopySuffix(title) {
+function appendCopySuffix(title) {
   const prefix =
     title.length > MAX_COPY_PREFIX_LENGTH
       ? `${truncateText(title, MAX_COPY_PREFIX_LENGTH).trimEnd()}…`

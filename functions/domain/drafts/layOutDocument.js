@@ -1,11 +1,13 @@
 import { normalizeWording } from '../assistant/claims/quotations.js';
 import { isBlank } from '../text.js';
 import { getFooter } from './footer.js';
+import { getPublishedWording } from './publishedWording.js';
 
 // A first line that stands alone and has no final period.
 const HEADLINE_PATTERN = /^(.{1,199}[^.\s]) *\n\s*([\s\S]+)$/;
 
-function layOutPressRelease({ body, details }, authorName, labels) {
+function layOutPressRelease({ body, details }, profile) {
+  const wording = getPublishedWording(profile);
   const headlineMatch = isBlank(details.headline) && body.trim().match(HEADLINE_PATTERN);
   const [headline, text] = headlineMatch ? headlineMatch.slice(1) : [details.headline, body.trim()];
   const layOutSection = (heading, sectionText) =>
@@ -16,18 +18,18 @@ function layOutPressRelease({ body, details }, authorName, labels) {
           { type: 'body', text: sectionText },
         ];
   return [
-    { type: 'overline', text: labels.releaseLine },
+    { type: 'overline', text: wording.releaseLine },
     { type: 'title', text: headline },
     { type: 'body', text: isBlank(details.dateline) ? text : `${details.dateline} — ${text}` },
-    ...layOutSection(labels.about(authorName), details.boilerplate),
-    ...layOutSection(labels.contact, details.press_contact),
+    ...layOutSection(wording.about(profile.display_name), details.boilerplate),
+    ...layOutSection(wording.pressContact, details.press_contact),
     { type: 'note', text: '###' },
   ];
 }
 
-function layOutSpeech({ body, details }, authorName) {
+function layOutSpeech({ body, details }, profile) {
   return [
-    { type: 'overline', text: authorName },
+    { type: 'overline', text: profile.display_name },
     { type: 'title', text: details.occasion },
     { type: 'body', text: body },
   ];
@@ -41,13 +43,10 @@ const LAYOUTS = {
 
 /**
  * Returns a long-form draft as `[{ type, text }]` blocks, from which the preview, the copied text
- * and the printed page are all made. `labels` are a press release's fixed words.
+ * and the printed page are all made.
  */
-export function layOutDocument(draft, authorName, labels) {
-  return [
-    ...LAYOUTS[draft.kind](draft, authorName, labels),
-    { type: 'note', text: getFooter(draft) },
-  ]
+export function layOutDocument(draft, profile) {
+  return [...LAYOUTS[draft.kind](draft, profile), { type: 'note', text: getFooter(draft) }]
     .filter(({ text }) => !isBlank(text))
     .map(({ type, text }) => ({ type, text: text.trim() }));
 }

@@ -7,7 +7,7 @@ import { buildStyleProfile } from './styleProfile.js';
 import { measureText } from './traits/measureText.js';
 
 /** A kind with fewer samples than this uses the profile of all samples. */
-export const MIN_SAMPLES_BY_KIND = { post: 5, long: 3 };
+const MIN_SAMPLES_BY_KIND = { post: 5, long: 3 };
 
 /** Records are immutable, so each is measured once however often the profiles are rebuilt. */
 export const measureSample = memoize((sample) => measureText(sample.text), {

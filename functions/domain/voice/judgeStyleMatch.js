@@ -6,7 +6,7 @@ import { testTrait } from './traits/findTraits.js';
 import { HABITS } from './traits/habits.js';
 import { measureText } from './traits/measureText.js';
 
-export const MIN_JUDGED_WORD_COUNT = 15;
+const MIN_JUDGED_WORD_COUNT = 15;
 export const MIN_JUDGING_SAMPLE_COUNT = 3;
 const MAX_REASON_COUNT = 3;
 // The lack of a trait is a reason only when most samples have it.

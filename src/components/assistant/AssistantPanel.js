@@ -60,6 +60,7 @@ export default function AssistantPanel({ assistant, marks, canCheckTypedClaims =
         text={document.body}
         kind={brief.kind}
         sampleKind={TEXT_KINDS[brief.kind].sampleKind}
+        isModelText={document.model_body !== null}
         onChangeText={assistant.setBody}
       />
       <RewriteBar

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { canDraft } from '../../../functions/domain/assistant/canDraft.js';
 import { MAX_IDEA_LENGTH } from '../../../functions/domain/assistant/documentFields.js';
+import { isBlank } from '../../../functions/domain/text.js';
 import Button from '../../design/Button.js';
 import TextField from '../../design/TextField.js';
+import { useActionGuard } from '../../hooks/useActionGuard.js';
 import { strings } from '../../i18n/strings.js';
-import GuardedButton from '../common/GuardedButton.js';
+import DisabledReason from '../common/DisabledReason.js';
 import PaidActionSheet from './PaidActionSheet.js';
 
 const text = strings.assistant;
@@ -15,27 +17,21 @@ export default function DraftFieldButton({ assistant, hasBrief }) {
   const { document, brief, paidRequest, requestDraft, setAnswers } = assistant;
   const questions = brief.kind === 'bio' ? text.note.bioQuestions : text.note.questions;
   const answers = questions.map((question, index) => document.answers[index] ?? '');
-  const buttonProps = { variant: 'secondary', isCompact: true, isLoading: paidRequest.isRunning };
+  const { blockReason, guardAction } = useActionGuard({ kind: 'ai', creditCost: 1 });
 
-  if (hasBrief) {
-    return (
-      <GuardedButton
-        {...buttonProps}
-        kind="ai"
-        creditCost={1}
-        label={text.draft}
-        onPress={requestDraft}
-      />
-    );
-  }
   return (
     <>
       <Button
-        {...buttonProps}
+        isCompact
+        variant="secondary"
         icon="sparkles"
-        label={text.draftForMe}
-        onPress={() => setIsOpen(true)}
+        label={hasBrief ? strings.common.withCredits(text.draft, 1) : text.draftForMe}
+        isLoading={paidRequest.isRunning}
+        isDisabled={blockReason !== null}
+        onPress={() => (hasBrief ? guardAction(requestDraft) : setIsOpen(true))}
       />
+      {/* Once there is text, RewriteBar shows the same reason. */}
+      <DisabledReason reason={isBlank(document.body) && blockReason} />
       {isOpen && assistant.isReady && (
         <PaidActionSheet
           title={text.draftForMe}

@@ -26,12 +26,18 @@ export default function AdaptStep({ draft, updateDraft, selectStep, screenProps 
   function requestAdaptation(sourceText, sourceHash, replaceableTexts) {
     paidRequest.startRequest({
       functionName: 'adapt',
-      input: { text: sourceText, channels: Object.keys(replaceableTexts), scope, tone },
+      input: {
+        text: sourceText,
+        channels: Object.keys(replaceableTexts),
+        footer_length: getFooter(draft).length,
+        scope,
+        tone,
+      },
       context: { draft_id: draft.id, body_hash: sourceHash, texts: replaceableTexts },
     });
   }
 
-  function tailorVariants() {
+  function adaptAllVariants() {
     const entries = variants.map((variant) => [
       variant.channel,
       variant.is_edited ? null : variant.text,
@@ -64,7 +70,7 @@ export default function AdaptStep({ draft, updateDraft, selectStep, screenProps 
           label={text.tailor(variants.length)}
           creditCost={variants.length}
           isLoading={paidRequest.isRunning}
-          onPress={tailorVariants}
+          onPress={adaptAllVariants}
         />
       )}
       <AdaptOutcome paidRequest={paidRequest} editor={editor} />

@@ -1,3 +1,4 @@
+import { getPublishedWording } from '../../../functions/domain/drafts/publishedWording.js';
 import { findVariant } from '../../../functions/domain/drafts/variants.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
 import { getDisclaimer } from '../../../functions/domain/page/disclaimer.js';
@@ -33,7 +34,11 @@ export default function FooterOptions({ draft, updateDraft }) {
           text.disclaimer,
           getDisclaimer({ profile, page, scope: draft.scope }),
         )}
-        {renderOption('ai_disclosure', text.aiDisclosure, text.aiDisclosureLine)}
+        {renderOption(
+          'ai_disclosure',
+          text.aiDisclosure,
+          getPublishedWording(profile).aiDisclosure,
+        )}
       </ListGroup>
       {findVariant(draft, 'sms') && (
         <AppText variant="caption" color="textSecondary">

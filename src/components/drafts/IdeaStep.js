@@ -12,6 +12,7 @@ import { strings } from '../../i18n/strings.js';
 import SuggestedTopics from '../news/SuggestedTopics.js';
 import ToneOverride from '../voice/ToneOverride.js';
 import BriefActions from './BriefActions.js';
+import DraftScopeControl from './DraftScopeControl.js';
 import DraftSources from './DraftSources.js';
 import PurposePicker from './PurposePicker.js';
 
@@ -43,6 +44,7 @@ export default function IdeaStep({ screenProps, ...stepProps }) {
   const footer = <BriefActions {...stepProps} onInvalid={() => setIsSubmitted(true)} />;
   return (
     <Screen {...screenProps} footer={footer} scrollKey={topicId}>
+      <DraftScopeControl draft={draft} updateDraft={updateDraft} />
       <AppText variant="title">{text.title}</AppText>
       <TextField
         multiline

@@ -19,11 +19,9 @@ export default function ReuseActions({ draft }) {
   const { startDesign } = useDesignNavigation();
   const { startCampaign } = useCampaignNavigation();
   const { kind, body, scope } = draft;
-  const authorName = useProfile().display_name;
+  const profile = useProfile();
   const emailBody =
-    kind === 'press_release'
-      ? renderPlainText(layOutDocument(draft, authorName, strings.drafts.longForm.release))
-      : body;
+    kind === 'press_release' ? renderPlainText(layOutDocument(draft, profile)) : body;
   const smsVariant = findVariant(draft, 'sms');
   return (
     <>

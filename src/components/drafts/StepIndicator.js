@@ -48,6 +48,13 @@ export default function StepIndicator({ labels, currentStep, hasText, onSelect }
 
 const styles = StyleSheet.create({
   steps: { gap: 6 },
-  step: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center', gap: SPACING.sm },
+  // The steps are equally wide until large text makes a label outgrow minWidth.
+  step: {
+    flexGrow: 1,
+    minWidth: 56,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
   bar: { height: 4, borderRadius: 2 },
 });

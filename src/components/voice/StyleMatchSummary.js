@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../design/AppText.js';
 import Card from '../../design/Card.js';
 import Column from '../../design/Column.js';
 import Icon from '../../design/Icon.js';
+import IconButton from '../../design/IconButton.js';
 import Row from '../../design/Row.js';
 import { RADII, SIZES, SPACING, TONES } from '../../design/tokens.js';
 import { useColors } from '../../design/useColors.js';
@@ -56,6 +58,7 @@ function Reason({ reason }) {
 
 /** Shows the result of judgeStyleMatch. */
 function StyleMatchSummary({ match }) {
+  const navigation = useNavigation();
   return (
     <Card>
       <Row gap="md">
@@ -68,6 +71,12 @@ function StyleMatchSummary({ match }) {
             {text.basis(match.sampleCount)}
           </AppText>
         </Column>
+        <IconButton
+          icon="options-outline"
+          color="textSecondary"
+          label={text.openVoice}
+          onPress={() => navigation.navigate('MyVoice')}
+        />
       </Row>
       {match.reasons.map((reason) => (
         <Reason key={reason.id} reason={reason} />

@@ -56,6 +56,10 @@ export const voice = {
     levels: { high: 'Sounds like you', medium: 'Partly like you', low: 'Not like you yet' },
     basis: (count) => `Compared with ${formatNumber(count)} of your texts`,
     fix: 'Fix',
+    needsSamples: (count) =>
+      `Add ${formatNumber(count)} of your own texts and drafts will sound like you.`,
+    addSamples: 'Add samples',
+    openVoice: 'Open My voice',
   },
   reset: {
     action: 'Reset my voice',

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
 import CollectionBoundary from '../../components/common/CollectionBoundary.js';
 import Composer from '../../components/drafts/Composer.js';
@@ -20,7 +21,7 @@ function LongFormComposer({ draftId, kind }) {
       draft={{ ...draft, details }}
       updateDraft={updateDraft}
       // Storing the defaults keeps a dateline from moving with the calendar.
-      selectStep={(step) => updateDraft({ step, details })}
+      onSelectStep={() => !isEqual(draft.details, details) && updateDraft({ details })}
     />
   );
 }

@@ -15,11 +15,6 @@ export default function PostComposerScreen({ route }) {
   const [draft, updateDraft] = useDraftEditor(route.params.draftId);
   const { addUsualVariants } = useVariantEditor(draft, updateDraft);
 
-  function selectStep(step) {
-    if (step === 'adapt') addUsualVariants();
-    updateDraft({ step });
-  }
-
   return (
     <CollectionBoundary collections={[DRAFTS]} screenTitle={strings.drafts.kinds.post}>
       <Composer
@@ -28,7 +23,7 @@ export default function PostComposerScreen({ route }) {
         stepLabels={strings.drafts.steps}
         draft={draft}
         updateDraft={updateDraft}
-        selectStep={selectStep}
+        onSelectStep={(step) => step === 'adapt' && addUsualVariants()}
       />
     </CollectionBoundary>
   );

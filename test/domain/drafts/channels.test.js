@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findOverflowStart } from '../../../functions/domain/channels/findOverflowStart.js';
+import { getTargetLength } from '../../../functions/domain/channels/getTargetLength.js';
+import {
+  removeNonGsmAccents,
+  replaceNonGsmPunctuation,
+} from '../../../functions/domain/channels/gsmText.js';
 import { measureChannelText } from '../../../functions/domain/channels/measureChannelText.js';
-import { straightenPunctuation } from '../../../functions/domain/channels/straightenPunctuation.js';
 
 for (const [channel, limit] of Object.entries({
   x: 280,
@@ -56,9 +60,9 @@ test('measures an SMS as long as a whole speech', () => {
   assert.deepEqual([length, segmentCount], [50_000, 327]);
 });
 
-test('straightenPunctuation returns typographic text to GSM-7', () => {
+test('replaceNonGsmPunctuation returns typographic text to GSM-7', () => {
   assert.equal(
-    measureChannelText('sms', straightenPunctuation('“We’re in” — wait…')).encoding,
+    measureChannelText('sms', replaceNonGsmPunctuation('“We’re in” — wait…')).encoding,
     'GSM-7',
   );
 });
@@ -73,4 +77,25 @@ test('findOverflowStart returns the first word that does not fit', () => {
 
 test('findOverflowStart leaves room for the footer', () => {
   assert.equal(findOverflowStart('x', 'word '.repeat(60), 'Paid for.'), 270);
+});
+
+test('removeNonGsmAccents keeps the letters that GSM-7 has', () => {
+  assert.equal(
+    removeNonGsmAccents('¡Reunión mañana, José! ¿Vendrás?'),
+    '¡Reunion mañana, José! ¿Vendras?',
+  );
+});
+
+for (const [language, text, letter] of [
+  ['English', '“We’re in” 🎉', 'a'],
+  ['Spanish', 'Reunión', 'ó'],
+]) {
+  test(`an SMS of the target length fits three segments in ${language}`, () => {
+    const sms = letter.repeat(getTargetLength('sms', text));
+    assert.equal(measureChannelText('sms', sms).isOverLimit, false);
+  });
+}
+
+test('the target length leaves room for the footer', () => {
+  assert.equal(getTargetLength('x', 'We won.', 60), 200);
 });

@@ -29,3 +29,8 @@ test('a press release is titled by its headline', () => {
     'Bus saved',
   );
 });
+
+test('a long idea is cut at a sentence for the title', () => {
+  const idea = `Keep the night bus. ${'Nurses need it and '.repeat(9)}so do we.`;
+  assert.equal(getDraftTitle(buildDraft({ idea })), 'Keep the night bus.');
+});

@@ -6,19 +6,19 @@ import {
   layOutDocument,
   renderPlainText,
 } from '../../../functions/domain/drafts/layOutDocument.js';
+import { buildDateline } from '../../../functions/domain/drafts/publishedWording.js';
+import { buildReleaseDefaults } from '../../../functions/domain/drafts/releaseDefaults.js';
 import {
   buildPdfFileName,
   renderPrintPage,
 } from '../../../functions/domain/drafts/renderPrintPage.js';
 import { countSpokenWords } from '../../../functions/domain/drafts/speakingTime.js';
-import { longForm } from '../../../src/i18n/en/drafts/longForm.js';
+import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
 
-const layOutRelease = (body, details = {}) =>
-  layOutDocument(
-    { ...DRAFTS.defaults, kind: 'press_release', body, details },
-    'Dana',
-    longForm.release,
-  );
+const PROFILE = { display_name: 'Dana', region: 'Riverton', role: 'both', country: 'US' };
+
+const layOutRelease = (body, details = {}, profile = PROFILE) =>
+  layOutDocument({ ...DRAFTS.defaults, kind: 'press_release', body, details }, profile);
 
 test('a press release has its parts in the conventional order', () => {
   const details = {
@@ -37,6 +37,33 @@ test('a press release has its parts in the conventional order', () => {
     '555-0142',
     '###',
   ]);
+});
+
+test('a press release’s fixed words follow the writing language', () => {
+  const details = { boilerplate: 'Enfermera.', press_contact: '555-0142' };
+  const blocks = layOutRelease('Sigue.', details, { ...PROFILE, language: 'es' });
+  assert.deepEqual(
+    blocks.filter(({ type }) => type !== 'body').map(({ text }) => text),
+    ['PARA PUBLICACIÓN INMEDIATA', 'Acerca de Dana', 'Contacto de prensa', '###'],
+  );
+});
+
+for (const [profileValues, expected] of [
+  [{ language: 'en' }, 'Riverton, May 4, 2027'],
+  [{ language: 'en', country: 'GB' }, 'Riverton, 4 May 2027'],
+  [{ language: 'es' }, 'Riverton, 4 de mayo de 2027'],
+]) {
+  test(`the dateline for ${JSON.stringify(profileValues)} is "${expected}"`, () => {
+    assert.equal(buildDateline({ ...PROFILE, ...profileValues }, '2027-05-04'), expected);
+  });
+}
+
+test('a campaign page fills only a campaign release', () => {
+  const page = { ...PUBLIC_PAGE.defaults, scope: 'campaign', bio: 'Vote for me.' };
+  const getBoilerplate = (scope) =>
+    buildReleaseDefaults({ profile: PROFILE, page, scope, lastRelease: null, today: '2027-05-04' })
+      .boilerplate;
+  assert.deepEqual(['campaign', 'official'].map(getBoilerplate), ['Vote for me.', '']);
 });
 
 test('without a headline, a first line that has no period is the headline', () => {

@@ -8,6 +8,7 @@ import { validateRule } from '../../../functions/domain/voice/rules/validateRule
 const createSwap = (text, replacement) => ({ type: 'replace', text, replacement });
 const RULES = [
   createSwap('citizens', 'neighbors'),
+  createSwap('ciudadanos', 'vecinos'),
   createSwap('initiative', 'plan'),
   createSwap('bus', 'night bus'),
   createSwap('граждане', 'соседи'),
@@ -26,6 +27,18 @@ const REPAIRS = [
   ['swaps a word', 'Our citizens spoke.', 'Our neighbors spoke.'],
   ['keeps an initial capital', 'Citizens, welcome.', 'Neighbors, welcome.'],
   ['swaps a capitalised word in a greeting', 'Dear Citizens, hello.', 'Dear Neighbors, hello.'],
+  [
+    'swaps in a salutation with a place',
+    'Citizens of Riverton, thank you.',
+    'Neighbors of Riverton, thank you.',
+  ],
+  ['swaps in a Spanish greeting', 'Queridos Ciudadanos: gracias.', 'Queridos Vecinos: gracias.'],
+  [
+    'removes both Spanish exclamation marks',
+    '¡Ganamos! Vecinos, ¡gracias, ciudadanos!',
+    '¡Ganamos! Vecinos, gracias, vecinos.',
+    { exclamation_policy: 'one' },
+  ],
   ['keeps all capitals', 'THANK YOU CITIZENS', 'THANK YOU NEIGHBORS'],
   ['corrects the article', 'It is an initiative.', 'It is a plan.'],
   ['swaps a possessive', 'The initiative’s cost.', 'The plan’s cost.'],
@@ -92,6 +105,13 @@ test('leaves a protected name unchanged', () => {
   const text = 'Initiative 12 passed.';
   assert.equal(enforceSettings(text, {}, { protectedNames: ['Initiative 12'] }).text, text);
 });
+
+for (const text of ['Citizens of Riverton met.', 'Ciudadanos de Socorro se reunió.']) {
+  test(`flags but does not change what may be a name in "${text}"`, () => {
+    const result = enforceSettings(text);
+    assert.deepEqual([result.text, result.violations.length], [text, 1]);
+  });
+}
 
 test('flags an avoided word at its position in the repaired text', () => {
   const { text, violations } = enforceSettings('Our citizens leverage it.');

@@ -26,8 +26,9 @@ function buildDrafts(edits, values) {
 }
 
 const repeatEdit = (edit, count = 3) => Array(count).fill(edit);
-const propose = (drafts, values) => proposeRules(drafts, buildVoice({ samples: [], ...values }));
-const listProposalIds = (drafts, values) => propose(drafts, values).map(({ id }) => id);
+const listProposals = (drafts, values) =>
+  proposeRules(drafts, buildVoice({ samples: [], ...values }));
+const listProposalIds = (drafts, values) => listProposals(drafts, values).map(({ id }) => id);
 
 const SWAP = ['Our citizens asked for it.', 'Our neighbors asked for it.'];
 const SWAP_ID = 'replace:citizens:neighbors';
@@ -53,8 +54,8 @@ for (const [proposalId, edit] of Object.entries(HABITS)) {
 
   test(`stops proposing ${proposalId} once it is accepted`, () => {
     const drafts = buildDrafts(repeatEdit(edit));
-    const { rule, settings } = getProposalChanges(propose(drafts)[0]);
-    assert.deepEqual(propose(drafts, { rules: rule ? [rule] : [], settings }), []);
+    const { rule, settings } = getProposalChanges(listProposals(drafts)[0]);
+    assert.deepEqual(listProposals(drafts, { rules: rule ? [rule] : [], settings }), []);
   });
 }
 
@@ -88,7 +89,7 @@ test('proposes a swap of the salutation', () => {
 });
 
 test('shows the changed words in context as evidence', () => {
-  const [{ evidence }] = propose(buildDrafts(repeatEdit(SWAP)));
+  const [{ evidence }] = listProposals(buildDrafts(repeatEdit(SWAP)));
   assert.match(evidence[0].example.before, /Our citizens asked for/);
   assert.match(evidence[0].example.after, /Our neighbors asked for/);
 });

@@ -1,5 +1,9 @@
 import { diffArrays } from 'diff';
-import { findProtectedRanges, isPartOfName, overlapsAny } from '../rules/protectedRanges.js';
+import {
+  classifyCapitalization,
+  findProtectedRanges,
+  overlapsAny,
+} from '../rules/protectedRanges.js';
 import { findRanges, HASHTAG_PATTERN, normalizePhrase, WORD_PATTERN } from '../tokenize.js';
 import { isFactWord, isGrammarWord } from './wordClasses.js';
 
@@ -13,7 +17,8 @@ function listTokens(text) {
   return findRanges(text, WORD_PATTERN).map((range) => ({
     ...range,
     key: normalizePhrase(text.slice(range.start, range.end)),
-    isExcluded: overlapsAny(range, excludedRanges) || isPartOfName(text, range),
+    isExcluded:
+      overlapsAny(range, excludedRanges) || classifyCapitalization(text, range) !== 'word',
   }));
 }
 

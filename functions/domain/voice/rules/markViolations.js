@@ -41,11 +41,7 @@ function buildExclamationRepair(text, { start, end }) {
 export const MARKS = {
   emoji: { pattern: EMOJI_PATTERN, buildRepair: buildRemoval },
   hashtag: { pattern: HASHTAG_PATTERN, buildRepair: buildHashtagRepair },
-  exclamation: {
-    pattern: /\??[!！][!！?]*/g,
-    // Spanish pairs "!" with an earlier "¡", which one replacement cannot repair.
-    buildRepair: (text, range) => (text.includes('¡') ? null : buildExclamationRepair(text, range)),
-  },
+  exclamation: { pattern: /\??[!！][!！?]*/g, buildRepair: buildExclamationRepair },
 };
 
 export function findMarkRanges(text, type) {
@@ -54,12 +50,23 @@ export function findMarkRanges(text, type) {
   );
 }
 
+/** Spanish pairs "!" with an earlier "¡", which must be removed with it. */
+function findOpeningMarkViolations(text, violation) {
+  if (violation.type !== 'exclamation') return [];
+  const offset = text.lastIndexOf('!', violation.start - 1) + 1;
+  return findRanges(text.slice(offset, violation.start), /¡+/g).map(({ start, end }) => {
+    const range = { start: offset + start, end: offset + end };
+    return { ...violation, ...range, repair: { ...range, text: '' } };
+  });
+}
+
 export function findMarkViolations(text, settings, protectedRanges) {
   return Object.entries(MARKS).flatMap(([type, { buildRepair }]) => {
     const policy = settings[`${type}_policy`];
     return findMarkRanges(text, type)
       .filter((range) => !overlapsAny(range, protectedRanges))
       .slice(ALLOWED_COUNTS[policy])
-      .map((range) => ({ type, policy, ...range, repair: buildRepair(text, range) }));
+      .map((range) => ({ type, policy, ...range, repair: buildRepair(text, range) }))
+      .flatMap((violation) => [...findOpeningMarkViolations(text, violation), violation]);
   });
 }

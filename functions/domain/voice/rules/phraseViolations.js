@@ -1,7 +1,12 @@
 import { orderBy } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 import { findRanges, HASHTAG_PATTERN } from '../tokenize.js';
-import { findPhraseRanges, getTextBefore, isPartOfName, overlapsAny } from './protectedRanges.js';
+import {
+  classifyCapitalization,
+  findPhraseRanges,
+  getTextBefore,
+  overlapsAny,
+} from './protectedRanges.js';
 
 const VOWEL_SOUND_PATTERN = /^(?!uni[^mn]|us[eu]|uti|eu|one\b|once)(?:[aeiou]|hour|hon[eo]|heir)/i;
 
@@ -20,9 +25,12 @@ function buildRepair(text, { start, end }, rule, language) {
   return { start: start - article.length, end, text: `${newArticle} ${replacement}` };
 }
 
+/** A rule typed with a capital targets a name, or a noun in a language that capitalises nouns. */
+function classifyMatch(text, range, rule) {
+  return /^\p{Lu}/u.test(rule.text) ? 'word' : classifyCapitalization(text, range);
+}
+
 function findRuleRanges(text, rule) {
-  // A rule typed with a capital targets a name, or a noun in a language that capitalises nouns.
-  const targetsName = /^\p{Lu}/u.test(rule.text);
   const { replacement = '' } = rule;
   // "bus" → "night bus" must leave an existing "night bus" unchanged.
   const compliantRanges = findPhraseRanges(text, replacement, {
@@ -30,7 +38,7 @@ function findRuleRanges(text, rule) {
   });
   return findPhraseRanges(text, rule.text).filter(
     (range) =>
-      (targetsName || !isPartOfName(text, range)) &&
+      classifyMatch(text, range, rule) !== 'name' &&
       !compliantRanges.some(({ start, end }) => start <= range.start && range.end <= end),
   );
 }
@@ -45,7 +53,8 @@ export function findPhraseViolations(text, rules, { protectedRanges = [], langua
       (range) => !overlapsAny(range, excludedRanges),
     );
     for (const range of ranges) {
-      const repair = rule.type === 'replace' ? buildRepair(text, range, rule, language) : null;
+      const isRepairable = rule.type === 'replace' && classifyMatch(text, range, rule) === 'word';
+      const repair = isRepairable ? buildRepair(text, range, rule, language) : null;
       const { type, text: phrase, replacement = '' } = rule;
       violations.push({ type, phrase, replacement, ...range, repair });
       excludedRanges.push(range);

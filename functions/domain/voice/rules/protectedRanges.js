@@ -1,10 +1,9 @@
 // The parts of a text that no rule may change or flag.
 
 import { escapeRegExp } from 'es-toolkit/string';
+import { QUOTATION_PATTERN } from '../../assistant/claims/quotationPattern.js';
 import { ADDRESS_PATTERN, findRanges, WORD_CHARACTER } from '../tokenize.js';
 
-const QUOTATION_PATTERN =
-  /„[^„“”\n]*[“”]|“[^“”]*”|(?<!\d)"[^"\n]*"|«[^«»]*»|»[^«»\n]*«|「[^「」]*」|(?<![^\s(])['‘](?:[^'‘’\n]|['’](?=\p{L})){1,500}['’](?!\p{L})/gu;
 const PLACEHOLDER_PATTERN = /\[[^[\]\n]*\]/g;
 const CONTEXT_LENGTH = 12;
 const WORD_START_PATTERN = new RegExp(`^[-_]?${WORD_CHARACTER}`, 'u');
@@ -12,7 +11,9 @@ const WORD_END_PATTERN = new RegExp(`(?![\\ufe0f\\u20e3])${WORD_CHARACTER}[-_]?$
 // "can" is not a whole word in "can't", but "citizen" is one in "citizen's".
 const CONTRACTION_SUFFIX_PATTERN = /^['’](?:t|re|ve|ll|d|m)\b/;
 // "Dear Citizens," capitalises a word that is not a name.
-const GREETING_END_PATTERN = /\b(?:dear|fellow|hello|hi|hey),? $/i;
+const GREETING_END_PATTERN = /\b(?:dear|fellow|hello|hi|hey|hola|querid[oa]s|estimad[oa]s),? $/i;
+const PLACE_PATTERN = /^ (?:of(?: the)?|del?(?: l[ao]s?)?)(?: \p{Lu}[\p{L}'’-]*)+(?: \d+)?/u;
+const MAX_NAME_LENGTH = 80;
 
 export const getTextBefore = (text, index) =>
   text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
@@ -41,14 +42,25 @@ export function findPhraseRanges(text, phrase, { isCaseSensitive = false } = {})
   return findRanges(text, pattern).filter((range) => isWholeWord(text, range));
 }
 
-/** A capitalised word is a name in mid-sentence, or when a capitalised word follows it. */
-export function isPartOfName(text, { start, end }) {
-  if (!/^\p{Lu}\p{Ll}/u.test(text.slice(start, end))) return false;
+/**
+ * Returns 'name' for a capitalised word in mid-sentence or before another one, 'word' for any other
+ * word, and 'ambiguous' where only the author knows: "Friends of Riverton met".
+ */
+export function classifyCapitalization(text, { start, end }) {
+  const word = text.slice(start, end);
+  if (!/^\p{Lu}\p{Ll}/u.test(word)) return 'word';
   const before = getTextBefore(text, start);
-  const isMidSentence =
-    /(?:[\p{L}\p{N},;&]|\b(?:Mrs?|Ms|Dr|St)\.) \(?$/u.test(before) &&
-    !GREETING_END_PATTERN.test(before);
-  return isMidSentence || /^ (?:(?:for|of) )?\p{Lu}\p{Ll}/u.test(getTextAfter(text, end));
+  const after = text.slice(end, end + MAX_NAME_LENGTH);
+  if (/^ (?:for )?\p{Lu}\p{Ll}/u.test(after)) return 'name';
+  if (GREETING_END_PATTERN.test(before)) return 'word';
+  if (/(?:[\p{L}\p{N},;&]|\b(?:Mrs?|Ms|Dra?|Sra?|St|hon)\.) \(?$/u.test(before)) return 'name';
+  const place = after.match(PLACE_PATTERN)?.[0];
+  if (!place) return 'word';
+  // A plural before a comma addresses the audience: "Citizens of Riverton, thank you".
+  const isSalutation =
+    word.endsWith('s') &&
+    /^(?:[:!]|,(?! \p{Lu}\p{Ll}| (?:an?|the|which|una?) ))/u.test(after.slice(place.length));
+  return isSalutation ? 'word' : 'ambiguous';
 }
 
 export function findProtectedRanges(text, protectedNames) {

@@ -4,7 +4,7 @@ import { createModelOutputTest } from './modelOutput.js';
 import { classifySample, normalizeSampleText, splitLongText } from './splitSamples.js';
 
 /** Texts that differ only in case, spacing or punctuation have the same key. */
-export function getSampleKey(text) {
+function getSampleKey(text) {
   return text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]+/gu, '');
 }
 

@@ -5,6 +5,7 @@ import Screen from '../../../design/Screen.js';
 import { strings } from '../../../i18n/strings.js';
 import ToneOverride from '../../voice/ToneOverride.js';
 import BriefActions from '../BriefActions.js';
+import DraftScopeControl from '../DraftScopeControl.js';
 import DraftSources from '../DraftSources.js';
 import BriefFields from './BriefFields.js';
 
@@ -17,6 +18,7 @@ export default function BriefStep({ screenProps, ...stepProps }) {
   );
   return (
     <Screen {...screenProps} footer={footer} scrollKey={failureCount}>
+      <DraftScopeControl draft={draft} updateDraft={updateDraft} />
       <AppText variant="title">{strings.drafts.longForm.headings[draft.kind]}</AppText>
       <BriefFields
         draft={draft}

@@ -25,7 +25,7 @@ const BLOCK_PROPS = {
 /** A long-form draft as it will be sent or printed, with its ways out of the app. */
 export default function FinishedDocument({ draft, selectStep }) {
   const navigation = useNavigation();
-  const blocks = layOutDocument(draft, useProfile().display_name, release);
+  const blocks = layOutDocument(draft, useProfile());
   return (
     <>
       {draft.kind === 'press_release' && isBlank(draft.details.press_contact) && (

@@ -64,9 +64,6 @@ export const longForm = {
   print: 'Print',
   savePdf: 'Save as PDF',
   release: {
-    releaseLine: 'FOR IMMEDIATE RELEASE',
-    about: (name) => `About ${name}`,
-    contact: 'Press contact',
     quoteMissing: 'The quote from your brief isn’t in the text.',
     contactMissing: 'Reporters need someone to call. Add a press contact.',
   },
