@@ -12,12 +12,12 @@ const US_FEEDS = Object.values(SAMPLE_OUTLETS).map(({ name, url, section }) => (
   language: 'en',
   topic: 'general',
 }));
-// These countries get the national outlet alone, as an uncovered region does.
-const OTHER_COUNTRIES = ['GB', 'IE', 'CA', 'AU'];
-const SAMPLE_CATALOG = [
-  ...US_FEEDS,
-  ...OTHER_COUNTRIES.map((country) => ({ ...US_FEEDS.find(({ region }) => !region), country })),
-];
+// Any other region of these countries is uncovered, and gets the same outlets as national ones.
+const COUNTRIES = ['US', 'GB', 'IE', 'CA', 'AU', 'ES'];
+const NATIONAL_FEEDS = COUNTRIES.flatMap((country) =>
+  US_FEEDS.map((feed) => ({ ...feed, country, region: '', city: '' })),
+);
+const SAMPLE_CATALOG = [...US_FEEDS, ...NATIONAL_FEEDS];
 
 /**
  * Serves the fictional outlets from memory, and connects to LOOPBACK_HOST only, redirects included.

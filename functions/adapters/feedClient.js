@@ -65,7 +65,7 @@ export function createFeedClient({ agentOptions, timeoutMs = FEED_TIMEOUT_MS } =
   });
 
   return {
-    /** Resolves to `[{ country, region, city, name, url, language, topic }]`. */
+    /** Resolves to `[{ country, region, city, name, url, language, topic, latitude, longitude }]`. */
     loadCatalog: once(readCatalog),
 
     /**

@@ -1,6 +1,7 @@
 import { requireSetting } from '../server/config.js';
 import { createCampaignAdapters } from './campaignAdapters.js';
 import { createFeedClient } from './feedClient.js';
+import { createGazetteer } from './gazetteer.js';
 import { createLanguageModel } from './languageModel.js';
 import { createMailer } from './mailer.js';
 import { createPushChannel } from './pushChannel.js';
@@ -22,6 +23,7 @@ export function createProductionAdapters({ settings, firebaseApp, firestore }) {
     }),
     taskQueue: createTaskQueue(firebaseApp),
     feedClient: createFeedClient(),
+    gazetteer: createGazetteer(),
     ...createCampaignAdapters(settings),
   };
 }

@@ -3,7 +3,7 @@
 import { computeContentHash } from '../hash.js';
 import { DAY_MS, MINUTE_MS } from '../time.js';
 
-export const MAX_FAILURE_COUNT = 3;
+const MAX_FAILURE_COUNT = 3;
 const FIRST_BACKOFF_MS = 15 * MINUTE_MS;
 const MAX_BACKOFF_MS = 7 * DAY_MS;
 
@@ -11,7 +11,7 @@ export function getFeedId(url) {
   return computeContentHash(url).slice(0, 32);
 }
 
-export function getBackoffMs(failureCount) {
+function getBackoffMs(failureCount) {
   return Math.min(FIRST_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
 }
 

@@ -13,6 +13,7 @@ const NAME_START = `(?:(?<!${WORD_CHARACTER}['-]?)|(?<=\\b(?:anti-|pro-|ex-|then
 const WORD_SEPARATOR = '(?:\\s+|-)';
 const INITIAL_SEPARATOR = '(?:\\.\\s*|\\s+)';
 const ANY_INITIALS = `(?:(?<!\\p{L})\\p{L}${INITIAL_SEPARATOR}){0,2}`;
+const ANY_NICKNAME = `(?:["“'(]\\p{L}+["”')]\\s+)?`;
 // Each optional initial doubles the pattern's backtracking, so only the first few are optional.
 const MAX_OPTIONAL_WORD_INDEX = 5;
 // Surname particles, which are written both joined and apart: "DeLeon", "De Leon".
@@ -47,10 +48,13 @@ function buildNamePattern(name) {
     word.length === 1 && index > 0 && index < Math.min(words.length - 1, MAX_OPTIONAL_WORD_INDEX);
   const anyInitials = words.some(isMiddleInitial) ? '' : ANY_INITIALS;
   const parts = words.map((word, index) => {
-    const literal = escapeRegExp(word).replace(/'(?=.)/g, "' ?");
+    const literal = escapeRegExp(word).replace(/'(?=.)/g, "'? ?");
     if (index === words.length - 1) return literal;
     if (isMiddleInitial(word, index)) return `(?:${literal}${INITIAL_SEPARATOR})?`;
-    return literal + buildSeparatorPattern(name, word, words[index + 1]) + anyInitials;
+    const anyNickname = index === 0 ? ANY_NICKNAME : '';
+    return (
+      literal + buildSeparatorPattern(name, word, words[index + 1]) + anyInitials + anyNickname
+    );
   });
   return `${NAME_START}${parts.join('')}(?!${WORD_CHARACTER})`;
 }

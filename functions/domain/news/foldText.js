@@ -11,10 +11,22 @@ const LETTER_FOLDS = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
+  þ: 'th',
+  ﬀ: 'ff',
+  ﬁ: 'fi',
+  ﬂ: 'fl',
   ς: 'σ',
 };
 // Only the references that occur inside names. The full table is too large for the app's bundle.
-const NAMED_REFERENCES = { '&nbsp;': ' ', '&apos;': "'", '&lsquo;': "'", '&rsquo;': "'" };
+const NAMED_REFERENCES = {
+  '&nbsp;': ' ',
+  '&thinsp;': ' ',
+  '&ensp;': ' ',
+  '&shy;': '',
+  '&apos;': "'",
+  '&lsquo;': "'",
+  '&rsquo;': "'",
+};
 const ACCENT_REFERENCE = /^&([a-z])(?:acute|grave|circ|uml|tilde|cedil|ring|slash|caron);$/i;
 const NUMERIC_REFERENCE = /^&#(\d{1,5}|x[\da-f]{1,4});$/i;
 // A character reference, or one character that lowercasing alone does not fold.
@@ -32,7 +44,7 @@ function foldToken(token) {
     .replace(/[‐‑]/, '-')
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]|[\u00ad\u200b\u2060]/g, '')
+    .replace(/[\u0300-\u036f]|\p{Cf}/gu, '')
     .replace(/./gu, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 

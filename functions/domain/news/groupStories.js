@@ -2,7 +2,7 @@
 // stories, found through an index of title words, so the time is linear in the article count.
 
 import { DAY_MS } from '../time.js';
-import { countSharedWords, extractKeywords } from './words.js';
+import { countSharedWords } from './words.js';
 
 const MAX_STORY_SPAN_MS = 3 * DAY_MS;
 const MAX_STORIES_PER_WORD = 12;
@@ -15,15 +15,26 @@ function computeSimilarity(words, otherWords) {
   return (2 * countSharedWords(words, otherWords)) / (words.size + otherWords.size);
 }
 
+/** "Crash on Route 4" and "Crash on Route 35" are different stories in almost the same words. */
+function hasDifferentNumbers(words, otherWords) {
+  const listNumbers = (titleWords) => [...titleWords].filter((word) => /^\d+$/.test(word));
+  const numbers = listNumbers(words);
+  return (
+    numbers.length > 0 &&
+    listNumbers(otherWords).length > 0 &&
+    !numbers.some((number) => otherWords.has(number))
+  );
+}
+
 function isSameStory(entry, other) {
   if (Math.abs(entry.publishedMs - other.publishedMs) > MAX_STORY_SPAN_MS) return false;
   // One outlet's similar titles are usually a series, such as a daily police report.
   if (entry.article.source === other.article.source)
     return entry.article.title === other.article.title;
+  if (hasDifferentNumbers(entry.titleWords, other.titleWords)) return false;
   return (
     computeSimilarity(entry.titleWords, other.titleWords) >= MIN_TITLE_SIMILARITY ||
-    computeSimilarity(extractKeywords(entry.leadText), extractKeywords(other.leadText)) >=
-      MIN_TEXT_SIMILARITY
+    computeSimilarity(entry.leadWords, other.leadWords) >= MIN_TEXT_SIMILARITY
   );
 }
 
@@ -40,7 +51,7 @@ function findGroup(entry, groupsByWord) {
   return null;
 }
 
-/** Takes `{ article, publishedMs, titleWords, leadText }` entries and returns arrays of them. */
+/** Takes `{ article, publishedMs, titleWords, leadWords }` entries and returns arrays of them. */
 export function groupStories(entries) {
   const groups = [];
   const groupsByWord = new Map();

@@ -1,12 +1,12 @@
 import { sumBy } from 'es-toolkit/math';
 import { DAY_MS } from '../time.js';
-import { getTownName } from './findRegion.js';
+import { getLeadWords, getTitleWords, LEAD_LENGTH } from './articleWords.js';
 import { groupStories } from './groupStories.js';
 import { isActiveMention } from './mentions.js';
 import { createTopicMatcher, listProfileTopics } from './topics.js';
+import { getTownName } from './townNames.js';
 import { countSharedWords, extractKeywords } from './words.js';
 
-const LEAD_LENGTH = 400;
 const HALF_LIFE_MS = 1.5 * DAY_MS;
 const REASON_WEIGHTS = {
   mention: 4,
@@ -44,9 +44,8 @@ function matchesPosition(position, { titleWords, words }) {
 }
 
 function analyzeArticle(article, interests, now) {
-  const titleWords = extractKeywords(article.title);
-  const leadText = `${article.title} ${article.text.slice(0, LEAD_LENGTH)}`;
-  const words = extractKeywords(leadText);
+  const titleWords = getTitleWords(article);
+  const words = getLeadWords(article);
   const topics = interests.topics.filter(({ isMatch }) => isMatch(words));
   const mainTopic = topics.find(({ isMatch }) => isMatch(titleWords)) ?? topics[0];
   const position = interests.positions.find((candidate) =>
@@ -67,7 +66,7 @@ function analyzeArticle(article, interests, now) {
     article,
     publishedMs,
     titleWords,
-    leadText,
+    leadWords: words,
     topics: topics.map(({ name }) => name),
     reason: reasons[0],
     score: recency * sumBy(reasons, ({ type }) => REASON_WEIGHTS[type]),

@@ -1,12 +1,15 @@
 import { orderBy } from 'es-toolkit/array';
 import { normalizeForSearch } from '../text.js';
+import { getSearchText, getTitleWords } from './articleWords.js';
 import { ARTICLE_LIFETIME_MS } from './limits.js';
 import { isActiveMention } from './mentions.js';
 import { rankStories } from './rankStories.js';
+import { createTopicMatcher, listProfileTopics } from './topics.js';
 import { countSharedWords, extractKeywords } from './words.js';
 
 const MAX_RELATED_COUNT = 3;
 const MAX_RELATED_CANDIDATES = 100;
+const MIN_RELATED_SCORE = 2;
 
 const sortNewestFirst = (articles) => orderBy(articles, ['published_at'], ['desc']);
 
@@ -30,10 +33,7 @@ export function selectMentions(articles) {
 /** Keeps the stories that touch `topic`, unless it is null, and hold every word of `query`. */
 export function filterStories(stories, { topic, query }) {
   const terms = normalizeForSearch(query).split(/\s+/).filter(Boolean);
-  const matchesQuery = ({ title, source, text }) => {
-    const searchedText = normalizeForSearch(`${title} ${source} ${text}`);
-    return terms.every((term) => searchedText.includes(term));
-  };
+  const matchesQuery = (article) => terms.every((term) => getSearchText(article).includes(term));
   return stories
     .filter((story) => topic === null || story.topics.includes(topic))
     .filter((story) => terms.length === 0 || story.articles.some(matchesQuery));
@@ -42,17 +42,21 @@ export function filterStories(stories, { topic, query }) {
 /** Returns `coverage`, the other articles of `article`'s story, and `related` stories' articles. */
 export function findRelatedArticles(article, articles, rankingOptions) {
   const words = extractKeywords(`${article.title} ${article.text}`);
-  const titleWords = extractKeywords(article.title);
+  const titleWords = getTitleWords(article);
+  const topicMatchers = listProfileTopics(rankingOptions.profile)
+    .map(createTopicMatcher)
+    .filter((isMatch) => isMatch(titleWords));
   const candidates = articles
     .filter(({ id }) => id !== article.id)
     .map((other) => {
-      const otherWords = extractKeywords(other.title);
+      const otherWords = getTitleWords(other);
       return {
         other,
+        sharesTopic: topicMatchers.some((isMatch) => isMatch(otherWords)),
         score: countSharedWords(otherWords, words) + countSharedWords(otherWords, titleWords),
       };
     })
-    .filter(({ score }) => score >= 2);
+    .filter(({ score, sharesTopic }) => sharesTopic || score >= MIN_RELATED_SCORE);
   const closest = orderBy(candidates, ['score'], ['desc'])
     .slice(0, MAX_RELATED_CANDIDATES)
     .map(({ other }) => other);

@@ -3,7 +3,7 @@ import { isBlank } from '../text.js';
 import { DAY_MS } from '../time.js';
 import { countSharedWords, extractKeywords } from './words.js';
 
-export const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 4;
 const RECENT_DRAFT_MS = 14 * DAY_MS;
 const COMPARED_DRAFT_LENGTH = 600;
 const MIN_COVERED_TITLE_SHARE = 0.7;

@@ -1,53 +1,66 @@
 import { countSharedWords, extractKeywords } from './words.js';
 
-// A topic with one of `names` also matches `terms`. `feedTopic` is the catalogue's `topic`.
+// A topic with one of `names` also matches `terms`. Both are English and Spanish, without accents.
+// `feedTopic` is the catalogue's `topic`.
 const THEMES = [
-  { names: 'transit transport transportation', terms: 'bus rail train tram subway commuter fare' },
   {
-    names: 'housing rent homelessness',
-    terms: 'tenant landlord apartment zoning homeless eviction mortgage',
+    names: 'transit transport transportation transporte',
+    terms: 'bus rail train tram subway commuter fare autobus tren tranvia',
+  },
+  {
+    names: 'housing rent homelessness vivienda alquiler',
+    terms:
+      'tenant landlord apartment zoning homeless eviction mortgage inquilino desalojo desahucio hipoteca',
     feedTopic: 'housing',
   },
   {
-    names: 'school education',
-    terms: 'teacher student classroom pupil college university',
+    names: 'school education escuela educacion',
+    terms:
+      'teacher student classroom pupil college university headteacher maestro estudiante alumno colegio escolar',
     feedTopic: 'education',
   },
   {
-    names: 'road traffic infrastructure',
-    terms: 'pothole bridge highway paving sidewalk intersection crossing',
+    names: 'road traffic infrastructure carretera trafico',
+    terms:
+      'pothole bridge highway paving sidewalk intersection crossing pavement roadworks bache puente acera',
   },
   {
-    names: 'safety crime police policing justice',
-    terms: 'sheriff firefighter shooting theft jail collision',
+    names: 'safety crime police policing justice seguridad policia',
+    terms: 'sheriff firefighter shooting theft jail collision bombero tiroteo robo carcel',
     feedTopic: 'justice',
   },
-  { names: 'tax', terms: 'levy taxpayer millage', feedTopic: 'economy' },
-  { names: 'budget spending', terms: 'deficit surplus fiscal levy audit', feedTopic: 'economy' },
+  { names: 'tax impuesto', terms: 'levy taxpayer millage', feedTopic: 'economy' },
   {
-    names: 'job economy employment',
-    terms: 'wage employer layoff hiring unemployment factory',
+    names: 'budget spending presupuesto',
+    terms: 'deficit surplus fiscal levy audit',
     feedTopic: 'economy',
   },
   {
-    names: 'business',
+    names: 'job economy employment empleo economia',
+    terms: 'wage employer layoff hiring unemployment factory salario desempleo despido',
+    feedTopic: 'economy',
+  },
+  {
+    names: 'business negocio comercio',
     terms: 'retailer entrepreneur storefront merchant startup',
     feedTopic: 'economy',
   },
   {
-    names: 'health healthcare',
-    terms: 'hospital clinic doctor nurse patient medicaid nhs vaccine',
+    names: 'health healthcare salud sanidad',
+    terms:
+      'hospital clinic doctor nurse patient medicaid nhs vaccine clinica medico paciente vacuna',
     feedTopic: 'health',
   },
   {
-    names: 'environment climate energy',
-    terms: 'pollution recycling emission solar flooding wildlife',
+    names: 'environment climate energy ambiente clima',
+    terms:
+      'pollution recycling emission solar flooding wildlife contaminacion reciclaje inundacion',
     feedTopic: 'environment',
   },
-  { names: 'park recreation', terms: 'playground trail greenway riverfront' },
+  { names: 'park recreation parque', terms: 'playground trail greenway riverfront' },
   { names: 'senior aging', terms: 'elderly retiree pension pensioner medicare' },
-  { names: 'farming agriculture farm', terms: 'farmer crop livestock harvest dairy' },
-  { names: 'library', terms: 'librarian' },
+  { names: 'farming agriculture farm agricultura', terms: 'farmer crop livestock harvest dairy' },
+  { names: 'library biblioteca', terms: 'librarian' },
 ].map(({ names, terms, feedTopic }) => ({
   names: extractKeywords(names),
   terms: extractKeywords(`${names} ${terms}`),

@@ -1,7 +1,7 @@
 import { NEWS_SOURCES } from '../../domain/news/collections.js';
 import { getFeedId } from '../../domain/news/feedState.js';
 import { MAX_SOURCE_COUNT } from '../../domain/news/limits.js';
-import { selectSources } from '../../domain/news/selectSources.js';
+import { rankFeeds, selectSources } from '../../domain/news/selectSources.js';
 import {
   buildCreateData,
   buildTombstoneData,
@@ -10,11 +10,11 @@ import {
   queryRecords,
 } from '../../server/records.js';
 
-function planChanges({ catalog, profile, sources }) {
+function planChanges({ rankedFeeds, profile, sources }) {
   const selectWithout = (otherSources) => {
     const excluded = otherSources.filter(({ is_muted, status }) => is_muted || status === 'dead');
     return selectSources({
-      catalog,
+      rankedFeeds,
       profile,
       excludedUrls: new Set(excluded.map(({ url }) => url)),
     });
@@ -40,13 +40,15 @@ function planChanges({ catalog, profile, sources }) {
 }
 
 /** Makes the profile's catalogue sources match its region and topics, and resolves to all its sources. */
-export async function syncSources({ firestore, feedClient, clock }, profile) {
+export async function syncSources({ firestore, feedClient, gazetteer, clock }, profile) {
   const reference = getCollectionReference(firestore, profile.id, NEWS_SOURCES);
-  const [catalog, sources] = await Promise.all([
+  const [catalog, townsByName, sources] = await Promise.all([
     feedClient.loadCatalog(),
+    gazetteer.loadTowns(profile.country),
     queryRecords(NEWS_SOURCES, reference),
   ]);
-  const { kept, added, removed } = planChanges({ catalog, profile, sources });
+  const rankedFeeds = rankFeeds({ catalog, townsByName, profile });
+  const { kept, added, removed } = planChanges({ rankedFeeds, profile, sources });
   if (added.length === 0 && removed.length === 0) return kept;
 
   const getMetadata = ({ id }) => ({ id, profileId: profile.id, now: clock.now() });

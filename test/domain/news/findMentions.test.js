@@ -25,6 +25,10 @@ const MATCHING_FORMS = [
   ['Ana de Leon', 'Ana DeLeon'],
   ["Pat O'Neil", 'Pat O’ Neil'],
   ["José O'Neil", 'Jos&eacute;&nbsp;O&#8217;Neil'],
+  ["Pat O'Neil", 'Pat ONeil'],
+  ['Ann Lee', 'Ann “Annie” Lee'],
+  ['Ann Lee', 'Ann\u200e Lee'],
+  ['Ann Field', 'Ann ﬁeld'],
   ['Al King, Jr.', 'Al King Jr'],
   ['Ірина Коваль', 'ІРИНА КОВАЛЬ'],
 ];

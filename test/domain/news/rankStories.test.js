@@ -68,6 +68,24 @@ test('keeps one outlet’s daily series apart', () => {
   assert.equal(rankArticles(...reports).length, 2);
 });
 
+test('keeps stories apart whose titles differ in their numbers', () => {
+  const crashes = ['4', '35'].map((route) =>
+    buildArticle(route, `Driver hurt in crash on Route ${route}`),
+  );
+  assert.equal(rankArticles(...crashes).length, 2);
+});
+
+test('matches an English topic in a Spanish story', () => {
+  const [{ reason }] = rankArticles(buildArticle('rent', 'Inquilinos piden frenar los desalojos'));
+  assert.deepEqual(reason, { type: 'topic', label: 'Housing' });
+});
+
+test('relates two stories on one of the user’s topics', () => {
+  const zoning = buildArticle('zoning', 'Zoning vote delayed');
+  const { related } = findRelatedArticles(TENANTS, [TENANTS, zoning, CHESS], { profile, now });
+  assert.deepEqual(related, [zoning]);
+});
+
 test('finds a story’s other coverage', () => {
   assert.deepEqual(findRelatedArticles(BUS, [BUS, BUS_COVERAGE, CHESS], { profile, now }), {
     coverage: [BUS_COVERAGE],

@@ -1,67 +1,101 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createFeedClient } from '../../../functions/adapters/feedClient.js';
-import { findRegion, getTownName } from '../../../functions/domain/news/findRegion.js';
-import { selectSources } from '../../../functions/domain/news/selectSources.js';
+import { createGazetteer } from '../../../functions/adapters/gazetteer.js';
+import { locateProfile } from '../../../functions/domain/news/locateProfile.js';
+import { rankFeeds, selectSources } from '../../../functions/domain/news/selectSources.js';
+import { getTownName } from '../../../functions/domain/news/townNames.js';
 
 // This reads the catalogue's file and requests none of its addresses.
 const catalog = await createFeedClient().loadCatalog();
-const selectFor = (values, excludedUrls) =>
-  selectSources({
-    catalog,
-    excludedUrls,
-    profile: { country: 'US', language: 'en', region: 'Dayton, OH', topics: [], ...values },
-  });
+const gazetteer = createGazetteer();
+
+async function selectSourcesFor(values, excludedUrls) {
+  const profile = { country: 'US', language: 'en', region: 'Dayton, OH', topics: [], ...values };
+  const townsByName = await gazetteer.loadTowns(profile.country);
+  const rankedFeeds = rankFeeds({ catalog, townsByName, profile });
+  return selectSources({ rankedFeeds, profile, excludedUrls });
+}
+const selectNames = async (values) => (await selectSourcesFor(values)).map(({ name }) => name);
 
 const REGION_CASES = [
   ['US', 'Dayton, OH', 'Ohio'],
   ['US', 'ohio', 'Ohio'],
   ['US', 'dayton oh 45402', 'Ohio'],
+  ['US', 'Dayton', 'Ohio'],
+  ['US', 'Dayton, KY', 'Kentucky'],
+  ['US', 'Ward 3, City of Dayton', 'Ohio'],
+  ['US', 'Dayton Public Schools', 'Ohio'],
+  ['US', 'Saint Louis', 'Missouri'],
   ['US', 'Kansas City, MO', 'Missouri'],
+  ['US', 'Michigan City', 'Indiana'],
+  ['US', 'New York City', 'New York'],
   ['US', 'Charleston, West Virginia', 'West Virginia'],
   ['US', 'Washington, D.C.', 'District of Columbia'],
   ['US', 'Little Rock, Arkansas', 'Arkansas'],
-  ['US', 'Lake in the Hills', null],
+  ['US', 'Lake in the Hills', 'Illinois'],
+  ['US', 'Springfield', null],
+  ['US', 'Ward 3', null],
   ['CA', 'Montréal, Québec', 'Quebec'],
+  ['CA', 'Vancouver', 'British Columbia'],
   ['AU', 'Perth, WA', 'Western Australia'],
+  ['AU', 'Geelong', 'Victoria'],
   ['GB', 'Cardiff', 'Wales'],
-  ['GB', 'Liverpool', 'England'],
+  ['GB', 'Paisley', 'Scotland'],
+  ['GB', 'Derry', 'Northern Ireland'],
+  ['GB', 'Newcastle', 'England'],
+  ['IE', 'Dublin', 'Leinster'],
+  ['NZ', 'Dunedin', 'Otago'],
 ];
-for (const [country, text, expected] of REGION_CASES) {
-  test(`finds ${expected} for "${text}"`, () => {
+for (const [country, region, expected] of REGION_CASES) {
+  test(`finds ${expected} for "${region}"`, async () => {
     const feeds = catalog.filter((feed) => feed.country === country);
-    assert.equal(findRegion(text, { country, feeds }), expected);
+    const townsByName = await gazetteer.loadTowns(country);
+    assert.equal(locateProfile({ country, region }, { feeds, townsByName }).region, expected);
   });
 }
 
-test('puts the outlet of the user’s town first', () => {
-  const [{ name, section }] = selectFor();
-  assert.deepEqual([name, section], ['Dayton News and Weather', 'local']);
+const LOCAL_OUTLET_CASES = [
+  ['US', 'Dayton', 'Dayton News and Weather'],
+  ['US', 'Kettering, Ohio', 'Dayton News and Weather'],
+  ['GB', 'Leeds', 'BBC Leeds & West Yorkshire'],
+  ['GB', 'Headingley, Leeds', 'BBC Leeds & West Yorkshire'],
+  ['GB', 'Bradford', 'BBC Leeds & West Yorkshire'],
+  ['GB', 'Bristol', 'BBC Bristol'],
+  ['GB', 'Kent', 'BBC Kent'],
+];
+for (const [country, region, expected] of LOCAL_OUTLET_CASES) {
+  test(`puts ${expected} first for "${region}"`, async () => {
+    const [{ name, section }] = await selectSourcesFor({ country, region });
+    assert.deepEqual([name, section], [expected, 'local']);
+  });
+}
+
+test('gives an English town no papers of distant cities', async () => {
+  const sources = await selectSourcesFor({ country: 'GB', region: 'Truro, England' });
+  assert.deepEqual(
+    sources.filter(({ section }) => section !== 'national').map(({ name }) => name),
+    ['BBC Cornwall'],
+  );
 });
 
-test('replaces an excluded feed with the next candidate', () => {
-  const [excluded, ...others] = selectFor();
-  const urls = selectFor({}, new Set([excluded.url])).map(({ url }) => url);
+test('replaces an excluded feed with the next candidate', async () => {
+  const [excluded, ...others] = await selectSourcesFor();
+  const urls = (await selectSourcesFor({}, new Set([excluded.url]))).map(({ url }) => url);
   assert.equal(urls.length, others.length + 1);
   assert.ok(!urls.includes(excluded.url));
 });
 
-test('gives an uncovered region national feeds', () => {
+test('gives an uncovered region national feeds', async () => {
+  const sources = await selectSourcesFor({ country: 'CA', region: 'Iqaluit' });
   assert.deepEqual(
-    selectFor({ country: 'CA', region: 'Iqaluit' }).map(({ section }) => section),
+    sources.map(({ section }) => section),
     Array(5).fill('national'),
   );
 });
 
-test('adds a feed for a topic', () => {
-  assert.equal(selectFor({ topics: ['Climate'] }).at(-1).name, 'Grist');
-});
-
-test('gives an English town no papers of other cities', () => {
-  assert.deepEqual(
-    selectFor({ country: 'GB', region: 'Truro, England' }).map(({ section }) => section),
-    Array(5).fill('national'),
-  );
+test('adds a feed for a topic', async () => {
+  assert.equal((await selectNames({ topics: ['Climate'] })).at(-1), 'Grist');
 });
 
 const EXPECTED_TOWNS = {
