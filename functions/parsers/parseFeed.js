@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import { parseFeed as parseFeedDocument } from 'feedsmith';
 import { AppError } from '../domain/errors.js';
 import { MAX_FEED_BYTES, MAX_TITLE_LENGTH } from '../domain/news/limits.js';
@@ -10,11 +11,16 @@ import {
   convertAmbiguousText,
   convertHtmlToText,
   decodeXmlDocument,
+  removeCdataDelimiters,
 } from './feeds/text.js';
+
+const CDATA_OR_STRAY_BRACKET = /<!\[CDATA\[[\s\S]*?(?:\]\]>|$)|<(?=[\s\d=$£€<])/g;
 
 /** Reads an Atom text construct. Publishers often leave out the `type` of HTML. */
 function readAtomText({ value = '', type }) {
   if (/html/.test(type)) return convertHtmlToText(value);
+  // Any other media type is base64.
+  if (type && !/text|xml/.test(type)) return '';
   const text = collapseWhitespace(value);
   return type ? text : convertAmbiguousText(text);
 }
@@ -22,18 +28,19 @@ function readAtomText({ value = '', type }) {
 /** Takes an RSS string or an Atom text construct. */
 function readTitle(node = '') {
   return collapseWhitespace(
-    typeof node === 'string' ? convertAmbiguousText(node) : readAtomText(node),
+    typeof node === 'string'
+      ? convertAmbiguousText(removeCdataDelimiters(node))
+      : readAtomText(node),
   );
 }
 
-/** Returns the first text among `nodes`. RSS is read twice, since some publishers escape it twice. */
+/** Returns the longest text among `nodes`. RSS is read twice, since some publishers escape it twice. */
 function readBody(nodes) {
-  for (const node of nodes.filter(Boolean)) {
-    const text =
-      typeof node === 'string' ? convertAmbiguousText(convertHtmlToText(node)) : readAtomText(node);
-    if (text) return text;
-  }
-  return '';
+  const readNode = (node) =>
+    typeof node === 'string'
+      ? convertAmbiguousText(convertHtmlToText(removeCdataDelimiters(node)))
+      : readAtomText(node);
+  return maxBy(nodes.filter(Boolean).map(readNode), (text) => text.length) ?? '';
 }
 
 function getMediaDescription({ media }) {
@@ -57,14 +64,17 @@ function readRssItem(item) {
       resolveWebUrl(guid),
       item.enclosures?.[0]?.url,
     ],
-    dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
-    text: readBody([
-      item.content?.encoded,
-      item.description,
-      item.dc?.descriptions?.[0],
-      item.itunes?.summary,
-      getMediaDescription(item),
-    ]),
+    dates: [
+      item.pubDate,
+      item.dc?.dates?.[0],
+      item.dcterms?.issued?.[0],
+      item.dcterms?.created?.[0],
+      item.atom?.published,
+      item.atom?.updated,
+    ],
+    text:
+      readBody([item.content?.encoded, item.description]) ||
+      readBody([item.dc?.descriptions?.[0], item.itunes?.summary, getMediaDescription(item)]),
   };
 }
 
@@ -72,17 +82,27 @@ function readAtomEntry(entry) {
   return {
     guid: entry.id,
     title: readTitle(entry.title),
-    links: [findAlternateLink(entry.links), resolveWebUrl(entry.id)],
+    links: [findAlternateLink(entry.links), entry.content?.src, resolveWebUrl(entry.id)],
     dates: [entry.published, entry.updated],
-    text: readBody([entry.content, entry.summary, getMediaDescription(entry)]),
+    text: readBody([entry.content, entry.summary]) || readBody([getMediaDescription(entry)]),
   };
 }
 
 const ITEM_READERS = { rss: readRssItem, rdf: readRssItem, atom: readAtomEntry };
 
+/** One unescaped "<", as in "rents < wages", would otherwise lose the whole feed. */
+function escapeStrayBrackets(xml) {
+  return xml.replace(CDATA_OR_STRAY_BRACKET, (match) => (match === '<' ? '&lt;' : match));
+}
+
+/** Adds the scheme that "www.example.org/story" lacks, and decodes an "&" that was escaped twice. */
+function repairLink(link) {
+  return link.replace(/^www\./i, 'https://www.').replaceAll('&amp;', '&');
+}
+
 function parseDocument(text) {
   try {
-    return parseFeedDocument(text);
+    return parseFeedDocument(escapeStrayBrackets(text));
   } catch (error) {
     throw new AppError('feed_invalid', `bytes hold no RSS or Atom feed: ${error.message}`);
   }
@@ -109,7 +129,10 @@ export function parseFeed({ bytes, feedUrl, now, charset }) {
   const items = (feed.items ?? feed.entries ?? []).flatMap((item) => {
     const { guid, title, links, dates, text } = readItem(item);
     const baseUrl = resolveWebUrl(item.xml?.base, feedBaseUrl) ?? feedBaseUrl;
-    const url = links.map((link) => resolveWebUrl(link, baseUrl)).find(Boolean);
+    const url = links
+      .filter(Boolean)
+      .map((link) => resolveWebUrl(repairLink(link), baseUrl))
+      .find(Boolean);
     if (!url) return [];
     return {
       guid,

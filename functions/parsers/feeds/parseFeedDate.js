@@ -1,3 +1,8 @@
+import { convertToInstant } from '../../domain/calendar/eventTimes.js';
+import { isValidTimeZone, MINUTE_MS } from '../../domain/time.js';
+import { translateMonth } from './translateMonth.js';
+
+const MAX_DATE_LENGTH = 200;
 // Date.parse knows only UTC and the North American abbreviations of RFC 822.
 const ZONE_OFFSETS = {
   BST: '+0100',
@@ -32,17 +37,32 @@ const ZONE_OFFSETS = {
   HST: '-1000',
 };
 const ZONE_SUFFIX = /(?:\dZ|\b[A-Z]{1,4}|:\d\d(?:\.\d+)?\s*(?:GMT|UTC)?[+-]\d\d:?(?:\d\d)?|\))$/i;
+// Zones whose offset depends on the date.
+const NAMED_ZONE = /\b(?:[ECMP]T|[A-Z][a-z]+(?:\/[A-Z]\w+)+)$/;
+const IANA_NAMES = {
+  ET: 'America/New_York',
+  CT: 'America/Chicago',
+  MT: 'America/Denver',
+  PT: 'America/Los_Angeles',
+};
+const NUMERIC_DATE = /^\D*(\d{1,2})[./-](\d{1,2})[./-](\d{4}|\d\d?)\b/;
+// Date.parse reads a text without a year, such as "Issue 5", as a date in 2001.
+const YEAR = /(?<![+\d-])\d{4}|\d[ -][a-z]{3,}[ -]\d\d(?!:)/i;
 
 /** Rewrites the forms that Date.parse rejects or misreads. */
 function normalizeDateText(text) {
   return (
-    text
-      .trim()
+    translateMonth(text.replace(/<[^<>]*>/g, '').trim())
+      // "10:00 (CEST)"
+      .replace(/(:\d\d) \(([A-Z]{3,4})\)$/, '$1 $2')
       .replace(/\b[A-Z]{3,4}$/, (zone) => ZONE_OFFSETS[zone] ?? zone)
-      // "June 1st, 2027 - 10:00am"
+      // "June 1st, 2027 - 10:00am" and "3 p.m."
       .replace(/(\d)(?:st|nd|rd|th)\b/, '$1')
+      .replace(
+        /(\d+)((?::\d\d)*) ?([ap])\.?m\b\.?/i,
+        (match, hours, rest, period) => `${hours}${rest || ':00'} ${period}m`,
+      )
       .replace(/ (?:-|at) (?=\d+:)/, ' ')
-      .replace(/(\d)([AP]M)\b/i, '$1 $2')
       // "10:00+02" and "10:00 GMT+2"
       .replace(
         /(:[\d.]+\s*(?:GMT|UTC)?[+-])(\d\d?)$/,
@@ -51,20 +71,38 @@ function normalizeDateText(text) {
   );
 }
 
-function addMissingZone(text) {
-  if (ZONE_SUFFIX.test(text) && !/[AP]M$/i.test(text)) return text;
-  return /\dT\d/.test(text) ? `${text}Z` : `${text} GMT`;
+/** Returns null for "01/06/2027", which is 1 June or 6 January depending on the country. */
+function putMonthFirst(text) {
+  const [match, first, second, year] = text.match(NUMERIC_DATE) ?? [];
+  if (!match) return text;
+  const month = Math.min(first, second);
+  const day = Math.max(first, second);
+  return day > 12 || day === month ? text.replace(match, `${month}/${day}/${year}`) : null;
+}
+
+function parseWithUtcDefault(text) {
+  if (ZONE_SUFFIX.test(text) && !/[ap]m$/.test(text)) return Date.parse(text);
+  return Date.parse(/\dT\d/.test(text) ? `${text}Z` : `${text} GMT`);
+}
+
+function parseTimeMs(text) {
+  const [zoneName] = text.match(NAMED_ZONE) ?? [];
+  if (!zoneName) return parseWithUtcDefault(text);
+  const timeZone = IANA_NAMES[zoneName] ?? zoneName;
+  const localMs = parseWithUtcDefault(text.replace(NAMED_ZONE, '').trim());
+  if (Number.isNaN(localMs) || !isValidTimeZone(timeZone)) return NaN;
+  const [, date, clockTime] =
+    new Date(localMs).toISOString().match(/^(2[\d-]{9})T(\d\d:\d\d)/) ?? [];
+  if (!date) return NaN;
+  return Date.parse(convertToInstant(date, clockTime, timeZone)) + (localMs % MINUTE_MS);
 }
 
 /** Returns an ISO instant no later than `now`, or null. A time without a zone is read as UTC. */
 export function parseFeedDate(text, now) {
-  // Date.parse finds a date in almost any text with a number, such as "Issue 5".
-  if (!/\d+\D+\d+/.test(text ?? '')) return null;
-  // "01/06/2027" is 1 June or 6 January, depending on the publisher's country.
-  if (/\b\d{1,2}[./-]\d{1,2}[./-]\d{4}/.test(text)) return null;
-  const timeMs = Date.parse(addMissingZone(normalizeDateText(text)));
+  if (!text || text.length > MAX_DATE_LENGTH) return null;
+  const dateText = putMonthFirst(normalizeDateText(text));
+  if (dateText === null || !(YEAR.test(dateText) || NUMERIC_DATE.test(dateText))) return null;
+  const timeMs = parseTimeMs(dateText);
   // Publishing systems write an unset date as the epoch or as the year 1.
-  return Number.isNaN(timeMs) || timeMs <= 0
-    ? null
-    : new Date(Math.min(timeMs, new Date(now))).toISOString();
+  return timeMs > 0 ? new Date(Math.min(timeMs, new Date(now))).toISOString() : null;
 }

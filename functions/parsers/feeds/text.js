@@ -5,7 +5,9 @@ import { compile } from 'html-to-text';
 const MAX_HTML_DEPTH = 200;
 const MAX_XML_DECLARATION_BYTES = 100;
 const ASCII_SPACE = 0x20;
-const HTML_TAG = /<\/[a-z][a-z\d]*>|<(?:br\s*\/?>|img\s)/i;
+const HTML_TAG = /<\/[a-z][a-z\d]*>|<(?:br\s*\/?>|img\s|a\s+href=)|^<(?:p|div)[\s>]/i;
+// Some publishers escape a CDATA section's delimiters, which then reach the text.
+const CDATA_DELIMITERS = /^\s*<!\[CDATA\[|\]\]>\s*$/g;
 const CHARACTER_REFERENCE = /&#?\w+;/;
 const formatAs = (format, selectors) => selectors.map((selector) => ({ selector, format }));
 
@@ -24,6 +26,9 @@ const convertHtml = compile({
       'svg',
       'video',
       'audio',
+      'button',
+      'select',
+      'template',
     ]),
     ...formatAs('block', [
       'h1',
@@ -77,6 +82,10 @@ export function collapseWhitespace(text) {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize('NFC');
+}
+
+export function removeCdataDelimiters(text) {
+  return text.replace(CDATA_DELIMITERS, '');
 }
 
 /** Returns plain text with one paragraph a line. */

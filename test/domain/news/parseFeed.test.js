@@ -74,6 +74,7 @@ test('separates a caption from the text after it', () => {
 const EXPECTED_TITLES = {
   'Rent<wages &amp; tax > fees': 'Rent<wages & tax > fees',
   'A <i>new</i> bridge': 'A new bridge',
+  '<![CDATA[Vote today]]>': 'Vote today',
   'Vote\u001ftoday': 'Vote today',
 };
 for (const [title, expected] of Object.entries(EXPECTED_TITLES)) {
@@ -99,6 +100,26 @@ test('links a radio item without a page to its enclosure', () => {
     <enclosure url="/noon.mp3" type="audio/mpeg" length="1"/></item></channel></rss>`);
   assert.equal(item.url, 'https://example.org/noon.mp3');
 });
+
+test('reads a title with an unescaped "<"', () => {
+  assert.equal(parseItems(CLEAN_FEED.replace('Café<', 'Wages < rent<'))[0].title, 'Wages < rent');
+});
+
+test('takes the description when the content is only a caption', () => {
+  const feed = CLEAN_FEED.replace('</item>', '<content:encoded>AP</content:encoded></item>');
+  assert.equal(parseItems(feed)[0].text, 'One two');
+});
+
+const EXPECTED_URLS = {
+  'www.example.com/story': 'https://www.example.com/story',
+  '//example.com/story': 'https://example.com/story',
+  '/?p=1&amp;page=2': 'https://example.org/?p=1&page=2',
+};
+for (const [link, expected] of Object.entries(EXPECTED_URLS)) {
+  test(`reads the link "${link}" as ${expected}`, () => {
+    assert.equal(parseItem({ link }).url, expected);
+  });
+}
 
 test('leaves out an item whose link is not http(s)', () => {
   assert.equal(parseItem({ link: 'javascript:run()' }), undefined);
@@ -158,6 +179,17 @@ const EXPECTED_DATES = {
   'Tue, 01 Jun 2027 10:00:00 GMT+2': '2027-06-01T08:00:00.000Z',
   '2027-06-01T10:00:00-04': '2027-06-01T14:00:00.000Z',
   'Thu, 01 Jan 1970 00:00:00 +0000': null,
+  'mar, 05 ene 2027 10:00:00 -0600': '2027-01-05T16:00:00.000Z',
+  'mar., 01 juin 2027 10:00:00 +0200': '2027-06-01T08:00:00.000Z',
+  'Jun. 1, 2027, 3 p.m. EDT': '2027-06-01T19:00:00.000Z',
+  'Tue, 01 Jun 2027 10:00:30 ET': '2027-06-01T14:00:30.000Z',
+  'Tue, 05 Jan 2027 10:00:00 America/Los_Angeles': '2027-01-05T18:00:00.000Z',
+  'Tue, 01 Jun 2027 10:00:00 (CEST)': '2027-06-01T08:00:00.000Z',
+  '<time>Tue, 01 Jun 2027 10:00:00 +0000</time>': '2027-06-01T10:00:00.000Z',
+  '01-Jun-2027 10:00:00 GMT': '2027-06-01T10:00:00.000Z',
+  'Tue, 06/15/2027 - 10:00': '2027-06-15T10:00:00.000Z',
+  '15.06.2027 10:00': '2027-06-15T10:00:00.000Z',
+  'Tue, 16 Feb 23:16:00 +0000': null,
   '01/06/2027': null,
   'Issue 5': null,
 };
