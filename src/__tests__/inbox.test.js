@@ -4,6 +4,7 @@ import { BLOCKED_SENDERS, INBOX_MESSAGES } from '../../functions/domain/inbox/co
 import { fillField, openTab, pressControl } from '../../test/jest/interactions.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
 
+const clock = { now: () => new Date('2027-03-10T15:00:00Z') };
 const MESSAGE = {
   id: 'message-1',
   scope: 'official',
@@ -64,7 +65,6 @@ test('an official reply that asks for a vote cannot be sent', async () => {
 });
 
 test('Waiting sets a follow-up date one week ahead', async () => {
-  const clock = { now: () => new Date('2027-03-10T15:00:00Z') };
   const { waitForRecord } = await openMessage({ services: { clock } });
   await pressControl('Waiting', 'radio');
 
@@ -83,12 +83,27 @@ test('Block sender stores the address that the server checks', async () => {
   await waitForRecord(BLOCKED_SENDERS, id, { address: 'ruth@example.org' });
 });
 
-test('a message is deleted after confirmation', async () => {
-  const { waitForRecord } = await openMessage();
+test('a deleted message leaves the inbox', async () => {
+  await openMessage();
   await pressControl('Delete message');
-  await pressControl('Delete');
 
-  await waitForRecord(INBOX_MESSAGES, MESSAGE.id, { is_deleted: true });
+  expect(await screen.findByText('Nothing to answer')).toBeVisible();
+});
+
+test('a deleted message is due for erasure after ERASE_DELAY_MS', async () => {
+  const { waitForRecord } = await openMessage({ services: { clock } });
+  await pressControl('Delete message');
+
+  await waitForRecord(INBOX_MESSAGES, MESSAGE.id, { erase_at: '2027-03-10T16:00:00.000Z' });
+});
+
+test('Undo returns a deleted message with its text', async () => {
+  await openMessage();
+  await pressControl('Delete message');
+  await screen.findByText('Nothing to answer');
+  await pressControl('Undo');
+
+  expect(await screen.findByRole('button', { name: /The streetlight is out/ })).toBeVisible();
 });
 
 test('a request taken at the door joins the open messages', async () => {

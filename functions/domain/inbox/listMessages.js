@@ -12,7 +12,7 @@ const SORT_ORDERS = {
 /** Unfinished messages are listed most urgent first, and finished ones newest first. */
 export function listMessagesByStatus(messages, status) {
   const { key, direction } = SORT_ORDERS[status];
-  const matches = messages.filter((message) => message.status === status);
+  const matches = messages.filter((message) => message.status === status && !message.erase_at);
   return orderBy(matches, [key], [direction]);
 }
 

@@ -17,7 +17,10 @@ export default function ReplyField({ message, onChangeText }) {
   const profile = useProfile();
   const [page] = useSingleton(PUBLIC_PAGE);
   const replyTo = getReplyToAddress({ profile, page, scope, accountEmail: useWorkspace().email });
-  const sourceText = useMemo(() => redactMessage({ received, entered }), [received, entered]);
+  const sourceText = useMemo(
+    () => redactMessage({ received, entered }, profile.country),
+    [received, entered, profile.country],
+  );
   return (
     <AssistedField
       targetKey={getReplyTargetKey(id)}

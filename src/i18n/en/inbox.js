@@ -56,8 +56,6 @@ export const inbox = {
     blocked: 'Sender blocked',
     blockedNotice: 'You blocked this sender. New messages from them are discarded.',
     delete: 'Delete message',
-    deleteTitle: 'Delete this message?',
-    deleteMessage: 'The message, your replies and your notes are erased for good.',
     deleted: 'Message deleted',
   },
   reply: {

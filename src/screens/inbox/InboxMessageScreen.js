@@ -75,7 +75,7 @@ export default function InboxMessageScreen({ navigation, route }) {
   const message = useRecord(INBOX_MESSAGES, route.params.messageId);
   return (
     <CollectionBoundary collections={[INBOX_MESSAGES, BLOCKED_SENDERS]} screenTitle={texts.title}>
-      {message ? (
+      {message && !message.erase_at ? (
         <MessageDetail key={message.id} message={message} />
       ) : (
         <Screen title={texts.title}>

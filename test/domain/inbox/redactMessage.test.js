@@ -17,6 +17,14 @@ const REDACTED_CASES = [
   ['Flat 3b, 27 Orchard Close', 'Flat [private], [private] Orchard Close'],
   ['Vivo en la calle de la Paz, 14', 'Vivo en la calle de la Paz, [private]'],
   ['My postcode is SW1A 1AA', 'My postcode is [private]'],
+  ['My postcode is ls6 3jf', 'My postcode is [private]'],
+  ['Ottawa K1A 0B1', 'Ottawa [private]'],
+  ['I live at 9 Headingley Mount', 'I live at [private] Headingley Mount'],
+  ['We are at number 12', 'We are at number [private]'],
+  ['Use PO Box 312', 'Use PO Box [private]'],
+  ['Write to ruth at example dot co dot uk', 'Write to [private]'],
+  ['Find me on facebook.com/ruth.c', 'Find me on [private]'],
+  ['Call +４４ ２０ ７９４６ ０９５８', 'Call [private]'],
 ];
 for (const [text, expected] of REDACTED_CASES) {
   test(`redacts the contact detail in "${text}"`, () => {
@@ -29,12 +37,19 @@ const UNCHANGED_TEXTS = [
   'The 2026-2027 budget is $1,500,000',
   'Why did 3 local schools close?',
   'The hearing is on 2027-03-28',
+  'The bins were missed on 06/01/2027',
+  'Queues on the A65 7am to 9am',
 ];
 for (const text of UNCHANGED_TEXTS) {
   test(`keeps "${text}"`, () => {
     assert.equal(redactText(text), text);
   });
 }
+
+test('redacts a phone number in the national format of the country', () => {
+  const message = { received: { text: 'Telefon 030/901820' } };
+  assert.equal(redactMessage(message, 'DE'), 'Telefon [private]');
+});
 
 test('redacts each word of the sender name', () => {
   assert.equal(
