@@ -31,6 +31,9 @@ export const files = {
     return uri;
   },
 
+  // A data URL has no location.
+  moveFile: async (uri) => uri,
+
   async findFileUri(location) {
     const response = await (await caches.open(location.profileId)).match(getPath(location));
     return response ? response.text() : null;
@@ -39,7 +42,6 @@ export const files = {
   readBase64: async (uri) =>
     (await readDataUrl(await (await fetch(uri)).blob())).split(',')[1] ?? '',
   readBundledBase64: (assetModule) => files.readBase64(Asset.fromModule(assetModule).uri),
-  readText: async (uri) => (await fetch(uri)).text(),
   deleteFile: async (location) => (await caches.open(location.profileId)).delete(getPath(location)),
   deleteProfileFiles: (profileId) => caches.delete(profileId),
 

@@ -15,6 +15,8 @@ async function withBitmap(source, transform, consume) {
   }
 }
 
+const scaleSide = (length, scale) => Math.max(1, Math.round(length * scale));
+
 function cropAndResize(context, bitmap, { isSquare, maxSide }) {
   const side = Math.min(bitmap.width, bitmap.height);
   const { width, height } = isSquare ? { width: side, height: side } : bitmap;
@@ -22,9 +24,13 @@ function cropAndResize(context, bitmap, { isSquare, maxSide }) {
     const originX = Math.floor((bitmap.width - side) / 2);
     context.crop({ originX, originY: Math.floor((bitmap.height - side) / 2), width, height });
   }
-  const scale = Math.min(1, maxSide / Math.max(width, height));
-  const scaleSide = (length) => Math.max(1, Math.round(length * scale));
-  if (scale < 1) context.resize({ width: scaleSide(width), height: scaleSide(height) });
+  const finalScale = maxSide / Math.max(width, height);
+  // Android resizes bilinearly, which leaves jagged edges below half size, so each step halves.
+  let scale = 1;
+  while (scale > finalScale) {
+    scale = Math.max(scale / 2, finalScale);
+    context.resize({ width: scaleSide(width, scale), height: scaleSide(height, scale) });
+  }
 }
 
 /**

@@ -1,5 +1,5 @@
-import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { files } from './files.js';
 
 // iOS reads `margins`; Android reads the page's own @page rule.
 function buildPrintOptions({ html, width, height, margin }) {
@@ -25,9 +25,6 @@ export const printer = {
   /** Resolves to the URI of a PDF named `name`, among the profile's temporary files. */
   async createPdf(page, { profileId, name }) {
     const { uri } = await printToFileAsync(buildPrintOptions(page));
-    const destination = new File(Paths.cache, 'profiles', profileId, name);
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(uri).move(destination, { overwrite: true });
-    return destination.uri;
+    return files.moveFile(uri, { profileId, name, isTemporary: true });
   },
 };

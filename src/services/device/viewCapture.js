@@ -1,8 +1,7 @@
 import { PixelRatio } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { ensurePngSize } from './imageEncoder.js';
-
-const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+import { waitForNativeViews } from './waitForNativeViews.js';
 
 /** `result` is view-shot's option of that name. */
 export function createViewCapture({ result }) {
@@ -18,9 +17,7 @@ export function createViewCapture({ result }) {
      */
     async capturePng(view, { width, height, imagesLoaded }) {
       await imagesLoaded;
-      // The first frame mounts the native views, and the second draws them.
-      await waitForFrame();
-      await waitForFrame();
+      await waitForNativeViews();
       // Without useRenderInContext, iOS returns a blank image for a large or off-screen view.
       const path = await captureRef(view, { format: 'png', result, useRenderInContext: true });
       // iOS returns a bare path, and Android a file URI.

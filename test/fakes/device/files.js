@@ -17,6 +17,11 @@ export function createFakeFiles() {
       contents.set(getUri(location), Buffer.from(content, encoding));
       return getUri(location);
     },
+    async moveFile(uri, location) {
+      contents.set(getUri(location), contents.get(uri));
+      contents.delete(uri);
+      return getUri(location);
+    },
     findFileUri: async (location) => (contents.has(getUri(location)) ? getUri(location) : null),
     readBase64: async (uri) => contents.get(uri).toString('base64'),
     readBundledBase64: async () => Buffer.from('bundled file').toString('base64'),
