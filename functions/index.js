@@ -22,6 +22,7 @@ export const {
   confirmPhoneCode,
   createProfile,
   deleteAccount,
+  deleteUnusedAssets,
   deliverCampaign,
   draft,
   emailSettings,

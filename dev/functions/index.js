@@ -17,6 +17,7 @@ export const {
   confirmPhoneCode,
   createProfile,
   deleteAccount,
+  deleteUnusedAssets,
   deliverCampaign,
   draft,
   emailSettings,

@@ -4,9 +4,11 @@
 
 import { defineHttpFunction, defineScheduledFunction } from '../server/triggers.js';
 import * as account from './account/index.js';
+import * as assets from './assets/index.js';
 import * as assistant from './assistant/index.js';
 import * as auth from './auth/index.js';
 import * as campaigns from './campaigns/index.js';
+import * as clock from './clock/index.js';
 import * as contacts from './contacts/index.js';
 import * as inbox from './inbox/index.js';
 import * as news from './news/index.js';
@@ -17,9 +19,11 @@ import * as roles from './roles/index.js';
 
 export const SERVER_FEATURES = [
   account,
+  assets,
   assistant,
   auth,
   campaigns,
+  clock,
   contacts,
   inbox,
   news,

@@ -3,6 +3,7 @@
 import { pick } from 'es-toolkit/object';
 import { ASSETS } from '../../../functions/domain/brand/collections.js';
 import { AppError } from '../../../functions/domain/errors.js';
+import { createTombstone } from '../../../functions/domain/records/defineCollection.js';
 
 const FILE_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png' };
 
@@ -70,8 +71,26 @@ export async function readAssetDataUri(workspace, assetId) {
 /** Stores `{ id?, mime_type, width, height, data }`, queues its upload and resolves to its id. */
 export async function saveAsset(workspace, { id = workspace.services.createId(), ...values }) {
   const store = await workspace.loadStore(ASSETS);
-  if (store.getRecord(id)) return id;
   await writeAssetFile(workspace, { id, ...values });
   store.createRecord({ id, ...values, data: workspace.isSandbox ? '' : values.data });
   return id;
+}
+
+/** Queues the upload of an ASSETS `record` from its file, if this device has the file. */
+export async function reuploadAsset(workspace, record) {
+  const { files } = workspace.services;
+  const uri = await files.findFileUri(getFileLocation(workspace, record));
+  if (uri === null) return;
+  workspace.getStore(ASSETS).updateRecord(record.id, { data: await files.readBase64(uri) });
+}
+
+/** Removes an ASSETS `record` and its file from this device only. */
+export async function deleteLocalAsset(workspace, record) {
+  const { profileId, services } = workspace;
+  const tombstone = createTombstone({ id: record.id, profileId, now: services.clock.now() });
+  await services.files.deleteFile(getFileLocation(workspace, record));
+  workspace.getStore(ASSETS).receiveRecords([tombstone]);
+  const { loadPromises, loadedAssets } = workspace.getModule(createAssetCache);
+  loadPromises.delete(record.id);
+  loadedAssets.delete(record.id);
 }

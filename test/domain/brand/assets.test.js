@@ -1,34 +1,12 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { ASSETS } from '../../../functions/domain/brand/collections.js';
 import { loadAsset, readAssetDataUri, saveAsset } from '../../../src/stores/assets/assets.js';
 import { compressImage } from '../../../src/stores/assets/compressImage.js';
-import { createWorkspace } from '../../../src/stores/createWorkspace.js';
-import { createFakeBackend, FAKE_USER } from '../../fakes/createFakeBackend.js';
-import { createMemoryStorage } from '../../fakes/createMemoryStorage.js';
-import { createFakeFiles } from '../../fakes/device/files.js';
-import { waitUntil } from '../../support/waitUntil.js';
+import { createFakeBackend } from '../../fakes/createFakeBackend.js';
+import { createServices, IMAGE, openWorkspace } from './support.js';
 
-const IMAGE = { mime_type: 'image/png', width: 2, height: 2, data: btoa('pixels') };
 const DATA_URI = `data:image/png;base64,${IMAGE.data}`;
-
-const createServices = (backend = createFakeBackend()) => ({
-  backend,
-  files: createFakeFiles(),
-  storage: createMemoryStorage(),
-  clock: { now: () => new Date() },
-  createId: () => randomUUID(),
-});
-
-async function openWorkspace(testContext, services, { isOnline }) {
-  const workspace = createWorkspace({ services, profileId: FAKE_USER.uid, deviceId: 'device' });
-  testContext.after(workspace.close);
-  await workspace.open();
-  workspace.setOnline(isOnline);
-  if (isOnline) await waitUntil(workspace.getProfile, 'the profile');
-  return workspace;
-}
 
 function createServicesWithRemoteImage() {
   return createServices(
