@@ -1,7 +1,7 @@
 // The SmsGateway interface, for Kannel. `sendSms({ from, to, text })` never rejects: it resolves to
 // `{ outcome, reason? }`, where `outcome` is 'sent', 'transient', 'failed' or 'unconfirmed'.
 
-import { measureChannelText } from '../domain/channels/measureChannelText.js';
+import { measureSms } from '../domain/channels/measureSms.js';
 import { SECOND_MS } from '../domain/time.js';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
@@ -25,7 +25,7 @@ function classifyStatus(status) {
 
 export function createSmsGateway({ baseUrl, username, password }) {
   async function sendSms({ from, to, text }) {
-    const { encoding, isOverLimit } = measureChannelText('sms', text);
+    const { encoding, isOverLimit } = measureSms(text);
     // Kannel would drop the excess, which holds the opt-out text, and still answer 202.
     if (isOverLimit) return { outcome: 'failed', reason: 'too_long' };
     const coding = encoding === 'UCS-2' ? '2' : '0';

@@ -48,6 +48,7 @@ test('an imported file becomes contacts and a list', async () => {
   expect(await screen.findByText('“none given” isn’t an email address')).toBeVisible();
   await pressControl('Close');
   await pressControl('Import 1 contact');
+  await screen.findByText(/^1 person can’t get a campaign yet/);
   await pressControl('See contacts');
 
   expect(await screen.findByLabelText('Ann Lee, No consent')).toBeVisible();

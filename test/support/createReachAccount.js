@@ -1,4 +1,6 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { pick } from 'es-toolkit/object';
 import { CAMPAIGNS, SENDER_SETTINGS } from '../../functions/domain/campaigns/collections.js';
 import { CONTACT_LISTS, CONTACTS } from '../../functions/domain/contacts/collections.js';
 import { SINGLETON_ID } from '../../functions/domain/records/defineCollection.js';
@@ -26,6 +28,7 @@ export async function createReachAccount(
   const writeRecords = (collection, records) => server.writeRecords(account, collection, records);
   const callFunction = (name, input) =>
     server.call(name, { campaign_id: CAMPAIGN_ID, ...input }, account);
+  const readCampaign = () => readRecord(firestore, account.uid, CAMPAIGNS, CAMPAIGN_ID);
   await Promise.all([
     writeRecords(CONTACTS, contacts),
     writeRecords(CONTACT_LISTS, [
@@ -56,7 +59,9 @@ export async function createReachAccount(
     callFunction,
     listRecords: (collection) =>
       queryRecords(collection, getCollectionReference(firestore, account.uid, collection)),
-    readCampaign: () => readRecord(firestore, account.uid, CAMPAIGNS, CAMPAIGN_ID),
+    readCampaign,
+    assertCampaign: async (expected) =>
+      assert.deepEqual(pick(await readCampaign(), Object.keys(expected)), expected),
     /** Reviews and confirms the campaign, as the app does. It runs no task. */
     confirmSend: async (input) =>
       callFunction('sendCampaign', { ...(await callFunction('reviewCampaign')), ...input }),

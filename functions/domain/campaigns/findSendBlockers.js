@@ -1,4 +1,4 @@
-import { MAX_SMS_SEGMENTS } from '../channels/measureChannelText.js';
+import { MAX_SMS_SEGMENTS } from '../channels/measureSms.js';
 import { findSolicitations } from '../roles/findSolicitations.js';
 import { SCOPE_TABLE } from '../roles/roleTable.js';
 import { hasOfficeEnded } from './audience.js';

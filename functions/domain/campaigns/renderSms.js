@@ -1,6 +1,6 @@
 import { maxBy, partition } from 'es-toolkit/array';
 import { replaceNonGsmPunctuation } from '../channels/gsmText.js';
-import { measureChannelText } from '../channels/measureChannelText.js';
+import { measureSms } from '../channels/measureSms.js';
 import { fillFirstName, getFirstName } from './personalize.js';
 import { getSupporterStrings } from './supporterStrings.js';
 
@@ -13,7 +13,7 @@ export function renderSms(message, name) {
 }
 
 function requiresUnicode(text) {
-  return /[^\w .'-]/.test(text) && measureChannelText('sms', text).encoding === 'UCS-2';
+  return /[^\w .'-]/.test(text) && measureSms(text).encoding === 'UCS-2';
 }
 
 /** Returns the longest first name in each encoding: one "ë" can cost more than ten letters. */
@@ -33,7 +33,7 @@ export function findLongestNames(contacts) {
 export function measureLongestSms(message, names) {
   const measurements = names.map((name) => ({
     name,
-    ...measureChannelText('sms', renderSms(message, name)),
+    ...measureSms(renderSms(message, name)),
   }));
   return maxBy(measurements, ({ segmentCount, length, limit }) => segmentCount + length / limit);
 }

@@ -3,6 +3,7 @@ import { MAX_CONTACT_COUNT } from '../../domain/contacts/collections.js';
 import { hasConsentColumn } from '../../domain/contacts/columnRoles.js';
 import { hasAnyConsent } from '../../domain/contacts/consent.js';
 import { planImport } from '../../domain/contacts/planImport.js';
+import { CONSENT_FILTERS } from '../../domain/contacts/searchContacts.js';
 import { AppError } from '../../domain/errors.js';
 import { resolveScope } from '../../domain/roles/roleTable.js';
 import { loadMergeCandidates } from './loadMergeCandidates.js';
@@ -43,15 +44,15 @@ export async function buildImportPlan(context, { input, profile }) {
     const message = `${contactCount} contacts and ${newCount} new ones exceed ${MAX_CONTACT_COUNT}`;
     throw new AppError('contact_limit_reached', message);
   }
+  const countContacts = (isMatch) => entries.filter(({ contact }) => isMatch(contact)).length;
   const counts = {
     new_count: newCount,
     merged_count: file.contacts.length - newCount,
     rejected_count: file.rejectedRows.length,
     incomplete_count: file.incompleteRows.length,
-    consented_count: entries.filter(({ contact }) => hasAnyConsent(contact)).length,
-    opted_out_count: entries.filter(
-      ({ contact }) => contact.unsubscribed_email || contact.unsubscribed_sms,
-    ).length,
+    consented_count: countContacts(hasAnyConsent),
+    no_consent_count: countContacts(CONSENT_FILTERS.none),
+    opted_out_count: countContacts(CONSENT_FILTERS.unsubscribed),
   };
   return { file, entries, counts, candidates, getSuppression };
 }

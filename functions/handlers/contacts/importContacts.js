@@ -1,27 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { chunk, difference, union } from 'es-toolkit/array';
-import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { CHANNEL_FIELDS } from '../../domain/contacts/channels.js';
 import {
   CONTACT_LISTS,
   CONTACT_SUMMARY,
-  CONTACTS,
   MAX_LIST_SIZE,
 } from '../../domain/contacts/collections.js';
 import { AppError } from '../../domain/errors.js';
-import {
-  buildCreateData,
-  buildUpdateData,
-  getCollectionReference,
-  parseRecord,
-} from '../../server/records.js';
+import { getCollectionReference } from '../../server/records.js';
 import { addToList } from './addToList.js';
 import { buildImportPlan } from './buildImportPlan.js';
-import { getContactsReference, refreshConsentedCount } from './contactQueries.js';
+import { refreshConsentedCount } from './contactQueries.js';
 import { getImportedContactId } from './loadMergeCandidates.js';
 import { mergeSingleton } from './mergeSingleton.js';
-import { buildOptOutData, getSuppressionReference, storeOptOut } from './suppressions.js';
+import { storeOptOut } from './suppressions.js';
+import { writeImportEntries } from './writeImportEntries.js';
 
 const BATCH_SIZE = 250;
 const BATCH_CONCURRENCY = 4;
@@ -33,58 +26,6 @@ function assignIds(context, profileId, { entries, candidates }) {
     // An imported contact keeps its id when its address is edited.
     const id = getImportedContactId(context, profileId, contact);
     return { id: usedIds.has(id) ? randomUUID() : id, original, contact };
-  });
-}
-
-/** Returns `[address, data]` for each suppression that the entry adds. */
-function listSuppressionChanges({ original, contact }, getSuppression, now) {
-  return Object.values(CHANNEL_FIELDS).flatMap(({ address, optOut }) => {
-    if (!contact[address]) return [];
-    const data = {
-      ...(contact[optOut] &&
-        !getSuppression(contact[address])?.opt_out_source &&
-        buildOptOutData('import', now)),
-      ...(!original?.[address] && !contact.scopes.includes('campaign') && { is_office_only: true }),
-    };
-    return Object.keys(data).length > 0 ? [[contact[address], data]] : [];
-  });
-}
-
-/** Fails when a contact changed after the plan read it, so a deletion or a withdrawal is never undone. */
-function writeEntries(context, { profileId, entries, getSuppression }) {
-  const contactsReference = getContactsReference(context, profileId);
-  const originals = entries.map(({ original }) => original).filter(Boolean);
-  return context.firestore.runTransaction(async (transaction) => {
-    const now = context.clock.now();
-    const snapshots =
-      originals.length > 0
-        ? await transaction.getAll(...originals.map(({ id }) => contactsReference.doc(id)))
-        : [];
-    if (
-      !isEqual(
-        snapshots.map((snapshot) => parseRecord(CONTACTS, snapshot)),
-        originals,
-      )
-    ) {
-      throw new AppError('import_interrupted', 'A contact changed during the import');
-    }
-    for (const entry of entries) {
-      const { id, original, contact } = entry;
-      if (original) {
-        const changes = pickBy(contact, (value, name) => !isEqual(value, original[name]));
-        transaction.update(contactsReference.doc(id), buildUpdateData(now, changes));
-      } else {
-        transaction.set(
-          contactsReference.doc(id),
-          buildCreateData(CONTACTS, { id, profileId, now }, contact),
-        );
-      }
-      for (const [address, data] of listSuppressionChanges(entry, getSuppression, now)) {
-        transaction.set(getSuppressionReference(context, profileId, address), data, {
-          merge: true,
-        });
-      }
-    }
   });
 }
 
@@ -132,7 +73,11 @@ export async function importContacts(context, request) {
   for (const batches of chunk(chunk(changedEntries, BATCH_SIZE), BATCH_CONCURRENCY)) {
     await Promise.all(
       batches.map((batch) =>
-        writeEntries(context, { profileId, entries: batch, getSuppression: plan.getSuppression }),
+        writeImportEntries(context, {
+          profileId,
+          entries: batch,
+          getSuppression: plan.getSuppression,
+        }),
       ),
     );
     progress.written_count += batches.flat().length;

@@ -13,7 +13,7 @@ import {
 import { measureLongestSms } from '../../../functions/domain/campaigns/renderSms.js';
 import { getSupporterStrings } from '../../../functions/domain/campaigns/supporterStrings.js';
 import { replaceNonGsmPunctuation } from '../../../functions/domain/channels/gsmText.js';
-import { measureChannelText } from '../../../functions/domain/channels/measureChannelText.js';
+import { measureSms } from '../../../functions/domain/channels/measureSms.js';
 import AppText from '../../design/AppText.js';
 import Chip from '../../design/Chip.js';
 import Column from '../../design/Column.js';
@@ -90,7 +90,7 @@ export default function MessageFields({ campaign, message, longestNames, onChang
       {channel === 'sms' && (
         <ChannelAdvice
           variant={{ channel, text: body }}
-          measurement={measureChannelText(channel, replaceNonGsmPunctuation(body))}
+          measurement={measureSms(replaceNonGsmPunctuation(body))}
           onChangeText={(value) => onChange({ body: value })}
         />
       )}

@@ -12,7 +12,9 @@ import {
 } from '../../../functions/domain/campaigns/renderSms.js';
 import {
   DEFAULT_SMS_HOURS,
+  findScheduleProblem,
   getEarliestSendTime,
+  MAX_SCHEDULE_AHEAD_MS,
 } from '../../../functions/domain/campaigns/schedule.js';
 import { PROFILE } from '../../../functions/domain/profile/collections.js';
 import { buildContact } from '../../support/buildContacts.js';
@@ -187,4 +189,12 @@ test('the footer does not repeat a postal address that the disclaimer holds', ()
     disclaimer: 'Promoted by Dana, PO Box 312',
   });
   assert.equal(renderEmail({ name: '', unsubscribeUrl: '#' }).text.match(/PO Box/g).length, 1);
+});
+
+test('a schedule lies after now and at most MAX_SCHEDULE_AHEAD_MS ahead', () => {
+  const offsetsMs = [0, 1, MAX_SCHEDULE_AHEAD_MS, MAX_SCHEDULE_AHEAD_MS + 1];
+  assert.deepEqual(
+    offsetsMs.map((offsetMs) => findScheduleProblem(new Date(offsetMs), new Date(0))),
+    ['schedule_in_past', null, null, 'schedule_too_far'],
+  );
 });

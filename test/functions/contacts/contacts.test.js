@@ -110,7 +110,7 @@ test('a short file finds its opt-out among many suppressions', async () => {
 test('stated consent skips the rows that a general consent column marks no', async () => {
   const account = await server.createReachAccount();
   const counts = await account.importCsv('Email,GDPR Consent\na@example.org,Y\nb@example.org,N');
-  assert.equal(counts.consented_count, 1);
+  assert.deepEqual([counts.consented_count, counts.no_consent_count], [1, 1]);
 });
 
 test('two simultaneous imports create each contact once', async () => {

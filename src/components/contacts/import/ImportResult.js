@@ -12,8 +12,7 @@ const text = strings.contacts.importFile;
 export default function ImportResult({ result, isForList }) {
   const navigation = useNavigation();
   const openLink = useOpenLink();
-  const hasRecipients = result.consented_count > 0;
-  const canWrite = hasRecipients && result.list !== null;
+  const canWrite = result.consented_count > 0 && result.list !== null;
   const writeToList = () =>
     navigation.replace('CampaignComposer', {
       values: { list_id: result.list.id, scope: result.scope },
@@ -40,7 +39,7 @@ export default function ImportResult({ result, isForList }) {
         title={text.doneTitle(result.new_count)}
         message={text.doneMessage(result)}
       />
-      {!hasRecipients && <Banner message={text.noConsent} />}
+      {result.no_consent_count > 0 && <Banner message={text.noConsent(result.no_consent_count)} />}
     </Screen>
   );
 }

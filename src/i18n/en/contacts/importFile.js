@@ -81,8 +81,8 @@ export const importFile = {
     count === 0 ? 'Everyone was already here' : `${formatCount(count, 'contact')} added`,
   doneMessage: ({ merged_count, rejected_count }) =>
     `${formatNumber(merged_count)} merged · ${formatNumber(rejected_count)} rejected`,
-  noConsent:
-    'None of them can get a campaign yet. For those who agreed, select them in Contacts and choose Record consent.',
+  noConsent: (count) =>
+    `${formatCount(count, 'person', 'people')} can’t get a campaign yet. If they agreed, select them in Contacts and choose Record consent.`,
   seeContacts: 'See contacts',
 };
 
@@ -93,7 +93,7 @@ export const importErrors = {
   contact_file_too_wide: `That file has over ${formatNumber(MAX_COLUMN_COUNT)} columns. Remove the ones you don’t need.`,
   contact_file_empty: 'That file is empty.',
   contact_file_unreadable:
-    'We couldn’t read that file. Save it as CSV, Excel (.xlsx, with no password) or vCard and try again.',
+    'We couldn’t read that file. Save it as CSV UTF-8, Excel (.xlsx, with no password) or vCard and try again.',
   contact_file_quote_unclosed: ({ row_number }) =>
     `Row ${row_number} has a quotation mark that’s never closed. Remove it and try again.`,
   import_interrupted:
