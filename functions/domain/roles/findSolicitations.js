@@ -1,21 +1,26 @@
 import { sortBy } from 'es-toolkit/array';
-import { CHARITY_PATTERN, ELECTION_PATTERN, REQUEST_PATTERNS } from './solicitationPatterns.js';
+import { SOLICITATION_RULES } from './solicitations/rules.js';
 
-/** The characters on each side of a request in which its beneficiary is looked for. */
+/** The characters on each side of a match in which its purpose is looked for. */
 const CONTEXT_LENGTH = 160;
+const SENTENCE_BREAK_PATTERN = /[.!?\n]/;
 
-function isCharityAppeal(text, { start, end }) {
-  const context = text.slice(Math.max(0, start - CONTEXT_LENGTH), end + CONTEXT_LENGTH);
-  return CHARITY_PATTERN.test(context) && !ELECTION_PATTERN.test(context);
-}
-
-function findRanges(text, { type, pattern, allowsCharity }) {
-  const ranges = Array.from(text.matchAll(pattern), (match) => ({
+function findMatches(text, { pattern, acceptsContext = () => true, ...rule }) {
+  return Array.from(text.matchAll(pattern), (match) => ({
+    ...rule,
     start: match.index,
     end: match.index + match[0].length,
-    type,
-  }));
-  return allowsCharity ? ranges.filter((range) => !isCharityAppeal(text, range)) : ranges;
+  })).filter(({ start, end }) =>
+    acceptsContext(text.slice(Math.max(0, start - CONTEXT_LENGTH), end + CONTEXT_LENGTH)),
+  );
+}
+
+/** Whether `match` overlaps `request`, or is indirect wording in the same sentence. */
+function isSameRequest(text, request, match) {
+  const [first, second] = request.start < match.start ? [request, match] : [match, request];
+  if (second.start < first.end) return true;
+  if (!match.isIndirect || second.start - first.end > CONTEXT_LENGTH) return false;
+  return !SENTENCE_BREAK_PATTERN.test(text.slice(first.end, second.start));
 }
 
 /**
@@ -23,10 +28,9 @@ function findRanges(text, { type, pattern, allowsCharity }) {
  * `type` is 'vote' or 'money'.
  */
 export function findSolicitations(text) {
-  const ranges = REQUEST_PATTERNS.flatMap((requestPattern) => findRanges(text, requestPattern));
-  const disjointRanges = [];
-  for (const range of sortBy(ranges, ['start'])) {
-    if (range.start >= (disjointRanges.at(-1)?.end ?? 0)) disjointRanges.push(range);
+  const requests = [];
+  for (const match of SOLICITATION_RULES.flatMap((rule) => findMatches(text, rule))) {
+    if (!requests.some((request) => isSameRequest(text, request, match))) requests.push(match);
   }
-  return disjointRanges;
+  return sortBy(requests, ['start']).map(({ start, end, type }) => ({ start, end, type }));
 }

@@ -18,7 +18,13 @@ const REQUESTS_BY_TYPE = {
     'Give me your first preference on Friday.',
     'Support my campaign for commissioner.',
     '#VoteReyes',
+    'I need you with me on April 2.',
+    'Send Carla Gomez to the State House.',
+    'I am seeking another term and would value your support.',
+    'Look for my name on the ballot.',
     'Vota por mí el 4 de mayo.',
+    'Te pido tu apoyo en las urnas.',
+    'Con tu voto seguiremos avanzando.',
   ],
   money: [
     'Donate to my campaign.',
@@ -30,7 +36,11 @@ const REQUESTS_BY_TYPE = {
     'I saved the hospital. Donate today to help me win.',
     'Your $25 contribution keeps our campaign on the air.',
     'Come to my fundraiser on Friday.',
+    'Even $5 makes a difference in a race this close.',
+    'A gift of $50 pays for 100 door hangers.',
+    'Make checks payable to Friends of Priya Nair.',
     'Dona a nuestra campaña.',
+    'Colabora con mi campaña con lo que puedas.',
   ],
 };
 
@@ -52,6 +62,9 @@ const OFFICIAL_SENTENCES = [
   'Thank you for voting for me.',
   'You didn’t elect me to stay quiet.',
   'Vote Delayed on Zoning Plan',
+  'We need your help clearing storm drains.',
+  'We need your help as a poll worker on election day.',
+  'Every dollar goes to the library roof.',
   'The state will chip in $2 million for the bridge.',
 ];
 
