@@ -4,12 +4,14 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import express from 'express';
 import { deleteApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST, PORTS } from '../../dev/addresses.js';
 import { createDevFunctions } from '../../dev/functions/createDevFunctions.js';
 import { seedAccount, writeRecords } from '../../dev/seed/seedAccount.js';
 import { convertCallableError } from '../../src/services/firebase/convertErrors.js';
 import { createFakeClock } from '../fakes/createFakeClock.js';
 import { createUniqueEmail } from './inbox.js';
+import { watchQueryIndexes } from './watchQueryIndexes.js';
 
 /** Parses bodies as the Cloud Functions runtime does. */
 function createHttpApp() {
@@ -39,8 +41,14 @@ async function createEmptyProject() {
  * HTTP functions are served at `${baseUrl}/<name>`, which is also its PUBLIC_BASE_URL.
  *
  * @param adapters Replacements for single adapters of the context.
+ * @param transformFirestoreCall A gRPC callInvocationTransformer that sees every Firestore call.
  */
-export async function createTestServer({ adapters, settings, projectId } = {}) {
+export async function createTestServer({
+  adapters,
+  settings,
+  projectId,
+  transformFirestoreCall,
+} = {}) {
   const httpApp = createHttpApp();
   const httpServer = httpApp.listen(0, LOOPBACK_HOST);
   await once(httpServer, 'listening');
@@ -58,6 +66,7 @@ export async function createTestServer({ adapters, settings, projectId } = {}) {
     overrideAdapters: () => ({ clock: createFakeClock(), logger, ...adapters }),
   });
   Object.entries(functions).forEach(([name, handler]) => httpApp.use(`/${name}`, handler));
+  const assertQueriesIndexed = watchQueryIndexes(getFirestore(firebaseApp), transformFirestoreCall);
   const context = getContext();
 
   return {
@@ -65,6 +74,7 @@ export async function createTestServer({ adapters, settings, projectId } = {}) {
     context,
     functions,
     logEntries,
+    projectId: firebaseApp.options.projectId,
 
     /** Creates an empty account; options go to seedAccount. Resolves to `{ uid, email, profile }`. */
     createAccount: (options) =>
@@ -86,11 +96,13 @@ export async function createTestServer({ adapters, settings, projectId } = {}) {
       }
     },
 
+    /** Rejects if a query lacked its entry in firestore.indexes.json, which the emulator ignores. */
     async close() {
       httpServer.closeAllConnections();
       httpServer.close();
       await context.firestore.terminate();
       await deleteApp(firebaseApp);
+      assertQueriesIndexed();
     },
   };
 }
