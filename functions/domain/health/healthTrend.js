@@ -2,9 +2,12 @@ import { sortBy } from 'es-toolkit/array';
 import { countDaysBetween } from '../time.js';
 
 export const TREND_DAY_COUNT = 30;
+export const MAX_PAST_SNAPSHOT_COUNT = 2 * TREND_DAY_COUNT;
 
-export function isSnapshotExpired(snapshot, today) {
-  return countDaysBetween(snapshot.id, today) > TREND_DAY_COUNT;
+/** Selects by count, not age, so a device clock that is far ahead cannot erase the trend. */
+export function listSurplusSnapshots(snapshots, today) {
+  const pastSnapshots = snapshots.filter(({ id }) => id < today);
+  return sortBy(pastSnapshots, ['id']).slice(0, -MAX_PAST_SNAPSHOT_COUNT);
 }
 
 /**
@@ -13,7 +16,7 @@ export function isSnapshotExpired(snapshot, today) {
  */
 export function buildHealthTrend({ snapshots, total, today }) {
   const pastSnapshots = snapshots.filter(
-    (snapshot) => snapshot.id < today && !isSnapshotExpired(snapshot, today),
+    ({ id }) => id < today && countDaysBetween(id, today) <= TREND_DAY_COUNT,
   );
   const days = [...sortBy(pastSnapshots, ['id']), { id: today, total }];
   const [firstDay] = days;

@@ -11,10 +11,11 @@ const LINK_NAMES = {
   awareness: 'news',
 };
 
-function getLinkName(dimension, scores, scope) {
+/** Returns the link to the screen that raises `dimension`. */
+export function getHealthLink(dimension, { scores, scope }) {
   // The sign-up code leads to the public page, so it helps only once that is published.
-  if (dimension === 'audience' && scores.presence === MAX_SCORE) return 'page_qr_code';
-  return SCOPE_TABLE[scope].healthLinks[dimension] ?? LINK_NAMES[dimension];
+  if (dimension === 'audience' && scores.presence === MAX_SCORE) return { name: 'page_qr_code' };
+  return { name: SCOPE_TABLE[scope].healthLinks[dimension] ?? LINK_NAMES[dimension] };
 }
 
 /**
@@ -38,7 +39,7 @@ export function listHealthSuggestions({ scores, scope = 'campaign', inputs = {} 
         currentCount,
         missingCount: target - currentCount,
         gain: raisedTotal - computeHealthTotal(scores),
-        link: { name: getLinkName(dimension, scores, scope) },
+        link: getHealthLink(dimension, { scores, scope }),
       };
     });
 }

@@ -26,6 +26,7 @@ export function listPlanSteps({ plan, electionDate, stepRecords, facts }) {
         target: template.target,
         phaseId: movedDate ? findPhaseId(phases, movedDate) : phaseId,
         dueDate: movedDate ?? dueDate,
+        hasKeyDate: Boolean(template.keyDate && plan[template.keyDate.name]),
         isDoneByData,
         status: record?.status ?? (isDoneByData ? 'done' : 'open'),
       };

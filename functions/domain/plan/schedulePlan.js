@@ -53,7 +53,7 @@ function listTemplates(phase) {
 }
 
 /** Spaces `templates` evenly; the last is due on the phase's last day. */
-function spreadSteps(templates, { id, startDate, endDate }) {
+function distributeSteps(templates, { id, startDate, endDate }) {
   const dayCount = countDaysBetween(startDate, endDate);
   return templates.map((template, index) => ({
     key: template.id,
@@ -92,9 +92,9 @@ function scheduleKeyDateStep(template, { plan, phases, electionDate }) {
 export function scheduleSteps(plan, electionDate) {
   const phases = schedulePhases(plan, electionDate);
   const hasKeyDate = ({ keyDate }) => Boolean(keyDate && plan[keyDate.name]);
-  const isSpread = (template) => !hasKeyDate(template) && !template.keyDate?.isRequired;
+  const isDistributed = (template) => !hasKeyDate(template) && !template.keyDate?.isRequired;
   const steps = phases.flatMap((phase) => [
-    ...spreadSteps(listTemplates(phase).filter(isSpread), phase),
+    ...distributeSteps(listTemplates(phase).filter(isDistributed), phase),
     ...scheduleCheckIns(phase),
     ...listTemplates(phase)
       .filter(hasKeyDate)

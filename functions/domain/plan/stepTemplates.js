@@ -1,33 +1,34 @@
 // The built-in steps, in order. Their titles and reasons are in src/i18n/en/plan/steps.js.
 //
-// `target` is what a step opens: `{ link }`, `{ draft }`, `{ eventType }` or `{ isDates }`.
+// `target` is what a step opens: `{ link }`, `{ draft }`, `{ isDates }` or `{ eventType }`, which is
+// all day unless it has a `startTime` and an `endTime`.
 // `isDone(facts)` reads the result of collectPlanFacts. Without it, only the user completes the step.
 // `keyDate` moves the step ahead of a date that the user entered.
 
 import { listPositions } from '../commitments/commitments.js';
 import { isBlank } from '../text.js';
 
-const openLink = (name, isDone) => ({ target: { link: { name } }, isDone });
+const defineLinkStep = (name, isDone, params) => ({ target: { link: { name, params } }, isDone });
 
-const publishDraft = (kind, purpose) => ({
+const definePublicationStep = (kind, purpose) => ({
   target: { draft: { kind, purpose } },
   isDone: ({ publishedDraftKeys }) => publishedDraftKeys.has(`${kind}/${purpose}`),
 });
 
-const writeSpeech = (purpose) => ({
+const defineSpeechStep = (purpose) => ({
   target: { draft: { kind: 'speech', purpose } },
   isDone: ({ writtenDraftKeys }) => writtenDraftKeys.has(`speech/${purpose}`),
 });
 
-const holdEvent = (eventType) => ({
-  target: { eventType },
+const defineHeldEventStep = (eventType, startTime, endTime) => ({
+  target: { eventType, startTime, endTime },
   isDone: ({ heldEventTypes }) => heldEventTypes.has(eventType),
 });
 
-const scheduleEvent = (eventType) => ({ target: { eventType } });
+const defineCalendarStep = (eventType) => ({ target: { eventType } });
 
 // Several steps share this purpose, so each is completed by a post near its own due date.
-const remindVoters = (keyDate) => ({
+const defineReminderStep = (keyDate) => ({
   target: { draft: { kind: 'post', purpose: 'get_out_the_vote' } },
   isDone: ({ hasVoteReminderNear }, dueDate) => hasVoteReminderNear(dueDate),
   keyDate,
@@ -36,73 +37,77 @@ const remindVoters = (keyDate) => ({
 export const STEP_TEMPLATES = {
   launch: {
     key_dates: { target: { isDates: true }, isDone: ({ hasKeyDate }) => hasKeyDate },
-    bio: openLink('page_bio', ({ page }) => !isBlank(page.bio)),
-    positions: openLink('page_positions', ({ page }) => listPositions(page).length >= 3),
+    bio: defineLinkStep('page_bio', ({ page }) => !isBlank(page.bio)),
+    positions: defineLinkStep('page_positions', ({ page }) => listPositions(page).length >= 3),
     file_papers: {
-      ...scheduleEvent('deadline'),
+      ...defineCalendarStep('deadline'),
       keyDate: { name: 'filing_date', leadDayCount: 7 },
     },
-    finance_rules: scheduleEvent('other'),
-    disclaimer: openLink('page_disclaimer', ({ page }) => !isBlank(page.disclaimer)),
-    brand: openLink('brand_kit', ({ hasBrandKit }) => hasBrandKit),
-    publish_page: openLink('page_review', ({ page }) => page.status === 'published'),
-    announce: publishDraft('post', 'announcement'),
+    finance_rules: defineCalendarStep('other'),
+    disclaimer: defineLinkStep('page_disclaimer', ({ page }) => !isBlank(page.disclaimer)),
+    brand: defineLinkStep('brand_kit', ({ hasBrandKit }) => hasBrandKit),
+    publish_page: defineLinkStep('page_review', ({ page }) => page.status === 'published'),
+    announce: definePublicationStep('post', 'announcement'),
   },
   build: {
-    first_contacts: openLink('contacts', ({ contactCount }) => contactCount >= 25),
-    vote_goal: scheduleEvent('other'),
-    teach_voice: openLink('writing_samples', ({ sampleCount }) => sampleCount >= 3),
-    press_release: publishDraft('press_release', 'announcement'),
-    follow_news: openLink('news', ({ hasOpenedArticle }) => hasOpenedArticle),
-    stump_speech: writeSpeech('stump_speech'),
-    ask_donations: publishDraft('post', 'fundraising_ask'),
-    ask_volunteers: publishDraft('post', 'volunteer_ask'),
-    first_email: openLink('new_campaign', ({ hasSentCampaign }) => hasSentCampaign),
-    house_party: holdEvent('fundraiser'),
+    first_contacts: defineLinkStep('contacts', ({ contactCount }) => contactCount >= 25),
+    vote_goal: defineCalendarStep('other'),
+    teach_voice: defineLinkStep('writing_samples', ({ sampleCount }) => sampleCount >= 3),
+    press_release: definePublicationStep('press_release', 'announcement'),
+    follow_news: defineLinkStep('news', ({ hasOpenedArticle }) => hasOpenedArticle),
+    stump_speech: defineSpeechStep('stump_speech'),
+    ask_donations: definePublicationStep('post', 'fundraising_ask'),
+    ask_volunteers: definePublicationStep('post', 'volunteer_ask'),
+    first_email: defineLinkStep('new_campaign', ({ hasSentCampaign }) => hasSentCampaign),
+    house_party: defineHeldEventStep('meet_and_greet', '18:30', '20:00'),
   },
   persuade: {
-    handout: openLink('new_design', ({ hasDesign }) => hasDesign),
-    knock_doors: holdEvent('canvass'),
-    issue_post: publishDraft('post', 'issue_position'),
-    endorsement: publishDraft('post', 'endorsement'),
-    town_hall: holdEvent('town_hall'),
-    grow_list: openLink('page_qr_code', ({ contactCount }) => contactCount >= 100),
-    debate_opening: writeSpeech('debate_statement'),
-    interview: holdEvent('interview'),
-    check_mentions: openLink('mentions'),
-    answer_messages: openLink('inbox'),
+    handout: defineLinkStep('new_design', ({ hasDesign }) => hasDesign, { format: 'card' }),
+    knock_doors: defineHeldEventStep('canvass', '14:00', '16:00'),
+    issue_post: definePublicationStep('post', 'issue_position'),
+    endorsement: definePublicationStep('post', 'endorsement'),
+    town_hall: defineHeldEventStep('town_hall', '18:30', '20:00'),
+    grow_list: defineLinkStep('page_qr_code', ({ contactCount }) => contactCount >= 100),
+    debate_opening: defineSpeechStep('debate_statement'),
+    interview: defineHeldEventStep('interview', '12:00', '12:30'),
+    check_mentions: defineLinkStep('mentions'),
+    answer_messages: defineLinkStep('inbox'),
   },
   get_out_the_vote: {
-    registration_reminder: remindVoters({
+    registration_reminder: defineReminderStep({
       name: 'registration_date',
       leadDayCount: 7,
       isRequired: true,
     }),
-    primary_reminder: remindVoters({ name: 'primary_date', leadDayCount: 3, isRequired: true }),
-    early_voting_reminder: remindVoters({
+    primary_reminder: defineReminderStep({
+      name: 'primary_date',
+      leadDayCount: 3,
+      isRequired: true,
+    }),
+    early_voting_reminder: defineReminderStep({
       name: 'early_voting_date',
       leadDayCount: 0,
       isRequired: true,
     }),
-    voting_guide: remindVoters(),
-    fill_shifts: scheduleEvent('volunteer_shift'),
-    call_supporters: holdEvent('phone_bank'),
-    victory_speech: writeSpeech('victory'),
-    concession_speech: writeSpeech('concession'),
-    final_doors: scheduleEvent('canvass'),
-    final_reminder: openLink('new_campaign'),
-    election_day: scheduleEvent('volunteer_shift'),
+    voting_guide: defineReminderStep(),
+    fill_shifts: defineCalendarStep('volunteer_shift'),
+    call_supporters: defineHeldEventStep('phone_bank', '18:00', '20:00'),
+    victory_speech: defineSpeechStep('victory'),
+    concession_speech: defineSpeechStep('concession'),
+    final_doors: defineCalendarStep('canvass'),
+    final_reminder: defineLinkStep('new_campaign'),
+    election_day: defineCalendarStep('volunteer_shift'),
   },
   after_vote: {
-    thank_voters: publishDraft('post', 'thank_you'),
-    thank_volunteers: openLink('new_campaign'),
-    collect_signs: scheduleEvent('volunteer_shift'),
-    final_report: scheduleEvent('deadline'),
-    debrief: scheduleEvent('other'),
+    thank_voters: definePublicationStep('post', 'thank_you'),
+    thank_volunteers: defineLinkStep('new_campaign'),
+    collect_signs: defineCalendarStep('volunteer_shift'),
+    final_report: defineCalendarStep('deadline'),
+    debrief: defineCalendarStep('other'),
   },
 };
 
 export const PHASES = Object.keys(STEP_TEMPLATES);
 
 /** Repeats through a long build phase, so a two-year plan has a step every month. */
-export const CHECK_IN_TEMPLATE = { id: 'check_in', ...openLink('new_campaign') };
+export const CHECK_IN_TEMPLATE = { id: 'check_in', ...defineLinkStep('new_campaign') };

@@ -44,6 +44,7 @@ export const SCOPE_TABLE = {
     topicPurposes: { article: 'issue_position', event: 'event_invitation' },
     eventTypes: [
       'canvass',
+      'meet_and_greet',
       'town_hall',
       'debate',
       'fundraiser',

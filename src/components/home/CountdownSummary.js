@@ -6,10 +6,8 @@ import SummaryCard from './SummaryCard.js';
 
 const text = strings.home.countdown;
 
-function describeCountdown({ steps, today, phaseId, dayCount }) {
-  const progress = countProgress(listWeekSteps(steps, today));
-  const progressText = progress.totalCount > 0 ? strings.plan.progress(progress) : text.nothingDue;
-  const subtitle = text.week(strings.plan.phases[phaseId], progressText);
+function describeCountdown({ steps, today, dayCount }) {
+  const subtitle = text.week(countProgress(listWeekSteps(steps, today)));
   if (dayCount === 0) return { icon: 'checkbox-outline', title: text.electionDay, subtitle };
   return { figure: dayCount, title: text.title(dayCount), subtitle };
 }

@@ -6,6 +6,7 @@ import Icon from '../../design/Icon.js';
 import Row from '../../design/Row.js';
 import { SPACING } from '../../design/tokens.js';
 
+export const SUMMARY_CARD_HEIGHT = 84;
 const MAX_TITLE_SCALE = 1.6;
 // Fits "commitments" at MAX_TITLE_SCALE. With less room, the texts wrap below the figure.
 const MIN_TEXT_WIDTH = 172;
@@ -48,7 +49,7 @@ export default function SummaryCard({ figure, suffix = '', icon, title, subtitle
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 84, justifyContent: 'center' },
+  card: { minHeight: SUMMARY_CARD_HEIGHT, justifyContent: 'center' },
   content: { columnGap: SPACING.md },
   figure: { flexShrink: 0 },
   texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },

@@ -48,14 +48,6 @@ export default function TodaySection() {
         {items.map(({ id, ...item }) => (
           <ListItem key={id} {...item} />
         ))}
-        {items.length === 0 && (
-          <ListItem
-            icon="sunny-outline"
-            title={text.emptyTitle}
-            subtitle={text.emptySubtitle}
-            onPress={() => openLink({ name: 'calendar' })}
-          />
-        )}
       </ListSection>
       {recordedEvent && (
         <RecordActionSheet

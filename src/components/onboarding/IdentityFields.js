@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { PROFILE } from '../../../functions/domain/profile/collections.js';
+import { isValidTimeZone } from '../../../functions/domain/time.js';
 import {
   getCountryOptions,
   getLanguageOptions,
@@ -8,13 +9,17 @@ import {
 import FormField from '../../design/FormField.js';
 import FormTextField from '../../design/FormTextField.js';
 import SelectField from '../../design/SelectField.js';
+import { getLocalExamples } from '../../i18n/en/onboarding/examples.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
 
 const text = strings.onboarding.identity;
 
 export default function IdentityFields({ control }) {
-  const [country, timeZone] = useWatch({ control, name: ['country', 'time_zone'] });
+  const [country, language, timeZone] = useWatch({
+    control,
+    name: ['country', 'language', 'time_zone'],
+  });
   const selectFields = [
     { name: 'country', label: text.countryLabel, options: getCountryOptions() },
     { name: 'language', label: text.languageLabel, options: getLanguageOptions() },
@@ -22,6 +27,8 @@ export default function IdentityFields({ control }) {
       name: 'time_zone',
       label: text.timeZoneLabel,
       options: getTimeZoneOptions(country, timeZone),
+      // Hermes takes time zones from the operating system, and an old one lacks the newer names.
+      rules: { validate: (value) => isValidTimeZone(value) || text.timeZoneUnknown },
     },
   ];
   return (
@@ -41,7 +48,7 @@ export default function IdentityFields({ control }) {
         name="region"
         rules={requireText(text.regionRequired)}
         label={text.regionLabel}
-        placeholder={text.regionPlaceholder}
+        placeholder={getLocalExamples({ country, language }).region}
         maxLength={PROFILE.fields.region.maxSize}
         autoCapitalize="words"
       />

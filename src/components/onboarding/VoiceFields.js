@@ -42,6 +42,7 @@ export default function VoiceFields({ control }) {
           isLabelHidden
           label={text.sampleLabel(index + 1)}
           placeholder={text.samplePlaceholder}
+          hint={samples.length === 1 && isBlank(sample) ? text.samplesHint : undefined}
           maxLength={MAX_PASTE_LENGTH}
           value={sample}
           onChangeText={(value) => updateSample(index, value)}

@@ -1,9 +1,8 @@
 import { PLAN_STEPS } from '../../../functions/domain/plan/collections.js';
 import ListGroup from '../../design/ListGroup.js';
 import ListItem from '../../design/ListItem.js';
-import { useSnackbar } from '../../design/SnackbarProvider.js';
+import { useStepChanges } from '../../hooks/plan/useStepChanges.js';
 import { useStepNavigation } from '../../hooks/plan/useStepNavigation.js';
-import { useStepSaver } from '../../hooks/plan/useStepSaver.js';
 import { useUndoableDelete } from '../../hooks/useUndoableDelete.js';
 import { strings } from '../../i18n/strings.js';
 
@@ -11,20 +10,9 @@ const text = strings.plan;
 
 /** The actions in a step's sheet. Each calls `onClose` first. */
 export default function StepActions({ step, planId, onClose }) {
-  const saveStep = useStepSaver(planId);
-  const showSnackbar = useSnackbar();
+  const { skipStep, reopenStep } = useStepChanges(planId);
   const deleteWithUndo = useUndoableDelete(PLAN_STEPS);
   const { findStepEvent, openStepEvent } = useStepNavigation();
-  const restoreStep = () => saveStep(step, { status: null });
-
-  function skipStep() {
-    saveStep(step, { status: 'skipped' });
-    showSnackbar({
-      message: text.stepSkipped,
-      actionLabel: strings.common.undo,
-      onAction: restoreStep,
-    });
-  }
 
   const actions = [
     {
@@ -35,12 +23,12 @@ export default function StepActions({ step, planId, onClose }) {
     step.status === 'open' && {
       icon: 'remove-circle-outline',
       title: text.skipStep,
-      runAction: skipStep,
+      runAction: () => skipStep(step),
     },
     step.status === 'skipped' && {
       icon: 'arrow-undo-outline',
       title: text.restoreStep,
-      runAction: restoreStep,
+      runAction: () => reopenStep(step),
     },
     step.templateId === null && {
       icon: 'trash-outline',

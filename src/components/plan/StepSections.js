@@ -1,41 +1,27 @@
 import { useState } from 'react';
 import { PLAN_DATE_FIELDS } from '../../../functions/domain/plan/collections.js';
 import ListSection from '../../design/ListSection.js';
-import { useSnackbar } from '../../design/SnackbarProvider.js';
+import { useStepChanges } from '../../hooks/plan/useStepChanges.js';
 import { useStepNavigation } from '../../hooks/plan/useStepNavigation.js';
-import { useStepSaver } from '../../hooks/plan/useStepSaver.js';
 import { strings } from '../../i18n/strings.js';
 import DatesSheet from '../roles/DatesSheet.js';
+import BuiltInStepSheet from './BuiltInStepSheet.js';
+import OwnStepSheet from './OwnStepSheet.js';
 import StepItem from './StepItem.js';
-import StepSheet from './StepSheet.js';
 
 /** Lists `sections`, `[{ id, title, steps }]`, with everything that a step can do. */
 export default function StepSections({ sections, planId, today }) {
-  const saveStep = useStepSaver(planId);
-  const showSnackbar = useSnackbar();
+  const { completeStep, reopenStep } = useStepChanges(planId);
   const { openStepTarget } = useStepNavigation();
-  const [editedStep, setEditedStep] = useState(null);
+  const [selectedStep, setSelectedStep] = useState(null);
   const [isEditingDates, setIsEditingDates] = useState(false);
+  const StepSheet = selectedStep?.templateId ? BuiltInStepSheet : OwnStepSheet;
 
   function openStep(step) {
-    if (!step.target) setEditedStep(step);
-    else if (step.target.isDates) setIsEditingDates(true);
-    else openStepTarget(step);
-  }
-
-  function toggleStep(step) {
-    // 'open' is stored only to overrule the data; null lets the step still complete itself later.
-    const reopenStep = () => saveStep(step, { status: step.isDoneByData ? 'open' : null });
-    if (step.status === 'done') {
-      reopenStep();
-      return;
-    }
-    saveStep(step, { status: 'done' });
-    showSnackbar({
-      message: strings.plan.stepDone,
-      actionLabel: strings.common.undo,
-      onAction: reopenStep,
-    });
+    const { isDates, link, draft } = step.target ?? {};
+    if (isDates) setIsEditingDates(true);
+    else if (link || draft) openStepTarget(step);
+    else setSelectedStep(step);
   }
 
   return (
@@ -48,14 +34,14 @@ export default function StepSections({ sections, planId, today }) {
               step={step}
               today={today}
               onPress={() => openStep(step)}
-              onToggle={() => toggleStep(step)}
-              onOpenMenu={() => setEditedStep(step)}
+              onToggle={() => (step.status === 'done' ? reopenStep(step) : completeStep(step))}
+              onOpenMenu={() => setSelectedStep(step)}
             />
           ))}
         </ListSection>
       ))}
-      {editedStep && (
-        <StepSheet step={editedStep} planId={planId} onClose={() => setEditedStep(null)} />
+      {selectedStep && (
+        <StepSheet step={selectedStep} planId={planId} onClose={() => setSelectedStep(null)} />
       )}
       {isEditingDates && (
         <DatesSheet

@@ -1,7 +1,8 @@
 import { EVENTS } from '../../../functions/domain/calendar/collections.js';
-import { buildAllDayTimes } from '../../../functions/domain/calendar/eventTimes.js';
 import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
 import { sortByRecency } from '../../../functions/domain/drafts/groupDrafts.js';
+import { buildStepEvent } from '../../../functions/domain/plan/buildStepEvent.js';
+import { strings } from '../../i18n/strings.js';
 import { useRoleState } from '../roles/useRoleState.js';
 import { useDraftNavigation } from '../useDraftNavigation.js';
 import { useOpenLink } from '../useOpenLink.js';
@@ -27,12 +28,12 @@ export function useStepNavigation() {
   // The event is stored only when the user saves it, so the plan itself adds nothing that scores.
   function openStepEvent(step) {
     const event = findStepEvent(step);
+    const { eventType, startTime } = step.target ?? {};
     const values = {
       scope: PLAN_SCOPE,
-      plan_step_id: step.id,
-      title: step.title,
-      type: step.target?.eventType ?? 'other',
-      ...buildAllDayTimes(step.dueDate < today ? today : step.dueDate, profile.time_zone),
+      // A timed event may become public, so it takes its type's name instead of the step's.
+      title: startTime ? strings.roles.eventTypes[eventType] : step.title,
+      ...buildStepEvent(step, { today, timeZone: profile.time_zone }),
     };
     openLink({ name: 'event', params: event ? { eventId: event.id } : { values } });
   }
@@ -53,8 +54,7 @@ export function useStepNavigation() {
     const { link, draft } = step.target;
     setScope(PLAN_SCOPE);
     if (link) openLink(link);
-    else if (draft) openStepDraft(draft);
-    else openStepEvent(step);
+    else openStepDraft(draft);
   }
 
   return { openStepTarget, openStepEvent, findStepEvent };

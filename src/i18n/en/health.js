@@ -4,7 +4,7 @@ export const health = {
   title: 'Campaign health',
   cardLabel: (total, advice) => `Campaign health, ${total} out of 100. ${advice}`,
   dimensions: {
-    message: { name: 'Message', rule: '3 positions on your page' },
+    message: { name: 'Message', rule: '3 positions or commitments on your page' },
     presence: { name: 'Presence', rule: 'Your page is published' },
     audience: { name: 'Audience', rule: '500 contacts who agreed to hear from you' },
     content: { name: 'Content', rule: '5 posts published in the last 14 days' },

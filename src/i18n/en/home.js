@@ -14,8 +14,10 @@ export const home = {
   countdown: {
     title: (dayCount) => (dayCount === 1 ? 'day to election day' : 'days to election day'),
     electionDay: 'It’s election day',
-    week: (phaseName, progress) => `This week: ${phaseName.toLowerCase()} · ${progress}`,
-    nothingDue: 'nothing due',
+    week: ({ doneCount, totalCount }) =>
+      totalCount === 0
+        ? 'Nothing is due this week'
+        : `${doneCount} of ${formatCount(totalCount, 'step')} done this week`,
     undatedTitle: 'Set your election day',
     undatedSubtitle: 'Get a step-by-step plan that counts back from it',
     finishedTitle: 'Wrap up your campaign',
@@ -46,14 +48,27 @@ export const home = {
     termEndedHint: 'Set new dates, or run again',
     runAgain: 'Thinking of running again?',
     runAgainHint: 'Your page and supporters are still here',
-    emptyTitle: 'No messages or events',
-    emptySubtitle: 'Open your calendar to plan the week',
+  },
+  firstSteps: {
+    heading: (doneCount, totalCount) => `Get started · ${doneCount} of ${totalCount} done`,
+    hide: 'Hide these steps',
+    steps: {
+      bio: { title: 'Introduce yourself', subtitle: 'A few lines and a photo for your page' },
+      positions: { title: 'Say what you stand for', subtitle: 'Start with your main issue' },
+      commitments: { title: 'List what you promised', subtitle: 'Then show each step you take' },
+      page: { title: 'Put your page online', subtitle: 'So people can sign up and write to you' },
+      post: { title: 'Write your first post', subtitle: 'A few words are enough to start' },
+    },
   },
   weekSteps: 'This week’s steps',
   nextSteps: 'Next in your plan',
   seePlan: (moreCount) =>
     moreCount > 0 ? `See ${moreCount} more in your plan` : 'See the whole plan',
   openCommitments: 'What you’re working on',
+  addAction: {
+    title: 'Record a vote, meeting or visit',
+    subtitle: 'These become your monthly update',
+  },
   recentDrafts: 'Pick up where you left off',
   discard: { question: 'Close without saving?', confirm: 'Discard' },
 };

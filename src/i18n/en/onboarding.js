@@ -1,3 +1,5 @@
+import { formatCount } from '../format.js';
+
 export const onboarding = {
   stepCounter: (stepNumber, stepCount) => `Step ${stepNumber} of ${stepCount}`,
   finish: 'Finish',
@@ -22,7 +24,8 @@ export const onboarding = {
         officeLabel: 'Office you hold',
       },
     },
-    officePlaceholder: 'City Council, Ward 3',
+    planPreview: (dayCount) =>
+      `${formatCount(dayCount, 'day')} to go. You’ll get a step-by-step plan that fits.`,
     officeRequired: 'Enter the office.',
   },
   identity: {
@@ -32,38 +35,20 @@ export const onboarding = {
     namePlaceholder: 'As people know you',
     nameRequired: 'Enter your name.',
     regionLabel: 'Town or area',
-    regionPlaceholder: 'Dayton, Ohio',
     regionRequired: 'Enter your town or area.',
     countryLabel: 'Country',
     languageLabel: 'Language you write in',
     timeZoneLabel: 'Time zone',
+    timeZoneUnknown: 'This phone doesn’t know that time zone. Choose a nearby one.',
   },
   topics: {
     title: 'What do you care about?',
-    subtitle: 'Pick the topics you want to follow and write about.',
+    subtitle: 'Your topics pick your news and give you ideas for posts and your page.',
     counter: (count, maxCount) => `${count} of ${maxCount} chosen`,
     customLabel: 'Add your own',
     customPlaceholder: 'Night buses',
     addTopic: 'Add topic',
     limitReached: (maxCount) => `That’s all ${maxCount}. Remove one to add another.`,
-    suggestions: [
-      'Housing',
-      'Schools',
-      'Transit',
-      'Roads',
-      'Public safety',
-      'Taxes',
-      'Budget',
-      'Jobs',
-      'Small business',
-      'Health',
-      'Environment',
-      'Parks',
-      'Seniors',
-      'Farming',
-      'Veterans',
-      'Libraries',
-    ],
   },
   voice: {
     title: 'How do you sound?',
@@ -71,6 +56,7 @@ export const onboarding = {
     samplesHeading: 'Your writing (optional)',
     sampleLabel: (sampleNumber) => `Writing sample ${sampleNumber}`,
     samplePlaceholder: 'Paste a post, an email or part of a speech',
+    samplesHint: 'Nothing to paste? Finish now, and add your writing later in Settings.',
     addSample: 'Add another sample',
   },
 };

@@ -1,10 +1,14 @@
 import { formatCalendarDate, formatCount } from '../format.js';
 import { steps } from './plan/steps.js';
+import { tips } from './plan/tips.js';
 
 const formatDay = (date) => formatCalendarDate(date, 'short');
 
 export const plan = {
   steps,
+  tips,
+  tipsHeading: 'How to do it',
+  markDone: 'Mark as done',
   title: 'Campaign plan',
   sections: { week: 'This week', all: 'All steps', dates: 'Dates' },
   phases: {
@@ -37,6 +41,11 @@ export const plan = {
     if (date < today) return `Was due ${formatDay(date)}`;
     const isThisYear = date.slice(0, 4) === today.slice(0, 4);
     return `By ${isThisYear ? formatDay(date) : formatCalendarDate(date)}`;
+  },
+  catchUp: {
+    message: (stepCount) => `You’re ${formatCount(stepCount, 'step')} behind.`,
+    action: 'Reschedule',
+    done: (stepCount) => `${formatCount(stepCount, 'step')} moved to the days ahead`,
   },
   skipped: 'Skipped',
   doneCheckbox: (title) => `Done: ${title}`,

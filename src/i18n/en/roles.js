@@ -6,6 +6,7 @@ export const roles = {
   scopes: { campaign: 'Campaign', official: 'Official' },
   eventTypes: {
     canvass: 'Door knocking',
+    meet_and_greet: 'Meet and greet',
     town_hall: 'Town hall',
     debate: 'Debate or forum',
     fundraiser: 'Fundraiser',
@@ -109,7 +110,7 @@ export const roles = {
     label: 'Your public page',
     keep: {
       title: 'Keep my page up',
-      subtitle: 'It stops asking for votes after election day. After a primary, publish it again.',
+      subtitle: 'It no longer asks for votes',
     },
     unpublish: { title: 'Take my page down', subtitle: 'You can publish it again any time' },
   },

@@ -1,3 +1,4 @@
+import { getHealthLink } from '../../../functions/domain/health/listHealthSuggestions.js';
 import CollectionBoundary from '../../components/common/CollectionBoundary.js';
 import DimensionBars from '../../components/health/DimensionBars.js';
 import TrendCard from '../../components/health/TrendCard.js';
@@ -9,6 +10,7 @@ import ListSection from '../../design/ListSection.js';
 import Screen from '../../design/Screen.js';
 import { HEALTH_COLLECTIONS, useHealth } from '../../hooks/health/useHealth.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
+import { useScope } from '../../hooks/useScope.js';
 import { strings } from '../../i18n/strings.js';
 
 const text = strings.health;
@@ -23,6 +25,7 @@ const DIMENSION_ICONS = {
 
 function HealthReport() {
   const { scores, total, suggestions, today } = useHealth();
+  const { scope } = useScope();
   const openLink = useOpenLink();
   return (
     <>
@@ -45,8 +48,15 @@ function HealthReport() {
         ))}
       </ListSection>
       <ListSection title={text.rulesHeading}>
-        {Object.values(text.dimensions).map(({ name, rule }) => (
-          <ListItem key={name} title={name} subtitle={rule} />
+        {Object.entries(text.dimensions).map(([dimension, { name, rule }]) => (
+          <ListItem
+            key={dimension}
+            icon={DIMENSION_ICONS[dimension]}
+            tone="neutral"
+            title={name}
+            subtitle={rule}
+            onPress={() => openLink(getHealthLink(dimension, { scores, scope }))}
+          />
         ))}
       </ListSection>
       <AppText variant="caption" color="textSecondary">

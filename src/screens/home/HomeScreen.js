@@ -9,12 +9,15 @@ import ConnectionBanner from '../../components/common/ConnectionBanner.js';
 import CommitmentSummary from '../../components/home/CommitmentSummary.js';
 import CountdownSummary from '../../components/home/CountdownSummary.js';
 import ElectionResultPrompt from '../../components/home/ElectionResultPrompt.js';
+import FirstStepsSection from '../../components/home/FirstStepsSection.js';
 import HealthCard from '../../components/home/HealthCard.js';
 import OpenCommitmentsSection from '../../components/home/OpenCommitmentsSection.js';
+import PlaceholderCard from '../../components/home/PlaceholderCard.js';
 import PlanStepsSection from '../../components/home/PlanStepsSection.js';
 import QuickActions from '../../components/home/QuickActions.js';
 import RecentDraftsSection from '../../components/home/RecentDraftsSection.js';
 import ScopeSwitch from '../../components/home/ScopeSwitch.js';
+import { SUMMARY_CARD_HEIGHT } from '../../components/home/SummaryCard.js';
 import TodaySection from '../../components/home/TodaySection.js';
 import WrapUpSection from '../../components/home/WrapUpSection.js';
 import NewsTicker from '../../components/news/NewsTicker.js';
@@ -38,6 +41,7 @@ const SUMMARIES = {
   commitments: { Summary: CommitmentSummary, collections: [PUBLIC_PAGE] },
 };
 const SECTIONS = { plan_steps: PlanStepsSection, open_commitments: OpenCommitmentsSection };
+const SECTION_PLACEHOLDER = <PlaceholderCard height={120} />;
 
 export default function HomeScreen() {
   const { office, display_name } = useProfile();
@@ -62,16 +66,23 @@ export default function HomeScreen() {
       <ConnectionBanner />
       <ScopeSwitch />
       <ElectionResultPrompt />
-      <CollectionBoundary collections={collections}>
+      <CollectionBoundary
+        collections={collections}
+        loadingView={<PlaceholderCard height={SUMMARY_CARD_HEIGHT} />}
+      >
         <Summary />
       </CollectionBoundary>
       <NewsTicker />
       <QuickActions />
-      <CollectionBoundary collections={[...HEALTH_COLLECTIONS, INBOX_MESSAGES, PLANS]}>
+      <CollectionBoundary
+        collections={[...HEALTH_COLLECTIONS, INBOX_MESSAGES, PLANS]}
+        loadingView={SECTION_PLACEHOLDER}
+      >
         <HealthCard />
         <TodaySection />
+        <FirstStepsSection />
         <WrapUpSection />
-        <CollectionBoundary collections={collections}>
+        <CollectionBoundary collections={collections} loadingView={SECTION_PLACEHOLDER}>
           <ScopeSection />
         </CollectionBoundary>
         <RecentDraftsSection />

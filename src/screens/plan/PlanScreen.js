@@ -8,9 +8,10 @@ import {
 import CollectionBoundary from '../../components/common/CollectionBoundary.js';
 import ConnectionBanner from '../../components/common/ConnectionBanner.js';
 import ElectionResultPrompt from '../../components/home/ElectionResultPrompt.js';
+import CatchUpBanner from '../../components/plan/CatchUpBanner.js';
+import OwnStepSheet from '../../components/plan/OwnStepSheet.js';
 import PlanOverview from '../../components/plan/PlanOverview.js';
 import StepSections from '../../components/plan/StepSections.js';
-import StepSheet from '../../components/plan/StepSheet.js';
 import DateList from '../../components/roles/DateList.js';
 import DatesSheet from '../../components/roles/DatesSheet.js';
 import Banner from '../../design/Banner.js';
@@ -95,6 +96,7 @@ function Plan({ initialSection }) {
       <ConnectionBanner />
       <ElectionResultPrompt />
       <PlanOverview {...plan} />
+      <CatchUpBanner plan={plan} />
       {isComplete && <Banner tone="primary" icon="checkmark-circle" message={text.planComplete} />}
       {section === 'week' && (
         <StepSections sections={buildWeekSections(plan)} planId={planId} today={today} />
@@ -108,7 +110,9 @@ function Plan({ initialSection }) {
           <Banner tone="neutral" message={text.datesHint} />
         </>
       )}
-      {isAdding && <StepSheet step={newStep} planId={planId} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <OwnStepSheet step={newStep} planId={planId} onClose={() => setIsAdding(false)} />
+      )}
     </Screen>
   );
 }

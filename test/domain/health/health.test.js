@@ -3,10 +3,14 @@ import { test } from 'node:test';
 import { collectHealthInputs } from '../../../functions/domain/health/collectHealthInputs.js';
 import { computeHealthScores } from '../../../functions/domain/health/computeHealthScores.js';
 import { describeHealthSuggestion } from '../../../functions/domain/health/describeHealthSuggestion.js';
-import { buildHealthTrend } from '../../../functions/domain/health/healthTrend.js';
+import {
+  buildHealthTrend,
+  listSurplusSnapshots,
+  MAX_PAST_SNAPSHOT_COUNT,
+} from '../../../functions/domain/health/healthTrend.js';
 import { listHealthSuggestions } from '../../../functions/domain/health/listHealthSuggestions.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
-import { DAY_MS } from '../../../functions/domain/time.js';
+import { addCalendarDays, DAY_MS } from '../../../functions/domain/time.js';
 import { LINKS } from '../../../src/data/links.js';
 
 const NOW = new Date('2027-03-01T12:00:00Z');
@@ -133,4 +137,11 @@ test('the trend runs from the oldest snapshot of 30 days to the live total', () 
     dayCount: 30,
     change: 11,
   });
+});
+
+test('only the snapshots beyond MAX_PAST_SNAPSHOT_COUNT are surplus, whatever their age', () => {
+  const snapshots = Array.from({ length: MAX_PAST_SNAPSHOT_COUNT + 1 }, (_, index) => ({
+    id: addCalendarDays('2027-01-01', index),
+  }));
+  assert.deepEqual(listSurplusSnapshots(snapshots, '2030-01-01'), [{ id: '2027-01-01' }]);
 });

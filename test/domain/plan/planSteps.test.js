@@ -13,6 +13,7 @@ import { listPurposes } from '../../../functions/domain/roles/purposes.js';
 import { SCOPE_TABLE } from '../../../functions/domain/roles/roleTable.js';
 import { LINKS } from '../../../src/data/links.js';
 import { steps as stepTexts } from '../../../src/i18n/en/plan/steps.js';
+import { tips } from '../../../src/i18n/en/plan/tips.js';
 
 const NOW = new Date('2027-03-01T12:00:00Z');
 const TEMPLATES = Object.values(STEP_TEMPLATES).flatMap(Object.entries);
@@ -143,4 +144,9 @@ test('the week holds overdue steps and those of the next seven days', () => {
 test('progress leaves out skipped steps', () => {
   const steps = ['done', 'open', 'skipped'].map((status) => ({ status }));
   assert.deepEqual(countProgress(steps), { doneCount: 1, totalCount: 2 });
+});
+
+test('every step that happens outside the app has tips', () => {
+  const templateIds = TEMPLATES.filter(([, { target }]) => target.eventType).map(([id]) => id);
+  assert.deepEqual(Object.keys(tips), templateIds);
 });

@@ -74,7 +74,7 @@ export const steps = {
     'A list that hears nothing forgets it signed up.',
   ),
   house_party: describeStep(
-    'Have a friend host a house party',
+    'Have a friend host a meet and greet',
     'Their neighbors trust them, and will give you a hearing.',
   ),
   check_in: describeStep(
