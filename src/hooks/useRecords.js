@@ -13,15 +13,13 @@ export function useCollectionStore(collection) {
 
 /**
  * Returns 'loading', 'ready' or 'error'. On a device that has never pulled the collection it is
- * 'loading' until the first pull ends or fails, so an empty list is not shown in error.
+ * 'loading' until the first pull ends, fails or times out, so an empty list is not shown in error.
  */
 export function useCollectionStatus(collection) {
   const store = useCollectionStore(collection);
-  const canPull = useStore(useWorkspace().status, (state) => state.isOnline && !state.syncError);
-  return useStore(store.state, ({ status, isPulled, pendingCount }) => {
-    const isAwaitingFirstPull = canPull && !isPulled && pendingCount === 0 && !store.getCursor();
-    return status === 'ready' && isAwaitingFirstPull ? 'loading' : status;
-  });
+  return useStore(store.state, ({ status, isAwaitingPull }) =>
+    status === 'ready' && isAwaitingPull ? 'loading' : status,
+  );
 }
 
 /** Returns one record, or null. Only a change to that record causes a render. */

@@ -7,7 +7,7 @@ import { AppError } from '../../functions/domain/errors.js';
 import { applyDefaults } from '../../functions/domain/records/defineCollection.js';
 
 // Later edits do not restart the timer, so continuous typing is saved too.
-export const PERSIST_DELAY_MS = 400;
+const PERSIST_DELAY_MS = 400;
 const PERSIST_RETRY_DELAY_MS = 5000;
 
 export function createEntryTable({ collection, collectionStorage, keepsTombstones }) {
@@ -23,6 +23,8 @@ export function createEntryTable({ collection, collectionStorage, keepsTombstone
   const state = createStore(() => ({
     status: 'loading',
     isPulled: false,
+    isAwaitingPull: true,
+    isPullOverdue: false,
     version: 0,
     pendingCount: 0,
     rejectedCount: 0,
@@ -50,7 +52,7 @@ export function createEntryTable({ collection, collectionStorage, keepsTombstone
     const cursorToSave = cursor;
     dirtyIds = new Set();
     try {
-      await collectionStorage.save({
+      await collectionStorage.saveEntries({
         entries: ids.filter((id) => entries.has(id)).map((id) => entries.get(id)),
         removedIds: ids.filter((id) => !entries.has(id)),
         cursor: cursorToSave === savedCursor ? null : cursorToSave,
@@ -59,6 +61,7 @@ export function createEntryTable({ collection, collectionStorage, keepsTombstone
       savedCursor = cursorToSave;
     } catch (error) {
       ids.forEach((id) => dirtyIds.add(id));
+      if (error instanceof AppError) throw error;
       throw new AppError('storage_failed', `Saving ${collection.name} failed: ${error.message}`);
     }
   }
@@ -96,7 +99,7 @@ export function createEntryTable({ collection, collectionStorage, keepsTombstone
     async load() {
       state.setState({ status: 'loading' });
       try {
-        const stored = await collectionStorage.load();
+        const stored = await collectionStorage.loadEntries();
         for (const { record, pending } of stored.entries) {
           if (!entries.has(record.id))
             putEntry({ record: applyDefaults(collection, record), pending });

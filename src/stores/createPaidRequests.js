@@ -6,7 +6,7 @@ import { AppError } from '../../functions/domain/errors.js';
 import { MINUTE_MS } from '../../functions/domain/time.js';
 import { PAID_REQUESTS } from './deviceCollections.js';
 
-const PAID_CALL_TIMEOUT_MS = 2 * MINUTE_MS;
+export const PAID_CALL_TIMEOUT_MS = 2 * MINUTE_MS;
 const UNKNOWN_OUTCOME_CODES = ['server_unreachable', 'offline', 'unauthenticated'];
 
 const isUnfinished = ({ status }) => status === 'running' || status === 'interrupted';
@@ -58,6 +58,8 @@ export function createPaidRequests(workspace) {
     store.getRecords().filter(isUnfinished).forEach(sendRequest);
   }
 
+  // Deferred, because a module may be created while React renders.
+  Promise.resolve().then(resumeRequests);
   store.state.subscribe((state, previous) => state.status !== previous.status && resumeRequests());
   workspace.status.subscribe(
     (state, previous) => state.isOnline !== previous.isOnline && resumeRequests(),

@@ -3,10 +3,16 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../functions/domain/errors.js';
 import { PROFILE } from '../../functions/domain/profile/collections.js';
-import { removeProfileKeys, SESSION_KEY } from '../services/storage/storageKeys.js';
+import {
+  readLastSession,
+  removeLastSession,
+  writeLastSession,
+} from '../services/storage/lastSession.js';
+import { removeProfileKeys } from '../services/storage/storageKeys.js';
+import { createCodeSignIn } from './createCodeSignIn.js';
 import { createWorkspace } from './createWorkspace.js';
 
-export const SANDBOX_PROFILE_ID = 'sandbox';
+const SANDBOX_PROFILE_ID = 'sandbox';
 
 export function createSession(services) {
   const { storage, backend, network, appLifecycle, crashReporter } = services;
@@ -14,8 +20,6 @@ export function createSession(services) {
   const state = createStore(() => ({ status: 'starting', workspace: null, expiredEmail: null }));
   let currentUser = null;
   let isOnline = true;
-  /** `{ email, code, token }` of a code that the server accepted, until its sign-in succeeds. */
-  let acceptedCode = null;
   let transitionQueue = Promise.resolve();
 
   /** Transitions run one at a time, so two workspaces never hold the same keys. */
@@ -25,17 +29,6 @@ export function createSession(services) {
       state.setState({ status: 'failed', workspace: null });
     });
     return transitionQueue;
-  }
-
-  async function readLastSession() {
-    const json = await storage.getItem(SESSION_KEY);
-    try {
-      return JSON.parse(json);
-    } catch (error) {
-      // The value only selects the first screen, so a corrupt one must not block the start.
-      crashReporter.reportError(error);
-      return null;
-    }
   }
 
   async function closeWorkspace() {
@@ -62,8 +55,8 @@ export function createSession(services) {
     const workspace = createWorkspace({ services, profileId, email, deviceId, isSandbox });
     await workspace.open();
     await prepareWorkspace?.(workspace);
-    const session = { profile_id: profileId, email, is_sandbox: isSandbox };
-    await storage.setItem(SESSION_KEY, JSON.stringify(session));
+    // The last session only selects the first screen, so a full device must not block the start.
+    await writeLastSession(storage, workspace).catch(crashReporter.reportError);
     workspace.setOnline(isOnline);
     watchForDeletion(workspace);
     state.setState({ status: 'open', workspace, expiredEmail: null });
@@ -78,7 +71,7 @@ export function createSession(services) {
     const profileId = state.getState().workspace?.profileId;
     if (profileId === undefined) return;
     await closeWorkspace();
-    await storage.removeItem(SESSION_KEY);
+    await removeLastSession(storage);
     await eraseProfile(profileId);
     await services.notifications.clearNotifications();
     await backend.signOut();
@@ -87,8 +80,8 @@ export function createSession(services) {
 
   async function eraseDeletedAccount(profileId) {
     await eraseProfile(profileId);
-    if ((await readLastSession())?.profile_id !== profileId) return;
-    await storage.removeItem(SESSION_KEY);
+    if ((await readLastSession(storage))?.profile_id !== profileId) return;
+    await removeLastSession(storage);
     await services.notifications.clearNotifications();
     state.setState({ expiredEmail: null });
   }
@@ -97,7 +90,7 @@ export function createSession(services) {
   async function checkExpiredAccount() {
     if (!isOnline || state.getState().expiredEmail === null) return;
     try {
-      const { profile_id } = await readLastSession();
+      const { profile_id } = await readLastSession(storage);
       const { is_deleted } = await backend.callFunction('getAccountStatus', { profile_id });
       if (is_deleted) enqueueTransition(() => eraseDeletedAccount(profile_id));
     } catch (error) {
@@ -107,7 +100,7 @@ export function createSession(services) {
   }
 
   async function applyUser() {
-    const lastSession = await readLastSession();
+    const lastSession = await readLastSession(storage);
     if (currentUser !== null) {
       const { uid, email } = currentUser;
       if (state.getState().workspace?.profileId === uid) return;
@@ -126,6 +119,7 @@ export function createSession(services) {
 
   return {
     state,
+    ...createCodeSignIn(backend),
 
     /** Returns a function that stops the session. */
     start() {
@@ -150,18 +144,6 @@ export function createSession(services) {
     },
 
     retryStart: () => enqueueTransition(applyUser),
-
-    requestCode: (email) => backend.callFunction('requestCode', { email }),
-
-    async verifyCode(email, code) {
-      // A code works once, so a retry after a failed signIn must reuse its token.
-      if (acceptedCode?.email !== email || acceptedCode.code !== code) {
-        const { token } = await backend.callFunction('verifyCode', { email, code });
-        acceptedCode = { email, code, token };
-      }
-      await backend.signIn(acceptedCode.token);
-      acceptedCode = null;
-    },
 
     /** Opens the trial, after `seedWorkspace(workspace)` has filled it. */
     startTrial: (seedWorkspace) =>

@@ -1,9 +1,6 @@
 // One profile's data on this device: its collection stores, opened on demand, and the sync
 // engine that serves them. The trial is a workspace without a sync engine.
 
-import { sumBy } from 'es-toolkit/math';
-import { shallow } from 'zustand/shallow';
-import { createStore } from 'zustand/vanilla';
 import { COLLECTIONS } from '../../functions/domain/collections.js';
 import { AppError } from '../../functions/domain/errors.js';
 import { PROFILE } from '../../functions/domain/profile/collections.js';
@@ -11,40 +8,20 @@ import { createCollectionStorage } from '../services/storage/createCollectionSto
 import { createSyncEngine } from '../services/sync/createSyncEngine.js';
 import { SYNC_STRATEGIES } from '../services/sync/strategies/index.js';
 import { createCollectionStore } from './createCollectionStore.js';
+import { createWorkspaceStatus } from './createWorkspaceStatus.js';
 import { DEVICE_VALUES } from './deviceCollections.js';
 
 export function createWorkspace({ services, profileId, email, deviceId, isSandbox = false }) {
   const stores = new Map();
   const loadPromises = new Map();
   const modules = new Map();
-  const status = createStore(() => ({
-    isOnline: false,
-    pendingCount: 0,
-    rejectedCount: 0,
-    corruptCount: 0,
-    storageError: null,
-    syncError: null,
-  }));
-
-  function updateStatus(changes) {
-    const current = status.getState();
-    if (!shallow(current, { ...current, ...changes })) status.setState(changes);
-  }
-
-  function summarizeStores() {
-    const states = Array.from(stores.values(), (store) => store.state.getState());
-    updateStatus({
-      pendingCount: sumBy(states, (state) => state.pendingCount),
-      rejectedCount: sumBy(states, (state) => state.rejectedCount),
-      corruptCount: sumBy(states, (state) => state.corruptCount),
-      storageError: states.find((state) => state.storageError)?.storageError ?? null,
-    });
-  }
+  const workspaceStatus = createWorkspaceStatus();
+  const { status } = workspaceStatus;
 
   function handleSyncFailureChange(syncError) {
     if (syncError && !(syncError instanceof AppError))
       services.crashReporter.reportError(syncError);
-    updateStatus({ syncError });
+    workspaceStatus.setEngineError(syncError);
   }
 
   const remote = isSandbox ? null : services.backend.createRemoteStore(profileId);
@@ -74,7 +51,7 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
       const store = createCollectionStore({ collection, strategy, profileId, services, onEdit });
       stores.set(collection, store);
       loadPromises.set(store, openStore(store));
-      store.state.subscribe(summarizeStores);
+      workspaceStatus.addStore(store);
     }
     return stores.get(collection);
   }
@@ -87,9 +64,14 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
     return store;
   }
 
+  /** A collection that fails to load shows in `status`, and leaves the others usable. */
   async function openIfPending(collection) {
     const location = { storage: services.storage, profileId, collectionName: collection.name };
-    if (await createCollectionStorage(location).hasPendingEntries()) await loadStore(collection);
+    if (!(await createCollectionStorage(location).hasPendingEntries())) return;
+    const store = getStore(collection);
+    await loadPromises.get(store);
+    // Signing out must still warn of the edits that could not be counted.
+    if (store.state.getState().status === 'error') store.state.setState({ pendingCount: 1 });
   }
 
   const persistChanges = () =>
@@ -146,19 +128,21 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
     setOnline(isOnline) {
       if (isOnline === status.getState().isOnline) return;
       syncEngine?.setOnline(isOnline);
-      updateStatus({ isOnline });
+      workspaceStatus.setOnline(isOnline);
     },
 
     /** Tries failed loads, failed saves and rejected pushes again. Failures show in `status`. */
     retryFailures() {
       for (const store of stores.values()) {
         if (store.state.getState().status === 'error') loadPromises.set(store, openStore(store));
-        store.state.setState({ corruptCount: 0 });
+        store.state.setState({ isPullOverdue: false });
         store.outbox.clearRejections();
         store.persistChanges();
       }
       syncEngine?.flushOutbox();
     },
+
+    dismissCorruption: () => stores.forEach((store) => store.state.setState({ corruptCount: 0 })),
 
     /** Stops syncing and saves what it can. A failed save has already been shown in `status`. */
     async close() {

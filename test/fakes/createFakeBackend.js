@@ -10,11 +10,13 @@ export const FAKE_USER = { uid: 'user-1', email: 'dana@example.org' };
 /**
  * The backend adapter's interface over a memory server, with FAKE_USER's profile in it.
  *
+ * @param serverTime The Date that `getServerTime` reports.
  * @param records `[{ collection, records }]` to store; `hasSamples` adds the sample records.
  * @param functions Maps callable names to `(input) => result`. Others are unreachable.
  */
 export function createFakeBackend({
   now = new Date(),
+  serverTime = now,
   role = 'candidate',
   profile: overrides,
   records = [],
@@ -64,6 +66,8 @@ export function createFakeBackend({
     signIn: () => setUser(FAKE_USER),
     signOut: () => setUser(null),
     async callFunction(name, input) {
+      // Every launch makes this call, so it stays out of `calls`.
+      if (name === 'getServerTime') return { now: serverTime.toISOString() };
       calls.push({ name, input });
       if (!functions[name])
         throw new AppError('server_unreachable', `functions.${name} is not stubbed`);

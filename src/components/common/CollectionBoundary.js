@@ -5,10 +5,15 @@ import { useCollectionStatus } from '../../hooks/useRecords.js';
 import LoadErrorView from './LoadErrorView.js';
 
 /**
- * Renders `children` once every one of `collections` is ready, and the loading or error state until
+ * Renders `children` once every one of `collections` is ready, and `loadingView` or an error until
  * then. With `screenTitle` those states get their own Screen, for use around a whole screen.
  */
-export default function CollectionBoundary({ collections, screenTitle, children }) {
+export default function CollectionBoundary({
+  collections,
+  screenTitle,
+  loadingView = <LoadingView />,
+  children,
+}) {
   const [collection, ...otherCollections] = collections;
   const workspace = useWorkspace();
   const status = useCollectionStatus(collection);
@@ -17,12 +22,16 @@ export default function CollectionBoundary({ collections, screenTitle, children 
 
   if (status !== 'ready') {
     const view =
-      status === 'error' ? <LoadErrorView onRetry={workspace.retryFailures} /> : <LoadingView />;
+      status === 'error' ? <LoadErrorView onRetry={workspace.retryFailures} /> : loadingView;
     return screenTitle === undefined ? view : <Screen title={screenTitle}>{view}</Screen>;
   }
   if (otherCollections.length === 0) return children;
   return (
-    <CollectionBoundary collections={otherCollections} screenTitle={screenTitle}>
+    <CollectionBoundary
+      collections={otherCollections}
+      screenTitle={screenTitle}
+      loadingView={loadingView}
+    >
       {children}
     </CollectionBoundary>
   );

@@ -1,8 +1,15 @@
+import { useStore } from 'zustand';
+import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import Banner from '../../design/Banner.js';
 import { useOnlineStatus } from '../../hooks/useOnlineStatus.js';
 import { strings } from '../../i18n/strings.js';
 
-/** Renders nothing while online. */
-export default function ConnectionBanner({ message = strings.common.sync.offlineMessage }) {
-  return useOnlineStatus() ? null : <Banner icon="cloud-offline-outline" message={message} />;
+const { offlineMessage, unreachableMessage } = strings.common.sync;
+
+/** Shows `message` while offline, a notice while the server does not answer, and else nothing. */
+export default function ConnectionBanner({ message = offlineMessage }) {
+  const isOnline = useOnlineStatus();
+  const hasSyncError = useStore(useWorkspace().status, (state) => state.syncError !== null);
+  if (isOnline && !hasSyncError) return null;
+  return <Banner icon="cloud-offline-outline" message={isOnline ? unreachableMessage : message} />;
 }

@@ -50,8 +50,10 @@ export const common = {
     offlineMessage: 'You’re offline. Changes will sync later.',
     rejectedMessage: (count) =>
       `${formatCount(count, 'change')} couldn’t be synced and ${count === 1 ? 'is' : 'are'} only on this phone.`,
-    corruptMessage:
-      'Some saved data on this phone was damaged. Everything that had synced comes back from your account.',
+    unreachableMessage: 'Can’t reach Rostrum. Showing what’s on this phone.',
+    corruptMessage: 'Data on this phone was damaged. Synced work is safe; check recent edits.',
+    corruptTrialMessage: 'Some of the trial’s data was damaged and couldn’t be opened.',
+    clockMessage: 'This phone’s date or time is wrong. Correct it in the phone’s settings.',
   },
   offlineReasons: {
     ai: 'You’re offline. The assistant needs a connection, but you can keep writing.',
@@ -96,9 +98,13 @@ export const common = {
     rate_limited: ({ retry_at }) =>
       `Too many tries. Try again after ${formatInstant(retry_at, 'time')}.`,
     write_rejected: 'That change wasn’t accepted. It’s still on this phone.',
-    storage_failed:
-      'Your latest changes couldn’t be saved. Free up space on this phone and keep Rostrum open.',
+    storage_failed: 'Changes couldn’t be saved. Free up space and keep Rostrum open.',
     storage_unreadable: 'Rostrum couldn’t read its data on this phone. Nothing was erased.',
+    record_too_large: 'Changes couldn’t be saved: this has grown too large. Shorten it.',
+    file_write_failed: 'That couldn’t be saved. Free up space on this phone and try again.',
+    clock_wrong:
+      'This phone’s date or time is wrong. Correct it in the phone’s settings, then try again.',
+    mail_unavailable: 'We can’t send email right now. Try again in a few minutes.',
     mail_failed: 'We couldn’t send the email. Check the address and try again.',
     credits_exhausted: ({ reset_date }) =>
       `Credits used up, reset on ${formatCalendarDate(reset_date)}`,

@@ -1,15 +1,26 @@
 // Persists one collection, one key a record. An index of ids lets a collection load without
 // listing every other collection's keys; it is sharded to stay below Android's 2 MB row limit.
 
-import { chunk } from 'es-toolkit/array';
+import { chunk, partition, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
+import { isPlainObject } from 'es-toolkit/predicate';
+import { AppError } from '../../../functions/domain/errors.js';
+import { parseStoredJson } from './readJsonValue.js';
 import { getCollectionKey } from './storageKeys.js';
 
-const INDEX_SHARD_COUNT = 4;
+export const INDEX_SHARD_COUNT = 4;
 const READ_BATCH_SIZE = 900;
+// Android writes a longer value without an error, and then fails every read that includes it.
+export const MAX_VALUE_BYTES = 2_000_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 const getShardIndex = (id) => id.charCodeAt(id.length - 1) % INDEX_SHARD_COUNT;
 const isEntry = (value) => typeof value?.record?.id === 'string';
+
+function isStorable(json) {
+  if (json.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return true;
+  return new TextEncoder().encode(json).length <= MAX_VALUE_BYTES;
+}
 
 export function createCollectionStorage({ storage, profileId, collectionName }) {
   const getKey = (suffix) => getCollectionKey(profileId, collectionName, suffix);
@@ -19,71 +30,83 @@ export function createCollectionStorage({ storage, profileId, collectionName }) 
   const outboxKey = getKey('has_pending');
   let indexedIds = new Set();
 
-  /** Returns the parsed values by key. An unparsable value is moved aside, never overwritten. */
-  async function readJsonValues(keys, isValid, corruptKeys) {
-    const valuesByKey = new Map();
+  /** Resolves to the parsed `values` that pass `isValid`, and the others as `[key, json]`. */
+  async function readValues(keys, isValid) {
+    const values = [];
+    const corruptPairs = [];
     for (const batch of chunk(keys, READ_BATCH_SIZE)) {
       for (const [key, json] of await storage.multiGet(batch)) {
         if (json === null) continue;
-        try {
-          const value = JSON.parse(json);
-          if (!isValid(value)) throw new TypeError(`${key} has an unexpected structure`);
-          valuesByKey.set(key, value);
-        } catch {
-          corruptKeys.push(key);
-          await storage.setItem(getKey(`corrupt/${key.split('/').slice(-2).join('-')}`), json);
-          await storage.multiRemove([cursorKey, key]);
-        }
+        const value = parseStoredJson(json);
+        if (isValid(value)) values.push(value);
+        else corruptPairs.push([key, json]);
       }
     }
-    return valuesByKey;
+    return { values, corruptPairs };
   }
 
-  async function writeIndex(ids, changedIds) {
-    const pairs = [...new Set(changedIds.map(getShardIndex))].map((shardIndex) => [
-      indexKeys[shardIndex],
-      JSON.stringify([...ids].filter((id) => getShardIndex(id) === shardIndex)),
-    ]);
-    if (pairs.length > 0) await storage.multiSet(pairs);
+  async function writeShards(ids, shardIndexes) {
+    await storage.multiSet(
+      shardIndexes.map((shardIndex) => [
+        indexKeys[shardIndex],
+        JSON.stringify([...ids].filter((id) => getShardIndex(id) === shardIndex)),
+      ]),
+    );
     indexedIds = ids;
   }
 
-  async function rebuildIndex() {
+  const writeIndex = (ids, changedIds) => writeShards(ids, uniq(changedIds.map(getShardIndex)));
+
+  /** A corrupt shard stays until it is overwritten, so an interrupted rebuild runs again. */
+  async function loadIndex() {
+    const { values: shards, corruptPairs } = await readValues(indexKeys, Array.isArray);
+    indexedIds = new Set(shards.flat());
+    if (corruptPairs.length === 0) return;
     const prefix = getRecordKey('');
     const keys = await storage.getAllKeys();
     const ids = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-    await writeIndex(new Set(ids), ids);
+    await writeShards(new Set(ids), range(INDEX_SHARD_COUNT));
+  }
+
+  /** Moves corrupt records aside. Without a cursor, the next pull restores the server's copies. */
+  async function quarantineRecords(corruptPairs) {
+    await storage.removeItem(cursorKey);
+    await storage.multiSet(
+      corruptPairs.map(([key, json]) => [key.replace(getRecordKey(''), getKey('corrupt/')), json]),
+    );
+    await storage.multiRemove(corruptPairs.map(([key]) => key));
+  }
+
+  /** An entry over MAX_VALUE_BYTES keeps its stored value, and fails after the others are written. */
+  async function writeEntries(entries) {
+    const pairs = entries.map((entry) => [getRecordKey(entry.record.id), JSON.stringify(entry)]);
+    const [storablePairs, oversizedPairs] = partition(pairs, ([, json]) => isStorable(json));
+    if (storablePairs.length > 0) await storage.multiSet(storablePairs);
+    if (oversizedPairs.length === 0) return;
+    const [[key]] = oversizedPairs;
+    throw new AppError('record_too_large', `The value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
   }
 
   return {
-    /** After corruption `cursor` is null, so the next pull restores the server's copies. */
-    async load() {
-      const corruptKeys = [];
-      const shards = await readJsonValues(indexKeys, Array.isArray, corruptKeys);
-      indexedIds = new Set([...shards.values()].flat());
-      if (corruptKeys.length > 0) await rebuildIndex();
-      const entries = await readJsonValues([...indexedIds].map(getRecordKey), isEntry, corruptKeys);
-      const cursors = await readJsonValues([cursorKey], Boolean, corruptKeys);
-      return {
-        entries: [...entries.values()],
-        cursor: cursors.get(cursorKey) ?? null,
-        corruptCount: corruptKeys.length,
-      };
+    /** `corruptCount` counts lost records only: a corrupt index or cursor is rebuilt. */
+    async loadEntries() {
+      await loadIndex();
+      const recordKeys = [...indexedIds].map(getRecordKey);
+      const { values: entries, corruptPairs } = await readValues(recordKeys, isEntry);
+      if (corruptPairs.length > 0) await quarantineRecords(corruptPairs);
+      const { values: cursors } = await readValues([cursorKey], isPlainObject);
+      return { entries, cursor: cursors[0] ?? null, corruptCount: corruptPairs.length };
     },
 
     /**
      * The order of the writes makes an interruption harmless: the outbox flag and the index
      * precede their records, and the cursor follows them.
      */
-    async save({ entries, removedIds, cursor, hasPending }) {
+    async saveEntries({ entries, removedIds, cursor, hasPending }) {
       if (hasPending) await storage.setItem(outboxKey, 'true');
       const addedIds = entries.map(({ record }) => record.id).filter((id) => !indexedIds.has(id));
       if (addedIds.length > 0) await writeIndex(new Set([...indexedIds, ...addedIds]), addedIds);
-      if (entries.length > 0) {
-        await storage.multiSet(
-          entries.map((entry) => [getRecordKey(entry.record.id), JSON.stringify(entry)]),
-        );
-      }
+      await writeEntries(entries);
       if (removedIds.length > 0) {
         await storage.multiRemove(removedIds.map(getRecordKey));
         const remainingIds = new Set(indexedIds);

@@ -1,10 +1,9 @@
 // Every device storage key. Keys carry the format version and the profile id, so one account
 // never reads another's data and one prefix removes all of an account's data.
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const ROOT_PREFIX = `rostrum/v${FORMAT_VERSION}`;
 
-/** Holds `{ profile_id, email, is_sandbox }` of the account that this device last opened. */
 export const SESSION_KEY = `${ROOT_PREFIX}/session`;
 export const INSTALLATION_ID_KEY = `${ROOT_PREFIX}/device_id`;
 
