@@ -2,12 +2,16 @@ import { createHash } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { renderNoticePage } from '../domain/page/html/noticePage.js';
 
-function buildContentSecurityPolicy(document) {
+function computeStyleHash(document) {
   const styleStart = document.indexOf('<style>') + '<style>'.length;
   const styleSheet = document.slice(styleStart, document.indexOf('</style>', styleStart));
+  return createHash('sha256').update(styleSheet).digest('base64');
+}
+
+function buildContentSecurityPolicy(styleHash) {
   return [
     "default-src 'none'",
-    `style-src 'sha256-${createHash('sha256').update(styleSheet).digest('base64')}'`,
+    `style-src 'sha256-${styleHash}'`,
     "img-src 'self' data:",
     "font-src 'self'",
     // Auditing tools fetch robots.txt in the page's context. No script can run to use this.
@@ -20,14 +24,15 @@ function buildContentSecurityPolicy(document) {
 
 /** Prepares the result of renderDocument for sending. Cloud Functions compresses nothing itself. */
 export function encodeHtmlDocument(document) {
-  return { policy: buildContentSecurityPolicy(document), gzipBytes: gzipSync(document) };
+  return { style_hash: computeStyleHash(document), gzip_bytes: gzipSync(document) };
 }
 
 /** No cache may keep the response, so unpublishing takes effect at the next request. */
-export function sendEncodedDocument(request, response, { policy, gzipBytes }, status = 200) {
+export function sendEncodedDocument(request, response, encodedDocument, status = 200) {
+  const { style_hash: styleHash, gzip_bytes: gzipBytes } = encodedDocument;
   response.status(status).set({
     'Content-Type': 'text/html; charset=utf-8',
-    'Content-Security-Policy': policy,
+    'Content-Security-Policy': buildContentSecurityPolicy(styleHash),
     'Cache-Control': 'no-store',
     'Referrer-Policy': 'strict-origin',
     'X-Content-Type-Options': 'nosniff',

@@ -1,36 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { EVENTS } from '../../functions/domain/calendar/collections.js';
+import { SENDER_SETTINGS } from '../../functions/domain/campaigns/collections.js';
 import { DRAFTS } from '../../functions/domain/drafts/collections.js';
-import { AppError } from '../../functions/domain/errors.js';
-import { MAX_POSITION_COUNT, PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
-import { buildPageSnapshot } from '../../functions/domain/page/publication.js';
-import { fillField, openTab, pressControl } from '../../test/jest/interactions.js';
-import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
-import { buildSampleProfile } from '../data/sample/profile.js';
+import { MAX_POSITION_COUNT } from '../../functions/domain/page/collections.js';
+import { fillField, pressControl } from '../../test/jest/interactions.js';
+import { openPageTab } from '../../test/jest/openPageTab.js';
 
-const NOW = new Date('2027-03-10T15:00:00Z');
 const buses = { id: 'buses', title: 'Night buses', text: 'Keep Route 12.' };
 const rents = { id: 'rents', title: 'Fair rents', text: '' };
-const checkPageSlug = ({ slug }) => ({ is_available: true, suggestion: slug });
-
-async function openPageTab({ page, functions, records = [], ...options } = {}) {
-  const services = await renderLocalApp({
-    records: [{ collection: PUBLIC_PAGE, records: [{ id: 'main', ...page }] }, ...records],
-    functions: { checkPageSlug, ...functions },
-    ...options,
-  });
-  await openTab('Page');
-  const waitForStoredPage = (expected) =>
-    waitFor(() =>
-      expect(services.backend.server.readData(PUBLIC_PAGE, 'main')).toMatchObject(expected),
-    );
-  return { ...services, waitForStoredPage };
-}
 
 test('the preview shows an edit made offline', async () => {
   const { network } = await openPageTab();
   await pressControl('Priorities');
-  network.emit(false);
+  act(() => network.emit(false));
   await fillField('Your priorities', 'Safe streets');
   await pressControl('Done');
   await pressControl('Preview');
@@ -77,21 +59,6 @@ test('the guide resumes at the first empty section', async () => {
   expect(await screen.findByText('What matters most?')).toBeVisible();
 });
 
-test('publishing from the guide returns to the Page tab', async () => {
-  const publishPage = () => ({ url: 'https://example.org/p/dana-reyes', version_id: 'v1' });
-  await openPageTab({
-    page: { bio: 'A nurse.', priorities: 'Buses.', positions: [buses] },
-    functions: { publishPage },
-  });
-  await pressControl('Continue setup');
-  await pressControl('Continue');
-  await pressControl('Review and publish');
-  await pressControl('Publish now');
-  await pressControl('Done');
-
-  expect(await screen.findByRole('heading', { name: 'Public page' })).toBeVisible();
-});
-
 test('positions are reordered with labelled buttons', async () => {
   const { waitForStoredPage } = await openPageTab({ page: { positions: [buses, rents] } });
   await pressControl('Positions');
@@ -136,16 +103,6 @@ test('a draft for a new position survives leaving the screen', async () => {
   await pressControl('Untitled');
 
   expect(await screen.findByDisplayValue('Buses should run late.')).toBeVisible();
-});
-
-test('the link image of an official page omits a request for votes', async () => {
-  await openPageTab({
-    profile: { role: 'official' },
-    page: { headline: 'Working for Ward 3. Vote for me!' },
-  });
-  await pressControl('Publish');
-
-  expect(await screen.findByLabelText(/Working for Ward 3\.$/)).toBeVisible();
 });
 
 test('Add position is disabled at MAX_POSITION_COUNT', async () => {
@@ -214,47 +171,41 @@ test('text that lost a merge can be restored', async () => {
   await waitForStoredPage({ bio: 'From the tablet', conflicts: [] });
 });
 
-test('the review shows a free address when the suggested one is taken', async () => {
-  const functions = { checkPageSlug: () => ({ is_available: false, suggestion: 'dana-reyes-2' }) };
-  await openPageTab({ functions });
-  await pressControl('Publish');
+test('one typed address fills both addresses of a UK imprint', async () => {
+  const { waitForStoredPage } = await openPageTab({ profile: { country: 'GB' } });
+  await pressControl('Disclaimer');
+  await fillField('Your postal address', '1 High St');
 
-  expect(await screen.findByRole('button', { name: /\/p\/dana-reyes-2/ })).toBeVisible();
-});
-
-test('a typed address is saved as its slug', async () => {
-  const changePageSlug = jest.fn(() => ({}));
-  await openPageTab({ functions: { changePageSlug } });
-  await pressControl('Layout and address');
-  await pressControl('Page address');
-  await fillField('The end of your address', 'José Núñez');
-  await pressControl('Use this address');
-
-  await screen.findByText('Address saved');
-  expect(changePageSlug).toHaveBeenCalledWith({ slug: 'jose-nunez' });
-});
-
-test('unpublished changes are counted offline', async () => {
-  const snapshot = buildPageSnapshot({ profile: buildSampleProfile('candidate', NOW), now: NOW });
-  const { network } = await openPageTab({
-    page: { status: 'published', published_version_id: 'v1', bio: 'A nurse.' },
-    functions: { getPublishedPage: () => ({ snapshot }) },
-    services: { clock: { now: () => NOW } },
+  await waitForStoredPage({
+    disclaimer: 'Promoted by Dana Reyes, 1 High St, on behalf of Dana Reyes, 1 High St',
   });
-  await screen.findByText('1 change isn’t published yet');
-  network.emit(false);
-  await pressControl('Priorities');
-  await fillField('Your priorities', 'Safe streets');
-  await pressControl('Done');
-
-  expect(await screen.findByText('2 changes aren’t published yet')).toBeVisible();
 });
 
-test('the review explains a publication that the server refused', async () => {
-  const publishPage = () => Promise.reject(new AppError('page_changed', 'review_hash differs'));
-  await openPageTab({ functions: { publishPage } });
-  await pressControl('Publish');
-  await pressControl('Publish now');
+test('a UK imprint can take the postal address of the emails', async () => {
+  const senderSettings = { id: 'main', official_postal_address: 'Civic Hall' };
+  const { waitForStoredPage } = await openPageTab({
+    profile: { country: 'GB', role: 'official' },
+    records: [{ collection: SENDER_SETTINGS, records: [senderSettings] }],
+  });
+  await pressControl('Disclaimer');
+  await pressControl('Put this address in my imprint');
 
-  expect(await screen.findByText(/changed while you were reviewing it/)).toBeVisible();
+  await waitForStoredPage({ disclaimer: 'Published and promoted by Dana Reyes, Civic Hall' });
+});
+
+test('a position that is added to an official page is a planned commitment', async () => {
+  const { waitForStoredPage } = await openPageTab({ profile: { role: 'official' } });
+  await pressControl('Commitments');
+  await pressControl('Add commitment');
+  await fillField('Title', 'Weekly bins');
+
+  await waitForStoredPage({ positions: [{ title: 'Weekly bins', status: 'planned' }] });
+});
+
+test('one press adds the sign-in address as a contact method', async () => {
+  const { waitForStoredPage } = await openPageTab();
+  await pressControl('Contact methods');
+  await pressControl(/^Use \S+@/);
+
+  await waitForStoredPage({ contacts: [{ type: 'email', value: expect.stringContaining('@') }] });
 });

@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
 import { fillField, openTab, pressControl } from '../jest/interactions.js';
+import { createUniqueName } from '../support/createUniqueName.js';
 import { launchSignedInApp } from './support/launchApp.js';
 
 const fetchText = async (url) => (await fetch(url)).text();
+
+const launchOwnerApp = (options) =>
+  launchSignedInApp({ ...options, profile: { display_name: createUniqueName() } });
 
 async function writePriorities(text) {
   await pressControl('Priorities');
@@ -21,7 +25,7 @@ async function publishPage(services, buttonName) {
 }
 
 test('Public page', async () => {
-  const { services } = await launchSignedInApp();
+  const { services } = await launchOwnerApp();
   await openTab('Page');
   await writePriorities('Safe streets and buses that run late');
   const url = await publishPage(services, 'Publish');
@@ -39,7 +43,7 @@ test('a restored version stays private until it is published', async () => {
   const records = [
     { collection: PUBLIC_PAGE, records: [{ id: 'main', priorities: 'First wording' }] },
   ];
-  const { services } = await launchSignedInApp({ records });
+  const { services } = await launchOwnerApp({ records });
   await openTab('Page');
   const url = await publishPage(services, 'Publish');
   await writePriorities('Second wording');
@@ -55,7 +59,7 @@ test('a restored version stays private until it is published', async () => {
 });
 
 test('a public event is published without the other edits', async () => {
-  const { services } = await launchSignedInApp();
+  const { services } = await launchOwnerApp();
   await openTab('Page');
   const url = await publishPage(services, 'Publish');
   await writePriorities('Unfinished thought');

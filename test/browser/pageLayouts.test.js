@@ -13,14 +13,20 @@ import {
   buildUsualPage,
 } from '../support/pageFixtures.js';
 
+const NOW = new Date('2027-02-01T15:00:00Z');
+const WEEK_LATER = new Date('2027-02-08T15:00:00Z');
+
 const [server, browser] = await Promise.all([createPageServer(), launchChromium()]);
+server.context.clock.setTime(NOW);
 after(() => Promise.all([browser.close(), server.close()]));
 
 async function publishFullPage({ page, ...options }) {
   const { url } = await createPublishedPage(server, {
     page: buildUsualPage({ photo_path: 'portrait', is_progress_shown: true, ...page }),
     assets: [{ id: 'portrait', data: PORTRAIT_JPEGS.candidate }],
-    events: [buildPublicEvent(server.context.clock.now(), { scope: 'official' })],
+    events: [NOW, WEEK_LATER].map((now, index) =>
+      buildPublicEvent(now, { id: `event-${index}`, scope: 'official' }),
+    ),
     ...options,
   });
   return url;
@@ -88,6 +94,7 @@ for (const layout of PAGE_LAYOUTS) {
       profile: { display_name: text, office: text, region: text },
       page: {
         layout,
+        locale: 'es',
         headline: text,
         bio: text,
         priorities: text,
@@ -97,7 +104,7 @@ for (const layout of PAGE_LAYOUTS) {
       },
     });
     const { page } = await openPage(context, url);
-    for (const width of [320, 640, 960, 1440]) {
+    for (const width of [320, 640, 960, 1088, 1440]) {
       await page.setViewportSize({ width, height: 900 });
       assert.equal(await page.evaluate(() => document.documentElement.scrollWidth), width);
     }
@@ -116,6 +123,13 @@ for (const layout of PAGE_LAYOUTS) {
     assert.deepEqual([await countVisible('.actions li'), await countVisible('form')], [50, 0]);
   });
 }
+
+test('the banner keeps its sign-up link on screen at the end of the page', async (context) => {
+  const { page } = await openPage(context, await publishFullPage({ page: { layout: 'banner' } }));
+  await page.getByRole('contentinfo').scrollIntoViewIfNeeded();
+  const { y } = await page.getByRole('link', { name: 'Sign up' }).boundingBox();
+  assert.ok(y >= 0, `The link is at y = ${y}`);
+});
 
 for (const path of ['join', 'join/sent', 'report', 'privacy', 'confirm/expired', 'unknown']) {
   test(`the page at /${path} has no axe violation`, async (context) => {

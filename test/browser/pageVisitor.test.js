@@ -2,6 +2,7 @@
 
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { createUniqueName } from '../support/createUniqueName.js';
 import { createUniqueEmail, takeEmail } from '../support/inbox.js';
 import { launchChromium } from '../support/launchChromium.js';
 import { runServerAction } from '../support/runServerAction.js';
@@ -9,7 +10,10 @@ import { runServerAction } from '../support/runServerAction.js';
 const browser = await launchChromium();
 after(() => browser.close());
 
-const { uid } = await runServerAction('createAccount', { email: createUniqueEmail() });
+const { uid } = await runServerAction('createAccount', {
+  email: createUniqueEmail(),
+  profile: { display_name: createUniqueName() },
+});
 const readRecords = (name) =>
   runServerAction('readCollection', { path: `profiles/${uid}/${name}` });
 const [{ published_url: pageUrl }] = await readRecords('public_page');

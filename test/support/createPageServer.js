@@ -22,13 +22,14 @@ export async function createPageOwner(server, options = {}) {
   ]);
   const getReference = (collection) =>
     getCollectionReference(server.context.firestore, account.uid, collection);
-  const call = (name, input) => server.call(name, input, account);
+  const callFunction = (name, input) => server.call(name, input, account);
   const reviewPage = () => buildReviewInput(server.context, account.uid);
   return {
     ...account,
-    call,
+    callFunction,
     reviewPage,
-    publishPage: async (input) => call('publishPage', { ...(await reviewPage()), ...input }),
+    publishPage: async (input) =>
+      callFunction('publishPage', { ...(await reviewPage()), ...input }),
     editPage: (changes) => getReference(PUBLIC_PAGE).doc(SINGLETON_ID).update(changes),
     readRecords: (collection) => queryRecords(collection, getReference(collection)),
   };

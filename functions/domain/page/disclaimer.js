@@ -7,18 +7,22 @@ import { PAGE_STRINGS } from './strings/index.js';
 const IMPRINT_COUNTRIES = ['GB'];
 const PLACEHOLDER_PATTERN = /\[[^[\]]+\]/;
 
-function buildPrefill({ profile, page, scope, hasPlaceholders }) {
-  const strings = PAGE_STRINGS[getPageLocale({ profile, page })].disclaimer;
-  const name = profile.display_name;
-  if (scope === 'official') return strings.official(name);
-  if (!IMPRINT_COUNTRIES.includes(profile.country)) return strings.paidFor(name);
-  return hasPlaceholders ? strings.imprintTemplate(name) : strings.imprint(name);
+export function requiresImprint(profile) {
+  return IMPRINT_COUNTRIES.includes(profile.country);
 }
 
-/** Returns the text that the editor starts from. It has placeholders for required addresses. */
-export function buildDisclaimerTemplate({ profile, page }) {
+function buildPrefill({ profile, page, scope }) {
+  const { disclaimer, imprint } = PAGE_STRINGS[getPageLocale({ profile, page })];
+  const texts = requiresImprint(profile) ? imprint : disclaimer;
+  return texts[scope](profile.display_name);
+}
+
+/** Returns the text that the editor starts from. Without `address`, an imprint has placeholders. */
+export function buildDisclaimerTemplate({ profile, page, address }) {
   const scope = getPageScope({ profile, page });
-  return buildPrefill({ profile, page, scope, hasPlaceholders: true });
+  if (!requiresImprint(profile)) return buildPrefill({ profile, page, scope });
+  const texts = PAGE_STRINGS[getPageLocale({ profile, page })].imprintWithAddress;
+  return texts[scope](profile.display_name, address?.trim() || texts.placeholder);
 }
 
 /**
@@ -29,7 +33,7 @@ export function getDisclaimer({ profile, page, scope }) {
   const pageScope = getPageScope({ profile, page });
   const contentScope = scope ?? pageScope;
   if (contentScope === pageScope && !isBlank(page?.disclaimer)) return page.disclaimer.trim();
-  return buildPrefill({ profile, page, scope: contentScope, hasPlaceholders: false });
+  return buildPrefill({ profile, page, scope: contentScope });
 }
 
 export function isDisclaimerIncomplete({ profile, page }) {

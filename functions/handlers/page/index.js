@@ -1,12 +1,10 @@
 import { z } from 'zod';
+import { EVENTS } from '../../domain/calendar/collections.js';
 import { defineCallable, idSchema } from '../../server/callable.js';
+import { createLazyHandler } from '../../server/createLazyHandler.js';
 import { defineHttpFunction } from '../../server/triggers.js';
 import { PENDING_SIGN_UPS } from './pendingSignUps.js';
-import { publishPage } from './publishPage.js';
-import { publishPageEvents } from './publishPageEvents.js';
 import { PUBLISHED_PAGES } from './publishedPages.js';
-import { changePageSlug, checkPageSlug } from './slugs.js';
-import { unpublishPage } from './unpublishPage.js';
 import { getPageVersion, getPublishedPage, listPageVersions, PAGE_VERSIONS } from './versions.js';
 
 /** A whole series of events, and the series that replaces it. */
@@ -18,11 +16,7 @@ const reviewShape = { review_hash: z.string().length(64), reviewed_at: z.iso.dat
 export const functions = {
   /** Named for its URL, /p/<slug>. */
   p: defineHttpFunction({
-    async handler(context, request, response) {
-      // Imported on first use, so the other functions start without the renderer.
-      const { servePublicPage } = await import('./http/servePublicPage.js');
-      await servePublicPage(context, request, response);
-    },
+    handler: createLazyHandler(() => import('./http/servePublicPage.js'), 'servePublicPage'),
   }),
   publishPage: defineCallable({
     inputSchema: z.object({
@@ -30,23 +24,25 @@ export const functions = {
       share_image_id: idSchema.nullish(),
       slug: slugSchema.nullish(),
     }),
-    handler: publishPage,
+    handler: createLazyHandler(() => import('./publishPage.js'), 'publishPage'),
   }),
   publishPageEvents: defineCallable({
     inputSchema: z.object({
       ...reviewShape,
       event_ids: z.array(idSchema).min(1).max(MAX_EVENT_ID_COUNT),
     }),
-    handler: publishPageEvents,
+    handler: createLazyHandler(() => import('./publishPageEvents.js'), 'publishPageEvents'),
   }),
-  unpublishPage: defineCallable({ handler: unpublishPage }),
+  unpublishPage: defineCallable({
+    handler: createLazyHandler(() => import('./unpublishPage.js'), 'unpublishPage'),
+  }),
   checkPageSlug: defineCallable({
     inputSchema: z.object({ slug: slugSchema }),
-    handler: checkPageSlug,
+    handler: createLazyHandler(() => import('./slugs.js'), 'checkPageSlug'),
   }),
   changePageSlug: defineCallable({
     inputSchema: z.object({ slug: slugSchema }),
-    handler: changePageSlug,
+    handler: createLazyHandler(() => import('./slugs.js'), 'changePageSlug'),
   }),
   getPublishedPage: defineCallable({ handler: getPublishedPage }),
   listPageVersions: defineCallable({ handler: listPageVersions }),
@@ -58,8 +54,18 @@ export const functions = {
 
 export const expiringCollections = [PENDING_SIGN_UPS];
 export const profileOwnedCollections = [PUBLISHED_PAGES, PENDING_SIGN_UPS];
-export const fieldOverrides = [PUBLISHED_PAGES, PAGE_VERSIONS].map((collectionGroup) => ({
-  collectionGroup,
-  fieldPath: 'snapshot_json',
-  indexes: [],
-}));
+export const indexes = [
+  {
+    collectionGroup: EVENTS.name,
+    queryScope: 'COLLECTION',
+    fields: [
+      { fieldPath: 'is_public', order: 'ASCENDING' },
+      { fieldPath: 'ends_at', order: 'ASCENDING' },
+    ],
+  },
+];
+export const fieldOverrides = [
+  { collectionGroup: PUBLISHED_PAGES, fieldPath: 'snapshot_json', indexes: [] },
+  { collectionGroup: PUBLISHED_PAGES, fieldPath: 'rendered', indexes: [] },
+  { collectionGroup: PAGE_VERSIONS, fieldPath: 'snapshot_json', indexes: [] },
+];

@@ -1,17 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { sortBy, uniq } from 'es-toolkit/array';
 import { EVENTS } from '../../domain/calendar/collections.js';
 import { AppError } from '../../domain/errors.js';
 import { isUpcomingEvent, selectPublicEvents } from '../../domain/page/publication.js';
 import { getCollectionReference, parseRecord } from '../../server/records.js';
-import { requirePublishable, requireReviewedContent } from './preconditions.js';
 import {
-  getPublishedPageReference,
-  parseSnapshot,
-  readPageState,
-  writePageStatus,
-} from './publishedPages.js';
-import { buildVersionQuery, writeVersion } from './versions.js';
+  requirePublishable,
+  requireReviewedContent,
+  requireUpcomingEventsKept,
+} from './preconditions.js';
+import { parseSnapshot, readPageState } from './publishedPages.js';
+import { replaceLiveSnapshot } from './replaceLiveSnapshot.js';
 
 async function readEvents(firestore, transaction, profileId, eventIds) {
   const reference = getCollectionReference(firestore, profileId, EVENTS);
@@ -31,6 +29,8 @@ export function publishPageEvents(context, { input, uid }) {
     if (liveSnapshot === null) throw new AppError('page_not_published', 'The page is unpublished');
     const events = await readEvents(firestore, transaction, uid, eventIds);
     requireReviewedContent(selectPublicEvents({ ...state, events, now }), input.review_hash);
+    const publicEvents = [...liveSnapshot.events, ...events.filter((event) => event.is_public)];
+    requireUpcomingEventsKept(publicEvents, { reviewedAt: now, now: context.clock.now() });
 
     // The published scope decides which events may appear; the editor's scope may differ.
     const changedEvents = selectPublicEvents({ ...liveSnapshot, events, now });
@@ -42,21 +42,6 @@ export function publishPageEvents(context, { input, uid }) {
       events: sortBy([...otherEvents, ...changedEvents], ['starts_at', 'id']),
     };
     requirePublishable(snapshot);
-
-    // The result replaces the live version, so calendar edits do not evict versions of the text.
-    const { docs } = await transaction.get(buildVersionQuery(firestore, uid));
-    const [liveVersion, ...earlierVersions] = docs;
-    const versionId = randomUUID();
-    transaction.delete(liveVersion.ref);
-    writeVersion(context, transaction, { profileId: uid, versionId, snapshot }, earlierVersions);
-    transaction.update(getPublishedPageReference(firestore, state.profile.slug), {
-      version_id: versionId,
-      snapshot_json: JSON.stringify(snapshot),
-    });
-    writePageStatus(context, transaction, state, {
-      published_version_id: versionId,
-      published_event_ids: snapshot.events.map(({ id }) => id),
-    });
-    return { version_id: versionId };
+    return { version_id: await replaceLiveSnapshot(context, transaction, state, snapshot) };
   });
 }

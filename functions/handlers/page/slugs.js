@@ -3,14 +3,10 @@
 
 import { randomInt } from 'node:crypto';
 import { range } from 'es-toolkit/math';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { AppError } from '../../domain/errors.js';
-import {
-  findSlugProblem,
-  getPageUrl,
-  MAX_SLUG_COUNT,
-  normalizeSlug,
-  suggestSlug,
-} from '../../domain/page/slug.js';
+import { findSlugProblem, getPageUrl, MAX_SLUG_COUNT } from '../../domain/page/slug.js';
+import { normalizeSlug, suggestSlug } from '../../domain/page/suggestSlug.js';
 import { computeKeyedHash } from '../../server/keyedHash.js';
 import { buildUpdateData, getProfileReference } from '../../server/records.js';
 import {
@@ -20,13 +16,15 @@ import {
   writePageStatus,
 } from './publishedPages.js';
 
+const MAX_CLAIM_ATTEMPT_COUNT = 5;
+
 function getReservationReference({ firestore, config }, slug) {
   return firestore.collection('slugs').doc(computeKeyedHash(config, 'slug', slug));
 }
 
-/** `reader` is a transaction or `firestore` itself. */
-async function isSlugAvailable({ firestore, config, reader, profileId }, slug) {
-  const [reservation, publication] = await reader.getAll(
+/** Reads outside any transaction, because read locks on one slug make its claimants deadlock. */
+async function isSlugAvailable({ firestore, config, profileId }, slug) {
+  const [reservation, publication] = await firestore.getAll(
     getReservationReference({ firestore, config }, slug),
     getPublishedPageReference(firestore, slug),
     { fieldMask: ['profile_id'] },
@@ -54,14 +52,29 @@ function parseSlug(input) {
 export async function requireAvailableSlug(lookup, input) {
   const slug = parseSlug(input);
   const suggestion = await findAvailableSlug(lookup, slug);
-  if (suggestion !== slug)
-    throw new AppError('slug_taken', `slug ${slug} is taken`, { suggestion });
-  return slug;
+  if (suggestion === slug) return slug;
+  throw new AppError('slug_taken', `slug ${slug} is taken`, { suggestion });
+}
+
+/** Runs a transaction that calls reserveSlug, and repeats it if another claim committed first. */
+export async function runClaimTransaction(firestore, updateFunction) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await firestore.runTransaction(updateFunction);
+    } catch (error) {
+      const isLostClaim = error.code === GrpcStatus.ALREADY_EXISTS;
+      if (!isLostClaim || attemptCount === MAX_CLAIM_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+/** The commit fails with ALREADY_EXISTS if `slug` is reserved, which decides a race. */
+export function reserveSlug(context, transaction, slug) {
+  transaction.create(getReservationReference(context, slug), { is_reserved: true });
 }
 
 /** The caller writes published_pages/{slug} in the same transaction. */
-export function assignSlug({ firestore, config, clock }, transaction, profileId, slug) {
-  transaction.set(getReservationReference({ firestore, config }, slug), { is_reserved: true });
+export function assignSlug({ firestore, clock }, transaction, profileId, slug) {
   transaction.update(
     getProfileReference(firestore, profileId),
     buildUpdateData(clock.now(), { slug }),
@@ -70,20 +83,16 @@ export function assignSlug({ firestore, config, clock }, transaction, profileId,
 
 export async function checkPageSlug({ firestore, config }, { input, uid }) {
   const slug = parseSlug(input.slug);
-  const suggestion = await findAvailableSlug(
-    { firestore, config, reader: firestore, profileId: uid },
-    slug,
-  );
+  const suggestion = await findAvailableSlug({ firestore, config, profileId: uid }, slug);
   const url = getPageUrl(config.publicBaseUrl, suggestion);
   return { is_available: suggestion === slug, suggestion, url };
 }
 
 export function changePageSlug(context, { input, uid }) {
   const { firestore, config } = context;
-  return firestore.runTransaction(async (transaction) => {
+  return runClaimTransaction(firestore, async (transaction) => {
     const state = await readPageState(firestore, transaction, uid);
-    const lookup = { firestore, config, reader: transaction, profileId: uid };
-    const slug = await requireAvailableSlug(lookup, input.slug);
+    const slug = await requireAvailableSlug({ firestore, config, profileId: uid }, input.slug);
     // The lock on the profile already serializes its slug changes. Outside the transaction, this
     // query takes no range lock that other profiles' claims would contend for.
     const { docs } = await firestore
@@ -99,6 +108,7 @@ export function changePageSlug(context, { input, uid }) {
     }
 
     const url = getPageUrl(config.publicBaseUrl, slug);
+    if (!docs.some(({ id }) => id === slug)) reserveSlug(context, transaction, slug);
     assignSlug(context, transaction, uid, slug);
     transaction.set(getPublishedPageReference(firestore, slug), {
       ...state.publication,

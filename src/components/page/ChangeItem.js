@@ -27,8 +27,8 @@ function renderPart({ type, text }, index, parts) {
   );
 }
 
-export default function ChangeItem({ change }) {
-  const { icon, title, beforeText, afterText } = describeChange(change);
+export default function ChangeItem({ change, positionsHeading }) {
+  const { icon, title, beforeText, afterText } = describeChange(change, positionsHeading);
   // Text that is new as a whole is compared with itself, so it is shown without highlights.
   const parts = useMemo(
     () => buildDiffExcerpt(beforeText || afterText, afterText),

@@ -3,6 +3,7 @@ import Banner from '../../design/Banner.js';
 import Button from '../../design/Button.js';
 import ListGroup from '../../design/ListGroup.js';
 import LoadingView from '../../design/LoadingView.js';
+import { usePageMode } from '../../hooks/page/usePageMode.js';
 import { strings } from '../../i18n/strings.js';
 import ChangeItem from './ChangeItem.js';
 
@@ -11,6 +12,7 @@ const BATCH_SIZE = 25;
 const texts = strings.page.review;
 
 export default function ChangeList({ changes, liveQuery }) {
+  const { positionsHeading } = usePageMode();
   const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
 
   if (changes === null && liveQuery.isLoading) return <LoadingView message={texts.comparing} />;
@@ -27,7 +29,7 @@ export default function ChangeList({ changes, liveQuery }) {
   return (
     <ListGroup>
       {changes.slice(0, visibleCount).map((change, index) => (
-        <ChangeItem key={index} change={change} />
+        <ChangeItem key={index} change={change} positionsHeading={positionsHeading} />
       ))}
       {changes.length > visibleCount && (
         <Button

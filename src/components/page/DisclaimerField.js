@@ -6,9 +6,11 @@ import {
 import Banner from '../../design/Banner.js';
 import Button from '../../design/Button.js';
 import TextField from '../../design/TextField.js';
+import { useImprintAddress } from '../../hooks/page/useImprintAddress.js';
 import { usePageEditor } from '../../hooks/page/usePageEditor.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { strings } from '../../i18n/strings.js';
+import ImprintAddressField from './ImprintAddressField.js';
 
 const texts = strings.page.disclaimer;
 
@@ -19,6 +21,8 @@ export default function DisclaimerField() {
   const [isEdited, setIsEdited] = useState(false);
   const template = buildDisclaimerTemplate({ profile, page });
   const value = isEdited ? page.disclaimer : page.disclaimer || template;
+  const imprint = useImprintAddress();
+  const isStandard = value === template || imprint.isEditable;
 
   function changeText(disclaimer) {
     setIsEdited(true);
@@ -32,6 +36,7 @@ export default function DisclaimerField() {
 
   return (
     <>
+      {imprint.isEditable && <ImprintAddressField {...imprint} />}
       <TextField
         {...getTextProps('disclaimer')}
         multiline
@@ -43,7 +48,7 @@ export default function DisclaimerField() {
         onChangeText={changeText}
       />
       <Banner tone="neutral" message={texts.advice} />
-      {value !== template && <Button variant="text" label={texts.reset} onPress={resetText} />}
+      {!isStandard && <Button variant="text" label={texts.reset} onPress={resetText} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import {
 } from '../../../functions/domain/page/editor/items.js';
 import Button from '../../design/Button.js';
 import TextField from '../../design/TextField.js';
+import { useListTexts } from '../../hooks/page/useListTexts.js';
 import { usePostFromItem } from '../../hooks/page/usePostFromItem.js';
 import { strings } from '../../i18n/strings.js';
 import PageAssistedField from './PageAssistedField.js';
@@ -12,7 +13,7 @@ import PageAssistedField from './PageAssistedField.js';
 /** The title and text of a position or an action, with `children` between them. */
 export default function ItemTextFields({ editor, kind, brief, children }) {
   const { field, targetKey, item, updateItem } = editor;
-  const texts = strings.page[field];
+  const texts = useListTexts(field);
   const startPost = usePostFromItem();
   return (
     <>

@@ -1,10 +1,8 @@
-import { getPageScope } from '../../../functions/domain/page/publication.js';
-import { usePageEditor } from '../../hooks/page/usePageEditor.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { usePageMode } from '../../hooks/page/usePageMode.js';
 import AssistedField from '../assistant/AssistedField.js';
 
 /** An AssistedField that writes in the page's scope, whichever scope Home has selected. */
 export default function PageAssistedField(props) {
-  const scope = getPageScope({ profile: useProfile(), page: usePageEditor().page });
+  const { scope } = usePageMode();
   return <AssistedField scope={scope} minLines={5} {...props} />;
 }

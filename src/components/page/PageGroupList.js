@@ -7,10 +7,11 @@ import Badge from '../../design/Badge.js';
 import Icon from '../../design/Icon.js';
 import ListGroup from '../../design/ListGroup.js';
 import ListItem from '../../design/ListItem.js';
+import { usePageMode } from '../../hooks/page/usePageMode.js';
 import { strings } from '../../i18n/strings.js';
 import { GROUP_SCREENS } from './pageRoutes.js';
 
-const { groups, groupStates } = strings.page;
+const { forms, groups, groupStates } = strings.page;
 
 function buildBadgeProps(label, tone) {
   return { accessibilityHint: label, trailing: <Badge label={label} tone={tone} /> };
@@ -34,14 +35,20 @@ function buildStateProps(page, group, changes) {
 
 export default function PageGroupList({ page, changes }) {
   const navigation = useNavigation();
+  const mode = usePageMode();
+  const titles = {
+    ...groups,
+    positions: strings.page[mode.positionsHeading].title,
+    forms: mode.isAskingForVotes ? groups.forms : forms.title,
+  };
   return (
     <ListGroup>
       {Object.entries(GROUP_SCREENS).map(([group, { icon, route }]) => (
         <ListItem
           key={group}
           icon={icon}
-          title={groups[group]}
-          label={groups[group]}
+          title={titles[group]}
+          label={titles[group]}
           onPress={() => navigation.navigate(route)}
           {...buildStateProps(page, group, changes)}
         />

@@ -1,12 +1,13 @@
 import Button from '../../design/Button.js';
 import IconButton from '../../design/IconButton.js';
+import { useListTexts } from '../../hooks/page/useListTexts.js';
 import { strings } from '../../i18n/strings.js';
 import SyncIndicator from '../common/SyncIndicator.js';
 import PageEditorFrame from './PageEditorFrame.js';
 
 /** The screen of one list item. `editor` is the result of usePageItemEditor. */
 export default function PageItemFrame({ editor, children }) {
-  const texts = strings.page[editor.field];
+  const texts = useListTexts(editor.field);
   const trailing = (
     <>
       <SyncIndicator />

@@ -3,6 +3,7 @@ import GroupedList from '../../design/GroupedList.js';
 import IconButton from '../../design/IconButton.js';
 import ListItem from '../../design/ListItem.js';
 import StatusView from '../../design/StatusView.js';
+import { useListTexts } from '../../hooks/page/useListTexts.js';
 import { usePageItems } from '../../hooks/page/usePageItems.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { strings } from '../../i18n/strings.js';
@@ -13,6 +14,7 @@ import { GROUP_SCREENS } from './pageRoutes.js';
 
 /** The items of the list `field`, followed by `footer`. It scrolls by itself. */
 export default function PageItemList({ field, isReordering = false, footer }) {
+  const listTexts = useListTexts(field);
   const { country } = useProfile();
   const { items, openItem, reorderItem } = usePageItems(field);
   const [menuTarget, setMenuTarget] = useState(null);
@@ -52,9 +54,7 @@ export default function PageItemList({ field, isReordering = false, footer }) {
       <GroupedList
         sections={sections}
         renderItem={renderItem}
-        ListEmptyComponent={
-          <StatusView icon={GROUP_SCREENS[field].icon} {...strings.page[field].empty} />
-        }
+        ListEmptyComponent={<StatusView icon={GROUP_SCREENS[field].icon} {...listTexts.empty} />}
         ListFooterComponent={footer}
       />
       {menuTarget && (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import Button from '../../design/Button.js';
 import Row from '../../design/Row.js';
+import { useListTexts } from '../../hooks/page/useListTexts.js';
 import { usePageItems } from '../../hooks/page/usePageItems.js';
 import { strings } from '../../i18n/strings.js';
 import DisabledReason from '../common/DisabledReason.js';
@@ -16,6 +17,7 @@ const texts = strings.page.items;
  * @param reorderSibling A button that is shown while reordering.
  */
 export default function PageListFrame({ field, addSibling, reorderSibling, listFooter }) {
+  const listTexts = useListTexts(field);
   const { items, limitReason, openNewItem } = usePageItems(field);
   const [isReordering, setIsReordering] = useState(false);
 
@@ -36,7 +38,7 @@ export default function PageListFrame({ field, addSibling, reorderSibling, listF
         <Button
           grow
           icon="add"
-          label={strings.page[field].add}
+          label={listTexts.add}
           isDisabled={limitReason !== null}
           onPress={openNewItem}
         />
@@ -46,7 +48,7 @@ export default function PageListFrame({ field, addSibling, reorderSibling, listF
 
   return (
     <PageEditorFrame
-      title={strings.page.groups[field]}
+      title={listTexts.title}
       section={field}
       isScrollable={false}
       trailing={items.length > 1 && !isReordering && reorderButton}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { INBOX_MESSAGES } from '../../../functions/domain/inbox/collections.js';
+import { listMessagesByStatus } from '../../../functions/domain/inbox/listMessages.js';
 import { formatWebUrl } from '../../../functions/domain/page/webUrl.js';
 import AppText from '../../design/AppText.js';
 import Badge from '../../design/Badge.js';
@@ -29,12 +30,17 @@ export default function PageStatusCard({ status }) {
   const { url } = usePageAddress();
   const { shareText, openUrl } = useTextActions();
   const { guardAction } = useActionGuard({ kind: 'publish' });
-  const openMessages = useRecords(INBOX_MESSAGES).filter((message) => message.status === 'open');
+  const openMessages = listMessagesByStatus(useRecords(INBOX_MESSAGES), 'open');
   const isPublished = status === 'published';
 
   const openAddress = () => (isPublished ? openUrl(url) : navigation.navigate('PageAddress'));
-  const shareLink = () =>
-    isPublished ? shareText(url) : showSnackbar({ message: strings.page.publishFirst });
+  const offerReview = () =>
+    showSnackbar({
+      message: strings.page.publishFirst,
+      actionLabel: strings.page.reviewChanges,
+      onAction: () => navigation.navigate('PageReview'),
+    });
+  const shareLink = () => (isPublished ? shareText(url) : offerReview());
   const buttons = [
     { icon: 'share-outline', label: strings.common.share, onPress: () => guardAction(shareLink) },
     {

@@ -4,12 +4,14 @@ import ChipGroup from '../../design/ChipGroup.js';
 import Column from '../../design/Column.js';
 import SectionLabel from '../../design/SectionLabel.js';
 import { SPACING } from '../../design/tokens.js';
+import { useListTexts } from '../../hooks/page/useListTexts.js';
 import { usePageItems } from '../../hooks/page/usePageItems.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { strings } from '../../i18n/strings.js';
 
 /** Offers a position on each of the profile's topics that no position mentions yet. */
 export default function PositionSuggestions() {
+  const { topicLabel } = useListTexts('positions');
   const { items, limitReason, openNewItem } = usePageItems('positions');
   const pageText = normalizeForSearch(items.map(({ title, text }) => `${title} ${text}`).join(' '));
   const topics = useProfile().topics.filter(
@@ -27,7 +29,7 @@ export default function PositionSuggestions() {
             isSuggestion
             icon="add"
             label={topic}
-            accessibilityLabel={strings.page.positions.topicLabel(topic)}
+            accessibilityLabel={topicLabel(topic)}
             onPress={() => openNewItem({ title: topic })}
           />
         ))}

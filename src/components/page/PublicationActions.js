@@ -5,7 +5,7 @@ import ListItem from '../../design/ListItem.js';
 import { strings } from '../../i18n/strings.js';
 import UnpublishSheet from './UnpublishSheet.js';
 
-export default function PublicationActions({ isPublished }) {
+export default function PublicationActions({ isPublished, blockReason }) {
   const navigation = useNavigation();
   const [isUnpublishing, setIsUnpublishing] = useState(false);
   return (
@@ -21,6 +21,8 @@ export default function PublicationActions({ isPublished }) {
             icon="eye-off-outline"
             tone="error"
             title={strings.page.unpublish.label}
+            subtitle={blockReason && strings.page.unpublish.offline}
+            isDisabled={blockReason !== null}
             trailing={null}
             onPress={() => setIsUnpublishing(true)}
           />

@@ -5,6 +5,7 @@ import IconButton from '../../design/IconButton.js';
 import ListGroup from '../../design/ListGroup.js';
 import ListItem from '../../design/ListItem.js';
 import Row from '../../design/Row.js';
+import { useListTexts } from '../../hooks/page/useListTexts.js';
 import { usePageEditor } from '../../hooks/page/usePageEditor.js';
 import { strings } from '../../i18n/strings.js';
 import ReorderButtons from './ReorderButtons.js';
@@ -13,12 +14,13 @@ const { fields, groupStates, layout } = strings.page;
 
 export default function SectionOrderList() {
   const { page, savePage } = usePageEditor();
+  const titles = { ...fields, positions: useListTexts('positions').title };
   const sections = union(page.section_order, PAGE_SECTIONS);
   const moveSection = (fromIndex, toIndex) =>
     savePage({ section_order: moveItem(sections, fromIndex, toIndex) });
 
   function renderSection(section, index) {
-    const title = fields[section];
+    const title = titles[section];
     const isHidden = page.hidden_sections.includes(section);
     const controls = (
       <Row gap="none">

@@ -57,11 +57,12 @@ function describeTexts(change) {
 }
 
 /** Returns `{ icon, title, beforeText, afterText }` for one result of listPageChanges. */
-export function describeChange(change) {
+export function describeChange(change, positionsHeading) {
   const { type, field, group } = change;
+  const noun = texts.nouns[field === 'positions' ? positionsHeading : field];
   return {
     icon: TYPE_ICONS[type] ?? FIELD_ICONS[field] ?? GROUP_SCREENS[group].icon,
-    title: texts.titles[type]?.(texts.nouns[field]) ?? fields[field],
+    title: texts.titles[type]?.(noun) ?? fields[field],
     ...describeTexts(change),
   };
 }

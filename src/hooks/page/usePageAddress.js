@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
-import { getPageUrl, suggestSlug } from '../../../functions/domain/page/slug.js';
+import { getPageUrl } from '../../../functions/domain/page/slug.js';
+import { suggestSlug } from '../../../functions/domain/page/suggestSlug.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import { useProfile } from '../useProfile.js';

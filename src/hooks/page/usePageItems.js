@@ -11,6 +11,7 @@ import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { strings } from '../../i18n/strings.js';
 import { getCurrentPage } from '../../stores/page/pageRecords.js';
+import { useListTexts } from './useListTexts.js';
 import { usePageEditor } from './usePageEditor.js';
 
 /** Reads and edits the list `field`: 'positions', 'actions' or 'contacts'. */
@@ -19,6 +20,7 @@ export function usePageItems(field) {
   const workspace = useWorkspace();
   const showSnackbar = useSnackbar();
   const { page, savePage } = usePageEditor();
+  const listTexts = useListTexts(field);
   const maxCount = PUBLIC_PAGE.fields[field].maxSize;
   const limitMessage = strings.page.items.limitReached(maxCount);
   const getItems = () => getCurrentPage(workspace)[field];
@@ -34,7 +36,7 @@ export function usePageItems(field) {
     const deletedItem = getItems()[index];
     saveItems(removeItem(getItems(), id));
     showSnackbar({
-      message: strings.page[field].deleted,
+      message: listTexts.deleted,
       actionLabel: strings.common.undo,
       onAction: () => saveItems(insertItem(removeItem(getItems(), id), deletedItem, index)),
     });

@@ -1,6 +1,7 @@
 import { AppError } from '../../../functions/domain/errors.js';
 import { computeReviewHash } from '../../../functions/domain/page/publication.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
+import { strings } from '../../i18n/strings.js';
 import { cachePublishedPage } from '../../stores/page/pageRecords.js';
 import { useAsyncAction } from '../useAsyncAction.js';
 import { usePageAddress, useSlugAvailability } from './usePageAddress.js';
@@ -44,5 +45,9 @@ export function usePublishAction({ snapshot, reviewedAt, imageRef, onPublished }
   }
 
   const action = useAsyncAction(publishSnapshot, { isErrorInline: true });
-  return { ...action, url: address.buildUrl(slug), isCheckingSlug: availability.isLoading };
+  const state = { ...action, url: address.buildUrl(slug), isCheckingSlug: availability.isLoading };
+  if (action.error?.code !== 'slug_taken') return state;
+  // The error's own suggestion derives from the refused slug, not from the name.
+  const errorMessage = availability.result && strings.page.review.addressChanged(slug);
+  return { ...state, errorMessage: availability.error ? action.errorMessage : errorMessage };
 }

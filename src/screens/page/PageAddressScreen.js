@@ -3,8 +3,8 @@ import {
   findSlugProblem,
   MAX_SLUG_LENGTH,
   MIN_SLUG_LENGTH,
-  normalizeSlug,
 } from '../../../functions/domain/page/slug.js';
+import { normalizeSlug } from '../../../functions/domain/page/suggestSlug.js';
 import { formatWebUrl } from '../../../functions/domain/page/webUrl.js';
 import GuardedButton from '../../components/common/GuardedButton.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';

@@ -8,7 +8,6 @@ import { resolveContactType } from '../../../functions/domain/page/editor/contac
 import { isBlank } from '../../../functions/domain/text.js';
 import PageItemFrame from '../../components/page/PageItemFrame.js';
 import { CONTACT_ICONS } from '../../components/page/describeItem.js';
-import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import Chip from '../../design/Chip.js';
 import ChipGroup from '../../design/ChipGroup.js';
 import FieldFrame from '../../design/FieldFrame.js';
@@ -30,7 +29,6 @@ function describeInput({ type, value }, country) {
 /** The type follows what is typed until the user chooses one. */
 export default function PageContactScreen({ route }) {
   const { country } = useProfile();
-  const signInEmail = useWorkspace().email;
   const editor = usePageItemEditor('contacts', route.params.itemId);
   const { item, updateItem } = editor;
   const [previousType] = useState(item.type);
@@ -58,15 +56,6 @@ export default function PageContactScreen({ route }) {
         autoCorrect={false}
         onChangeText={changeValue}
       />
-      {Boolean(signInEmail) && item.value === '' && (
-        <ChipGroup>
-          <Chip
-            isSuggestion
-            label={texts.useSignInEmail(signInEmail)}
-            onPress={() => updateItem({ type: 'email', value: signInEmail })}
-          />
-        </ChipGroup>
-      )}
       <FieldFrame label={texts.type}>
         <ChipGroup>
           {CONTACT_TYPES.map((type) => (

@@ -1,5 +1,6 @@
 import PageListFrame from '../../components/page/PageListFrame.js';
+import SignInEmailSuggestion from '../../components/page/SignInEmailSuggestion.js';
 
 export default function PageContactsScreen() {
-  return <PageListFrame field="contacts" />;
+  return <PageListFrame field="contacts" listFooter={<SignInEmailSuggestion />} />;
 }

@@ -1,4 +1,4 @@
-import { getSnapshotMode } from '../../../functions/domain/page/visibleContent.js';
+import { useState } from 'react';
 import { parseWebUrl } from '../../../functions/domain/page/webUrl.js';
 import { isBlank } from '../../../functions/domain/text.js';
 import PageEditorFrame from '../../components/page/PageEditorFrame.js';
@@ -7,8 +7,7 @@ import ListGroup from '../../design/ListGroup.js';
 import TextField from '../../design/TextField.js';
 import ToggleItem from '../../design/ToggleItem.js';
 import { usePageEditor } from '../../hooks/page/usePageEditor.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { usePageMode } from '../../hooks/page/usePageMode.js';
 import { strings } from '../../i18n/strings.js';
 
 const { fields, forms, groups } = strings.page;
@@ -19,11 +18,13 @@ const FORM_TOGGLES = [
 
 export default function PageFormsScreen() {
   const { page, savePage, getTextProps } = usePageEditor();
-  const { isAskingForVotes } = getSnapshotMode({ profile: useProfile(), page }, useNow());
+  const { isAskingForVotes } = usePageMode();
+  // A link that is left from a campaign stays editable until the screen closes.
+  const [hadDonationUrl] = useState(!isBlank(page.donation_url));
   const isUrlInvalid = !isBlank(page.donation_url) && parseWebUrl(page.donation_url) === null;
 
   return (
-    <PageEditorFrame title={groups.forms}>
+    <PageEditorFrame title={isAskingForVotes ? groups.forms : forms.title}>
       <ListGroup>
         {FORM_TOGGLES.map(({ name, ...itemProps }) => (
           <ToggleItem
@@ -35,17 +36,21 @@ export default function PageFormsScreen() {
           />
         ))}
       </ListGroup>
-      <TextField
-        label={fields.donation_url}
-        placeholder={forms.donationPlaceholder}
-        hint={forms.donationHint}
-        error={isUrlInvalid && forms.donationInvalid}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...getTextProps('donation_url')}
-      />
-      {!isAskingForVotes && <Banner tone="neutral" message={forms.donationHidden} />}
+      {(isAskingForVotes || hadDonationUrl) && (
+        <TextField
+          label={fields.donation_url}
+          placeholder={forms.donationPlaceholder}
+          hint={forms.donationHint}
+          error={isUrlInvalid && forms.donationInvalid}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...getTextProps('donation_url')}
+        />
+      )}
+      {!isAskingForVotes && hadDonationUrl && (
+        <Banner tone="neutral" message={forms.donationHidden} />
+      )}
     </PageEditorFrame>
   );
 }

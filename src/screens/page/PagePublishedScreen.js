@@ -6,6 +6,7 @@ import ListItem from '../../design/ListItem.js';
 import Row from '../../design/Row.js';
 import Screen from '../../design/Screen.js';
 import StatusView from '../../design/StatusView.js';
+import { usePostFromItem } from '../../hooks/page/usePostFromItem.js';
 import { useTextActions } from '../../hooks/useTextActions.js';
 import { strings } from '../../i18n/strings.js';
 
@@ -14,6 +15,7 @@ const texts = strings.page;
 export default function PagePublishedScreen({ navigation, route }) {
   const { url, hasShareImage } = route.params;
   const { copyText, shareText, openUrl } = useTextActions();
+  const startPost = usePostFromItem();
   const footer = (
     <Row wrap>
       <Button grow variant="secondary" label={strings.common.done} onPress={navigation.goBack} />
@@ -41,6 +43,11 @@ export default function PagePublishedScreen({ navigation, route }) {
           icon="qr-code-outline"
           title={texts.qrCode.title}
           onPress={() => navigation.navigate('PageQrCode')}
+        />
+        <ListItem
+          icon="create-outline"
+          title={texts.published.writePost}
+          onPress={() => startPost({ text: texts.published.postIdea(url) })}
         />
       </ListGroup>
     </Screen>

@@ -1,6 +1,7 @@
 import { listMissingSections } from '../../../functions/domain/page/editor/completeness.js';
 import CollectionBoundary from '../../components/common/CollectionBoundary.js';
 import ConnectionBanner from '../../components/common/ConnectionBanner.js';
+import DisabledReason from '../../components/common/DisabledReason.js';
 import ConflictBanner from '../../components/page/ConflictBanner.js';
 import PageGroupList from '../../components/page/PageGroupList.js';
 import PageSetupCard from '../../components/page/PageSetupCard.js';
@@ -14,6 +15,7 @@ import {
   PUBLICATION_COLLECTIONS,
   usePagePublication,
 } from '../../hooks/page/usePagePublication.js';
+import { useActionGuard } from '../../hooks/useActionGuard.js';
 import { useNow } from '../../hooks/useNow.js';
 import { strings } from '../../i18n/strings.js';
 
@@ -23,23 +25,29 @@ function PageOverview({ navigation }) {
   const { page, isPublished, changes } = usePagePublication(useNow());
   const unpublishedChanges = (isPublished && changes) || [];
   const isSetupOffered = !isPublished && listMissingSections(page).length > 0;
+  const isUpToDate = isPublished && changes?.length === 0;
+  const { blockReason } = useActionGuard({ kind: 'publish' });
   const openReview = () => navigation.navigate('PageReview');
 
   const footer = (
-    <Row wrap>
-      <Button
-        grow
-        variant="secondary"
-        label={texts.preview.title}
-        onPress={() => navigation.navigate('PagePreview')}
-      />
-      <Button
-        grow
-        variant={isSetupOffered ? 'secondary' : 'primary'}
-        label={isPublished ? texts.publishChanges : texts.publish}
-        onPress={openReview}
-      />
-    </Row>
+    <>
+      <DisabledReason reason={blockReason} />
+      <Row wrap>
+        <Button
+          grow
+          variant="secondary"
+          label={texts.preview.title}
+          onPress={() => navigation.navigate('PagePreview')}
+        />
+        <Button
+          grow
+          variant={isSetupOffered || isUpToDate ? 'secondary' : 'primary'}
+          label={isPublished ? texts.publishChanges : texts.publish}
+          isDisabled={blockReason !== null}
+          onPress={openReview}
+        />
+      </Row>
+    </>
   );
 
   return (
@@ -57,7 +65,7 @@ function PageOverview({ navigation }) {
       )}
       {isSetupOffered && <PageSetupCard page={page} />}
       <PageGroupList page={page} changes={unpublishedChanges} />
-      <PublicationActions isPublished={isPublished} />
+      <PublicationActions isPublished={isPublished} blockReason={blockReason} />
     </Screen>
   );
 }

@@ -8,11 +8,13 @@ import PageEditorFrame from '../../components/page/PageEditorFrame.js';
 import PageItemList from '../../components/page/PageItemList.js';
 import PositionSuggestions from '../../components/page/PositionSuggestions.js';
 import PrioritiesField from '../../components/page/PrioritiesField.js';
+import SignInEmailSuggestion from '../../components/page/SignInEmailSuggestion.js';
 import Button from '../../design/Button.js';
 import Column from '../../design/Column.js';
 import ProgressBar from '../../design/ProgressBar.js';
 import Row from '../../design/Row.js';
 import { SPACING } from '../../design/tokens.js';
+import { useListTexts } from '../../hooks/page/useListTexts.js';
 import { usePageItems } from '../../hooks/page/usePageItems.js';
 import { strings } from '../../i18n/strings.js';
 
@@ -23,14 +25,10 @@ const texts = strings.page.setup;
 
 function ListStep({ field, children }) {
   const { openNewItem } = usePageItems(field);
+  const listTexts = useListTexts(field);
   const footer = (
     <Column gap="none" style={{ paddingTop: SPACING.md }}>
-      <Button
-        variant="secondary"
-        icon="add"
-        label={strings.page[field].add}
-        onPress={openNewItem}
-      />
+      <Button variant="secondary" icon="add" label={listTexts.add} onPress={openNewItem} />
       {children}
     </Column>
   );
@@ -45,7 +43,11 @@ const STEP_CONTENTS = {
       <PositionSuggestions />
     </ListStep>
   ),
-  contacts: <ListStep field="contacts" />,
+  contacts: (
+    <ListStep field="contacts">
+      <SignInEmailSuggestion />
+    </ListStep>
+  ),
   appearance: (
     <>
       <AppearanceFields />

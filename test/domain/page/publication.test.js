@@ -67,6 +67,11 @@ test('warns until a UK imprint has its addresses', () => {
   );
 });
 
+test('warns until the imprint of a UK official has an address', () => {
+  const snapshot = buildSnapshot({}, { ...PROFILE, country: 'GB', role: 'official' });
+  assert.equal(findWarning(snapshot, 'disclaimer_incomplete').field, 'disclaimer');
+});
+
 test('prefills the disclaimer by country', () => {
   const disclaimers = ['US', 'GB'].map((country) =>
     getDisclaimer({ profile: { ...PROFILE, country } }),

@@ -137,3 +137,26 @@ for (const layout of PAGE_LAYOUTS) {
     assert.ok(gzipSync(renderPage({ page: buildUsualPage({ layout }) })).length <= 14_000);
   });
 }
+
+const WEEK_LATER = new Date('2027-03-08T15:00:00Z');
+const renderTwoEvents = (overrides) =>
+  renderPage({
+    events: [buildPublicEvent(NOW), buildPublicEvent(WEEK_LATER, { id: 'second', ...overrides })],
+  });
+const countEventHeadings = (document) => document.match(/<h3[^>]*>Town hall/g).length;
+
+test('lists a repeating event once', () => {
+  assert.equal(countEventHeadings(renderTwoEvents()), 1);
+});
+
+test('links the calendar file of each later date of a repeating event', () => {
+  assert.match(renderTwoEvents(), /events\/second\.ics"[^>]*>Tuesday, March 9</);
+});
+
+test('lists a repeat at another location separately', () => {
+  assert.equal(countEventHeadings(renderTwoEvents({ location: 'Market Hall' })), 2);
+});
+
+test('lists a repeat at another time of day separately', () => {
+  assert.equal(countEventHeadings(renderTwoEvents({ starts_at: '2027-03-09T14:00:00.000Z' })), 2);
+});

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { findSlugProblem, suggestSlug } from '../../../functions/domain/page/slug.js';
+import { findSlugProblem } from '../../../functions/domain/page/slug.js';
+import { suggestSlug } from '../../../functions/domain/page/suggestSlug.js';
 import { PROPERTY_OPTIONS } from './support.js';
 
 const EXPECTED_SLUGS = [
@@ -23,4 +24,9 @@ test('suggests a valid slug for any name', () => {
     fc.property(name, (text) => findSlugProblem(suggestSlug(text)) === null),
     PROPERTY_OPTIONS,
   );
+});
+
+test('shortens a long name at the end of a word', () => {
+  const name = 'Cllr Alexandria Montgomery-Featherstonehaugh';
+  assert.equal(suggestSlug(name), 'cllr-alexandria-montgomery');
 });

@@ -30,6 +30,13 @@ test('serves the published text', async () => {
   assert.match(await fetchText(url), /Fair rents/);
 });
 
+test('a form on its own page carries the disclaimer', async () => {
+  const { url } = await createPublishedPage(server, {
+    page: { disclaimer: 'Paid for by Friends' },
+  });
+  assert.match(await fetchText(`${url}/join`), /Paid for by Friends/);
+});
+
 test('publishes for an account that has no page record yet', async () => {
   const account = await server.createAccount();
   const input = await buildReviewInput(server.context, account.uid);
@@ -55,8 +62,8 @@ test('rejects a page that changed after the review, and writes nothing', async (
   const owner = await createPageOwner(server);
   const review = await owner.reviewPage();
   await owner.editPage({ bio: 'Edited on another device' });
-  await assert.rejects(owner.call('publishPage', review), { code: 'page_changed' });
-  assert.deepEqual(await owner.call('listPageVersions'), { versions: [] });
+  await assert.rejects(owner.callFunction('publishPage', review), { code: 'page_changed' });
+  assert.deepEqual(await owner.callFunction('listPageVersions'), { versions: [] });
 });
 
 test('rejects a page without a name', async () => {
@@ -72,7 +79,7 @@ test('rejects a page whose photo is not stored', async () => {
 test('a repeated publication adds no version', async () => {
   const owner = await createPublishedPage(server);
   await owner.publishPage();
-  assert.equal((await owner.call('listPageVersions')).versions.length, 1);
+  assert.equal((await owner.callFunction('listPageVersions')).versions.length, 1);
 });
 
 test('keeps the last MAX_VERSION_COUNT versions, newest first', async () => {
@@ -82,7 +89,7 @@ test('keeps the last MAX_VERSION_COUNT versions, newest first', async () => {
     await owner.editPage({ headline });
     await owner.publishPage();
   }
-  const { versions } = await owner.call('listPageVersions');
+  const { versions } = await owner.callFunction('listPageVersions');
   assert.deepEqual(
     versions.map(({ headline }) => headline),
     headlines.reverse(),
@@ -93,15 +100,15 @@ test('a version keeps the text of a hidden section, so restoring it loses nothin
   const owner = await createPublishedPage(server, {
     page: { bio: 'Hidden', hidden_sections: ['bio'] },
   });
-  const { version_id } = await owner.call('getPublishedPage');
-  const { snapshot } = await owner.call('getPageVersion', { version_id });
+  const { version_id } = await owner.callFunction('getPublishedPage');
+  const { snapshot } = await owner.callFunction('getPageVersion', { version_id });
   assert.equal(snapshot.page.bio, 'Hidden');
 });
 
 test('does not return another account’s version', async () => {
-  const { version_id } = await (await createPublishedPage(server)).call('getPublishedPage');
+  const { version_id } = await (await createPublishedPage(server)).callFunction('getPublishedPage');
   const otherOwner = await createPageOwner(server);
-  await assert.rejects(otherOwner.call('getPageVersion', { version_id }), {
+  await assert.rejects(otherOwner.callFunction('getPageVersion', { version_id }), {
     code: 'page_version_missing',
   });
 });
@@ -126,9 +133,9 @@ test('serves the link preview image at its Open Graph URL', async () => {
 });
 
 test('after unpublishing, the page, its images and its forms are not found', async () => {
-  const { url, call } = await createPublishedPage(server, PAGE_WITH_PHOTO);
+  const { url, callFunction } = await createPublishedPage(server, PAGE_WITH_PHOTO);
   assert.equal(await fetchStatus(url), 200);
-  await call('unpublishPage');
+  await callFunction('unpublishPage');
   const statuses = [
     await fetchStatus(url),
     await fetchStatus(`${url}/images/photo/portrait`),
@@ -138,12 +145,22 @@ test('after unpublishing, the page, its images and its forms are not found', asy
   assert.deepEqual(statuses, [404, 404, 404, 404]);
 });
 
-test('sends a strict policy, no cookie and no permission to cache', async () => {
-  const { headers } = await fetch((await createPublishedPage(server)).url);
-  assert.match(headers.get('content-security-policy'), /^default-src 'none'; style-src 'sha256-/);
-  assert.doesNotMatch(headers.get('content-security-policy'), /unsafe|script-src/);
-  assert.equal(headers.get('cache-control'), 'no-store');
-  assert.equal(headers.get('set-cookie'), null);
+async function fetchPageHeader(name) {
+  return (await fetch((await createPublishedPage(server)).url)).headers.get(name);
+}
+
+test('the policy allows no script and only hashed styles', async () => {
+  const policy = await fetchPageHeader('content-security-policy');
+  assert.match(policy, /^default-src 'none'; style-src 'sha256-/);
+  assert.doesNotMatch(policy, /unsafe|script-src/);
+});
+
+test('forbids caching', async () => {
+  assert.equal(await fetchPageHeader('cache-control'), 'no-store');
+});
+
+test('sets no cookie', async () => {
+  assert.equal(await fetchPageHeader('set-cookie'), null);
 });
 
 function runTakedownCommand(...commandArguments) {
@@ -161,8 +178,8 @@ function runTakedownCommand(...commandArguments) {
 test('a page that is taken down cannot be published again, even under a new slug', async () => {
   const owner = await createPublishedPage(server);
   await runTakedownCommand(owner.slug);
-  await owner.call('unpublishPage');
-  await owner.call('changePageSlug', { slug: createUniqueSlug() });
+  await owner.callFunction('unpublishPage');
+  await owner.callFunction('changePageSlug', { slug: createUniqueSlug() });
   await assert.rejects(owner.publishPage(), { code: 'page_taken_down' });
   assert.equal(await fetchStatus(owner.url), 404);
 });

@@ -12,7 +12,8 @@ import {
 const server = await createPageServer();
 after(() => server.close());
 
-const claimSlug = async (slug) => (await createPageOwner(server)).call('changePageSlug', { slug });
+const claimSlug = async (slug) =>
+  (await createPageOwner(server)).callFunction('changePageSlug', { slug });
 
 test('derives the slug from the name, and numbers a second person with that name', async () => {
   const options = { profile: { display_name: 'José Núñez' } };
@@ -23,7 +24,7 @@ test('derives the slug from the name, and numbers a second person with that name
 
 test('publishes at a slug that was chosen beforehand', async () => {
   const owner = await createPageOwner(server);
-  const { url } = await owner.call('changePageSlug', { slug: 'Dana For Ward 3' });
+  const { url } = await owner.callFunction('changePageSlug', { slug: 'Dana For Ward 3' });
   await owner.publishPage();
   assert.equal(url, `${server.baseUrl}/p/dana-for-ward-3`);
   assert.equal(await fetchStatus(url), 200);
@@ -33,10 +34,17 @@ test('gives a slug to exactly one of several concurrent claims', async () => {
   const slug = createUniqueSlug();
   const owners = await Promise.all([1, 2, 3].map(() => createPageOwner(server)));
   const results = await Promise.allSettled(
-    owners.map(({ call }) => call('changePageSlug', { slug })),
+    owners.map(({ callFunction }) => callFunction('changePageSlug', { slug })),
   );
   const outcomes = results.map(({ reason }) => reason?.code ?? 'claimed');
   assert.deepEqual(outcomes.sort(), ['claimed', 'slug_taken', 'slug_taken']);
+});
+
+test('numbers the slugs of namesakes who publish concurrently', async () => {
+  const options = { profile: { display_name: 'Sam Lee' } };
+  const owners = await Promise.all([1, 2, 3].map(() => createPageOwner(server, options)));
+  const results = await Promise.all(owners.map((owner) => owner.publishPage()));
+  assert.deepEqual(results.map(({ slug }) => slug).sort(), ['sam-lee', 'sam-lee-2', 'sam-lee-3']);
 });
 
 test('compares slugs without regard to case', async () => {
@@ -51,35 +59,35 @@ test('redirects an uppercase URL to the page', async () => {
 
 test('redirects every earlier slug straight to the current one', async () => {
   const owner = await createPublishedPage(server);
-  await owner.call('changePageSlug', { slug: createUniqueSlug() });
-  const { url } = await owner.call('changePageSlug', { slug: createUniqueSlug() });
+  await owner.callFunction('changePageSlug', { slug: createUniqueSlug() });
+  const { url } = await owner.callFunction('changePageSlug', { slug: createUniqueSlug() });
   const { status, headers } = await fetch(owner.url, { redirect: 'manual' });
   assert.deepEqual([status, headers.get('location')], [301, url]);
 });
 
 test('lets the owner return to an earlier slug', async () => {
   const owner = await createPublishedPage(server);
-  await owner.call('changePageSlug', { slug: createUniqueSlug() });
-  await owner.call('changePageSlug', { slug: owner.slug });
+  await owner.callFunction('changePageSlug', { slug: createUniqueSlug() });
+  await owner.callFunction('changePageSlug', { slug: owner.slug });
   assert.equal(await fetchStatus(owner.url), 200);
 });
 
 test('does not give an earlier slug to someone else', async () => {
   const owner = await createPublishedPage(server);
-  await owner.call('changePageSlug', { slug: createUniqueSlug() });
+  await owner.callFunction('changePageSlug', { slug: createUniqueSlug() });
   await assert.rejects(claimSlug(owner.slug), { code: 'slug_taken' });
 });
 
 test('deleting the account removes the page and keeps its slug reserved', async () => {
   const owner = await createPublishedPage(server);
-  await owner.call('deleteAccount');
+  await owner.callFunction('deleteAccount');
   assert.equal(await fetchStatus(owner.url), 404);
   await assert.rejects(claimSlug(owner.slug), { code: 'slug_taken' });
 });
 
 test('suggests a free slug for a taken one', async () => {
   const { slug } = await createPublishedPage(server);
-  const result = await (await createPageOwner(server)).call('checkPageSlug', { slug });
+  const result = await (await createPageOwner(server)).callFunction('checkPageSlug', { slug });
   assert.deepEqual([result.is_available, result.suggestion], [false, `${slug}-2`]);
 });
 
@@ -88,8 +96,8 @@ test('rejects a slug without letters or digits', async () => {
 });
 
 test('rejects more than MAX_SLUG_COUNT slugs for one profile', async () => {
-  const { call } = await createPageOwner(server);
-  const changeSlug = () => call('changePageSlug', { slug: createUniqueSlug() });
+  const { callFunction } = await createPageOwner(server);
+  const changeSlug = () => callFunction('changePageSlug', { slug: createUniqueSlug() });
   for (let count = 0; count < MAX_SLUG_COUNT; count += 1) await changeSlug();
   await assert.rejects(changeSlug(), { code: 'slug_limit_reached' });
 });

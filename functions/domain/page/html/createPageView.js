@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit/object';
 import { getBrandFont } from '../../brand/fonts.js';
 import { getCalendarDate } from '../../time.js';
 import { getPageLocale } from '../locale.js';
-import { getPageImageIds } from '../pageImages.js';
+import { getCurrentShareImageId, getPageImageIds } from '../pageImages.js';
 import { summarizeContent } from '../pageSummary.js';
 import { PAGE_STRINGS } from '../strings/index.js';
 import { selectVisibleContent } from '../visibleContent.js';
@@ -17,16 +17,18 @@ function buildImageUrls(imageIds, baseUrl) {
 /**
  * Collects what the templates need.
  *
+ * @param shareImage `{ id, text }` of the published link image.
  * @param imageUrls `{ photo, logo }` to use instead of the published images.
  * @param fontUrl The heading font's URL, instead of the published one.
  * @param isPreview Links and forms are inert, and nothing is requested from the server.
  */
 export function createPageView(snapshot, options) {
-  const { pageUrl, now, shareImageId, imageUrls, fontUrl, isPreview = false } = options;
+  const { pageUrl, now, shareImage, imageUrls, fontUrl, isPreview = false } = options;
   const content = selectVisibleContent(snapshot, now);
   const locale = getPageLocale(snapshot);
   // Resources and forms use paths, so they satisfy the policy's 'self' on any host name.
   const pagePath = pageUrl.replace(/^https?:\/\/[^/]+/, '');
+  const shareImageId = getCurrentShareImageId(shareImage, content);
   const imageIds = isPreview ? {} : getPageImageIds(snapshot, shareImageId);
   const fontPath = `${pagePath}/fonts/${getBrandFont(snapshot.brand_kit.font).id}.woff2`;
   return {
@@ -40,6 +42,7 @@ export function createPageView(snapshot, options) {
     name: content.profile.display_name.trim(),
     strings: PAGE_STRINGS[locale],
     summary: summarizeContent(content),
+    shareImageId,
     imageUrls: imageUrls ?? buildImageUrls(imageIds, pagePath),
     absoluteImageUrls: buildImageUrls(imageIds, pageUrl),
     fontUrl: fontUrl ?? (isPreview ? null : fontPath),

@@ -70,6 +70,17 @@ export function renderCallsToAction(view) {
   return links.length > 0 && html`<div class="buttons">${links}</div>`;
 }
 
+export function renderWordmark({ name }) {
+  return html`<span class="wordmark" aria-hidden="true">${name}</span>`;
+}
+
+export function renderMainFormLink(view) {
+  const [formName] = listEnabledForms(view);
+  if (!formName) return null;
+  const { submitLabel } = describeVisitorForm(formName, view);
+  return html`<a class="button" href="#${formName}">${submitLabel}</a>`;
+}
+
 export function renderNavigation({ strings }, sections) {
   if (sections.length < MIN_NAVIGATION_LINK_COUNT) return null;
   const links = sections.map(({ id, heading }) => html`<a href="#${id}">${heading}</a>`);

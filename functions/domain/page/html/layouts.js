@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
 import { BANNER_STYLES } from '../styles/banner.js';
+import { BANNER_HEADER_STYLES } from '../styles/bannerHeader.js';
 import { CIVIC_STYLES } from '../styles/civic.js';
 import { EDITORIAL_STYLES } from '../styles/editorial.js';
 import { renderFooter } from './footer.js';
@@ -8,9 +9,11 @@ import {
   renderHeadline,
   renderIdentity,
   renderLogo,
+  renderMainFormLink,
   renderNavigation,
   renderPhoto,
   renderVoteRequest,
+  renderWordmark,
 } from './header.js';
 import { listContentSections, renderFormSections, renderSection } from './sections.js';
 
@@ -20,10 +23,11 @@ function renderMain(view, sections) {
 
 function renderBannerBody(view) {
   const sections = listContentSections(view);
-  const logo = renderLogo(view);
-  const navigation = renderNavigation(view, sections);
   return html`<header>
-      ${(logo || navigation) && html`<div class="top-bar">${logo}${navigation}</div>`}
+      <div class="top-bar">
+        ${renderLogo(view) ?? renderWordmark(view)} ${renderNavigation(view, sections)}
+        ${renderMainFormLink(view)}
+      </div>
       <div class="hero">
         ${renderPhoto(view)}
         <div class="hero-text">
@@ -63,7 +67,7 @@ function renderEditorialBody(view) {
 }
 
 const LAYOUTS = new Map([
-  ['banner', { styles: BANNER_STYLES, renderBody: renderBannerBody }],
+  ['banner', { styles: BANNER_HEADER_STYLES + BANNER_STYLES, renderBody: renderBannerBody }],
   ['civic', { styles: CIVIC_STYLES, renderBody: renderCivicBody }],
   ['editorial', { styles: EDITORIAL_STYLES, renderBody: renderEditorialBody }],
 ]);

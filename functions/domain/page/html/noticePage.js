@@ -8,14 +8,14 @@ const SERVICE_NAME = 'Rostrum';
 const SERVICE_BRAND_KIT = { colors: ['#0A6660', '#F5C477'] };
 
 /**
- * Renders a small page: a title, paragraphs, an optional form and an optional link.
+ * Renders a small page: a title, paragraphs, and an optional form, link and disclaimer.
  *
  * @param notice.text A string or a list of strings.
  * @param notice.form The argument of renderForm.
  * @param notice.link `{ href, label }`. `href` must not come from a user.
  */
 export function renderNoticePage(notice) {
-  const { title, text = [], form, link, locale = 'en-US', fontUrl } = notice;
+  const { title, text = [], form, link, disclaimer, locale = 'en-US', fontUrl } = notice;
   const siteName = notice.siteName || SERVICE_NAME;
   return renderDocument({
     locale,
@@ -30,6 +30,7 @@ export function renderNoticePage(notice) {
         <h1>${title}</h1>
         ${[text].flat().map(renderParagraphs)} ${form && renderForm(form)}
         ${link && html`<a class="exit-link" href="${link.href}">${link.label}</a>`}
-      </main>`,
+      </main>
+      ${disclaimer && html`<footer>${renderParagraphs(disclaimer)}</footer>`}`,
   });
 }

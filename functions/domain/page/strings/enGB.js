@@ -9,6 +9,10 @@ export const enGB = {
     vote: (date) => `Vote on ${date}`,
     reelection: 'Standing for re-election',
   },
+  callsToAction: {
+    ...enUS.callsToAction,
+    contact: { ...enUS.callsToAction.contact, message: 'Contact me' },
+  },
   signUp: {
     ...enUS.signUp,
     phone: 'Mobile number',

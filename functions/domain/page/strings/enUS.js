@@ -43,7 +43,11 @@ export const enUS = {
     },
   },
   showMore: (count) => `Show ${count} more`,
-  events: { addToCalendar: 'Add to calendar', allDay: 'All day' },
+  events: {
+    addToCalendar: 'Add to calendar',
+    allDay: 'All day',
+    moreDates: (count) => (count === 1 ? '1 more date' : `${count} more dates`),
+  },
   contactTypes: {
     email: 'Email',
     phone: 'Phone',
@@ -52,10 +56,18 @@ export const enUS = {
     other: 'Contact',
   },
   disclaimer: {
-    paidFor: (name) => `Paid for by ${name}`,
+    campaign: (name) => `Paid for by ${name}`,
     official: (name) => `Published by the office of ${name}`,
-    imprint: (name) => `Promoted by ${name} on behalf of ${name}`,
-    imprintTemplate: (name) => `Promoted by ${name}, [address], on behalf of ${name}, [address]`,
+  },
+  imprint: {
+    campaign: (name) => `Promoted by ${name} on behalf of ${name}`,
+    official: (name) => `Published and promoted by ${name}`,
+  },
+  imprintWithAddress: {
+    placeholder: '[address]',
+    campaign: (name, address) =>
+      `Promoted by ${name}, ${address}, on behalf of ${name}, ${address}`,
+    official: (name, address) => `Published and promoted by ${name}, ${address}`,
   },
   forms: {
     name: 'Your name',

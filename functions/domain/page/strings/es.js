@@ -45,7 +45,11 @@ export const es = {
     },
   },
   showMore: (count) => `Mostrar ${count} más`,
-  events: { addToCalendar: 'Añadir al calendario', allDay: 'Todo el día' },
+  events: {
+    addToCalendar: 'Añadir al calendario',
+    allDay: 'Todo el día',
+    moreDates: (count) => (count === 1 ? '1 fecha más' : `${count} fechas más`),
+  },
   contactTypes: {
     email: 'Correo electrónico',
     phone: 'Teléfono',
@@ -54,11 +58,18 @@ export const es = {
     other: 'Contacto',
   },
   disclaimer: {
-    paidFor: (name) => `Pagado por ${name}`,
+    campaign: (name) => `Pagado por ${name}`,
     official: (name) => `Publicado por la oficina de ${name}`,
-    imprint: (name) => `Promovido por ${name} en nombre de ${name}`,
-    imprintTemplate: (name) =>
-      `Promovido por ${name}, [dirección], en nombre de ${name}, [dirección]`,
+  },
+  imprint: {
+    campaign: (name) => `Promovido por ${name} en nombre de ${name}`,
+    official: (name) => `Publicado y promovido por ${name}`,
+  },
+  imprintWithAddress: {
+    placeholder: '[dirección]',
+    campaign: (name, address) =>
+      `Promovido por ${name}, ${address}, en nombre de ${name}, ${address}`,
+    official: (name, address) => `Publicado y promovido por ${name}, ${address}`,
   },
   forms: {
     name: 'Tu nombre',

@@ -11,64 +11,9 @@ export const BANNER_STYLES = css`
   footer {
     padding: var(--section-gap) var(--gutter);
   }
-  .top-bar {
-    display: flex;
-    gap: 2rem;
-    align-items: center;
-    padding: 0 var(--gutter);
-  }
-  .logo {
-    margin: 0.625rem 0;
-  }
-  .hero {
-    display: grid;
-    gap: 1.75rem;
-    border-bottom: 0.5rem solid var(--accent);
-  }
-  .hero,
   #join {
     background: var(--primary);
     color: var(--on-primary);
-  }
-  .photo {
-    width: clamp(9rem, 30vw, 24rem);
-    border-radius: 20%;
-    box-shadow:
-      0 0 0 0.25rem var(--primary),
-      0.6rem 0.6rem 0 0.1rem var(--third);
-  }
-  .election {
-    margin-bottom: 0.5rem;
-    color: var(--accent-on-primary);
-    font-size: clamp(0.875rem, 2vw, 1.125rem);
-  }
-  h1 {
-    color: inherit;
-    font-size: clamp(2.6rem, 1.25rem + 6.5vw, 5.5rem);
-    letter-spacing: -0.02em;
-    line-height: 1.05;
-  }
-  h1.long {
-    font-size: clamp(1.9rem, 5vw, 3.75rem);
-  }
-  .office {
-    margin: 0.4rem 0 0.2rem;
-    font-size: clamp(1.3rem, 3vw, 2rem);
-  }
-  .headline {
-    max-width: 36rem;
-    margin-top: 1.1rem;
-    font-size: clamp(1.125rem, 2vw, 1.4rem);
-    line-height: 1.45;
-  }
-  .buttons .button {
-    border-color: var(--accent-on-primary);
-    background: var(--accent);
-    color: var(--on-accent);
-  }
-  .buttons .button + .button {
-    border-color: currentcolor;
-    color: inherit;
   }
   section:nth-child(even) {
     background: var(--tint);
@@ -113,7 +58,11 @@ export const BANNER_STYLES = css`
     color: var(--primary-text);
     font-size: 1.3rem;
   }
+  .events {
+    align-items: start;
+  }
   .events li {
+    max-width: 36rem;
     padding-bottom: 0.6rem;
   }
   .date {
@@ -158,27 +107,7 @@ export const BANNER_STYLES = css`
     padding-block: 2rem;
     border-top: 1px solid var(--border);
   }
-  @media (min-width: 40rem) {
-    .hero {
-      display: flex;
-      flex-direction: row-reverse;
-      gap: 5vw;
-      align-items: center;
-    }
-    .hero-text {
-      flex: 1;
-    }
-    .buttons .button {
-      --main-button-width: auto;
-      flex: initial;
-    }
-  }
   @media (min-width: 60rem) {
-    nav {
-      display: flex;
-      gap: 0 2rem;
-      margin: 0.4rem 0 0.4rem auto;
-    }
     #bio,
     #actions,
     #contacts,

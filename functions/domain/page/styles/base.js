@@ -38,7 +38,23 @@ export const BASE_STYLES = css`
   summary {
     padding: 0.7rem 0;
     font-weight: 600;
+    list-style: none;
     cursor: pointer;
+  }
+  summary::-webkit-details-marker {
+    display: none;
+  }
+  summary::after {
+    content: '';
+    display: inline-block;
+    margin-left: 0.7em;
+    padding: 0.2em;
+    border: solid;
+    border-width: 0 2px 2px 0;
+    transform: translateY(-0.2em) rotate(45deg);
+  }
+  [open] > summary::after {
+    transform: rotate(225deg);
   }
   /* Two rings, so that one of them contrasts with any background. */
   :focus-visible {

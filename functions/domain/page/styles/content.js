@@ -3,9 +3,12 @@ import { css } from './css.js';
 /** What the three layouts share. */
 export const CONTENT_STYLES = css`
   body {
-    display: grid;
-    grid-template-rows: auto 1fr auto;
+    display: flex;
+    flex-direction: column;
     min-height: 100vh;
+  }
+  main {
+    flex: 1;
   }
   ul {
     padding: 0;
@@ -61,6 +64,7 @@ export const CONTENT_STYLES = css`
     font-weight: var(--heading-weight);
     line-height: 1.3;
   }
+  .office,
   .region,
   .headline,
   .form-section h2 + p {
@@ -162,6 +166,14 @@ export const CONTENT_STYLES = css`
     display: inline-block;
     padding: 0.7rem 0;
     font: 600 0.9375rem/1.5 var(--sans);
+  }
+  .repeats {
+    font: 0.9375rem/1.5 var(--sans);
+  }
+  .events .repeats a {
+    display: block;
+    margin: 0;
+    font-weight: 400;
   }
   .date {
     flex: none;

@@ -62,4 +62,13 @@ export const FORM_STYLES = css`
   .secondary-field {
     display: none;
   }
+  /* The name and the email address share a row. */
+  @media (min-width: 48rem) {
+    .form-section form {
+      grid-template-columns: 1fr 1fr;
+    }
+    .form-section form > :nth-child(n + 3) {
+      grid-column: span 2;
+    }
+  }
 `;

@@ -29,6 +29,12 @@ export const NOTICE_STYLES = css`
   .text + .text {
     margin: 0;
   }
+  footer {
+    width: min(36rem, 100% - 2rem);
+    margin: 1.5rem auto 0;
+    font-size: 0.875rem;
+    text-align: center;
+  }
   .exit-link {
     justify-self: start;
     padding: 0.65rem 0;

@@ -22,6 +22,8 @@ export const PRINT_STYLES = css`
     }
     header nav,
     .buttons,
+    .top-bar .button,
+    .top-bar:has(.wordmark),
     main .form-section,
     .footer-links,
     .events a,
@@ -30,6 +32,10 @@ export const PRINT_STYLES = css`
     }
     ::details-content {
       content-visibility: visible;
+    }
+    .events .repeats a {
+      padding: 0;
+      text-decoration: none;
     }
     li,
     dl,

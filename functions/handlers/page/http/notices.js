@@ -1,4 +1,5 @@
 import { PAGE_LOCALES } from '../../../domain/page/collections.js';
+import { getDisclaimer } from '../../../domain/page/disclaimer.js';
 import { PAGE_STRINGS } from '../../../domain/page/strings/index.js';
 import { CONFIRMATION_LIFETIME_HOURS } from '../../../domain/page/visitorForms.js';
 import { sendNoticePage } from '../../../server/htmlResponse.js';
@@ -11,12 +12,13 @@ export function sendNotFound({ request, response }) {
 
 /** Sends a small page in the brand and locale of the published page, with a link back to it. */
 export function sendPageNotice({ request, response, getView }, notice) {
-  const { name, locale, brandKit, fontUrl, pagePath, strings } = getView();
+  const { profile, page, name, locale, brandKit, fontUrl, pagePath, strings } = getView();
   sendNoticePage(request, response, {
     locale,
     brandKit,
     fontUrl,
     siteName: name,
+    disclaimer: getDisclaimer({ profile, page }),
     link: { href: pagePath, label: strings.backToPage(name) },
     ...notice,
   });

@@ -12,8 +12,8 @@ const require = createRequire(import.meta.url);
 /** Sends an image only while the published page names it. */
 export async function sendImage({ firestore }, visit, { imageName, assetId }) {
   const { request, response, publication, snapshot } = visit;
-  const imageIds = getPageImageIds(snapshot, publication.share_image_id);
-  if (imageIds[imageName] !== assetId) return sendNotFound(visit);
+  const shareImageId = imageName === 'share' ? visit.getView().shareImageId : null;
+  if (getPageImageIds(snapshot, shareImageId)[imageName] !== assetId) return sendNotFound(visit);
   // A browser revalidates on every use, so an unpublished image is gone at the next request.
   response.set({ 'Cache-Control': 'private, no-cache', ETag: `"${assetId}"` });
   if (request.fresh) return response.status(304).end();

@@ -1,29 +1,25 @@
-import QuickLRU from 'quick-lru';
-import { isUpcomingEvent } from '../../../domain/page/publication.js';
-import { renderPageView } from '../../../domain/page/renderPublicPage.js';
-import { getCalendarDate } from '../../../domain/time.js';
-import { encodeHtmlDocument, sendEncodedDocument } from '../../../server/htmlResponse.js';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { sendEncodedDocument } from '../../../server/htmlResponse.js';
+import { buildRenderKey, isStorable, renderLivePage } from '../renderedPage.js';
 
-const MAX_MEMOIZED_PAGE_COUNT = 100;
-
-// This memoizes rendering only. Every request still reads the published document.
-const encodedPages = new QuickLRU({ maxSize: MAX_MEMOIZED_PAGE_COUNT });
-
-/** The HTML depends on the time only through the date and the events that have not ended. */
-function buildRenderKey({ pageUrl, publication, snapshot, now }) {
-  return [
-    pageUrl,
-    publication.version_id,
-    publication.share_image_id,
-    getCalendarDate(now, snapshot.profile.time_zone),
-    snapshot.events.filter((event) => isUpcomingEvent(event, now)).length,
-  ].join(' ');
+/** The page is served even if this fails. A failed precondition means that a newer write won. */
+async function storeRenderedPage({ logger }, { ref, updateTime }, rendered) {
+  try {
+    await ref.update({ rendered }, { lastUpdateTime: updateTime });
+  } catch (error) {
+    if (error.code === GrpcStatus.FAILED_PRECONDITION) return;
+    logger.error(`Storing the HTML of ${ref.path} failed`, error);
+  }
 }
 
-export function sendPageHtml(context, visit) {
-  const key = buildRenderKey(visit);
-  if (!encodedPages.has(key)) {
-    encodedPages.set(key, encodeHtmlDocument(renderPageView(visit.getView())));
-  }
-  sendEncodedDocument(visit.request, visit.response, encodedPages.get(key));
+async function getRenderedPage(context, visit) {
+  const stored = visit.publication.rendered;
+  if (stored?.key === buildRenderKey(visit)) return stored;
+  const rendered = renderLivePage(visit);
+  if (isStorable(rendered)) await storeRenderedPage(context, visit.document, rendered);
+  return rendered;
+}
+
+export async function sendPageHtml(context, visit) {
+  sendEncodedDocument(visit.request, visit.response, await getRenderedPage(context, visit));
 }

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function';
-import { createPageView } from '../../../domain/page/html/createPageView.js';
 import { findSlugProblem, getPageUrl } from '../../../domain/page/slug.js';
 import { getPublishedPageReference, parseSnapshot } from '../publishedPages.js';
+import { createPublishedView } from '../renderedPage.js';
 import { confirmSignUp, sendConfirmationForm } from './confirmSignUp.js';
 import { receiveForm, sendEmptyForm, sendFormResult } from './forms.js';
 import { sendNotFound, sendPrivacyNotice } from './notices.js';
@@ -20,16 +20,11 @@ const ROUTES = [
   [/^privacy$/, { GET: sendPrivacyNotice }],
 ];
 
-async function readPublication(firestore, slug) {
-  return (await getPublishedPageReference(firestore, slug).get()).data();
-}
-
-/** Resolves to `{ slug, publication }`. Only an earlier slug costs a second read. */
-async function findPublication(firestore, requestedSlug) {
-  const publication = await readPublication(firestore, requestedSlug);
-  const slug = publication?.redirect_slug;
-  if (!slug) return { slug: requestedSlug, publication };
-  return { slug, publication: await readPublication(firestore, slug) };
+/** Resolves to the document of the current slug. Only an earlier slug costs a second read. */
+async function readPublishedDocument(firestore, slug) {
+  const document = await getPublishedPageReference(firestore, slug).get();
+  const currentSlug = document.get('redirect_slug');
+  return currentSlug ? getPublishedPageReference(firestore, currentSlug).get() : document;
 }
 
 export async function servePublicPage(context, request, response) {
@@ -40,7 +35,9 @@ export async function servePublicPage(context, request, response) {
   const requestedSlug = typedSlug.toLowerCase();
   if (!route || findSlugProblem(requestedSlug)) return sendNotFound({ request, response });
 
-  const { slug, publication } = await findPublication(context.firestore, requestedSlug);
+  const document = await readPublishedDocument(context.firestore, requestedSlug);
+  const slug = document.id;
+  const publication = document.data();
   const snapshot = parseSnapshot(publication);
   if (snapshot === null) return sendNotFound({ request, response });
 
@@ -58,9 +55,8 @@ export async function servePublicPage(context, request, response) {
     return response.redirect(301, [pageUrl, ...segments].join('/'));
   }
 
-  const now = context.clock.now();
-  const shareImageId = publication.share_image_id;
-  const getView = once(() => createPageView(snapshot, { pageUrl, now, shareImageId }));
-  const visit = { request, response, slug, pageUrl, publication, snapshot, now, getView };
+  const livePage = { pageUrl, publication, snapshot, now: context.clock.now() };
+  const getView = once(() => createPublishedView(livePage));
+  const visit = { ...livePage, request, response, slug, document, getView };
   return handlers[method](context, visit, pattern.exec(path).groups);
 }

@@ -25,6 +25,7 @@ export const publishing = {
     sharePreview: 'When shared',
     publishNow: 'Publish now',
     checkingAddress: 'Checking that your address is free…',
+    addressChanged: (slug) => `Someone just took that address. Publish again to use “${slug}”.`,
     fix: 'Fix',
     fixLabel: (text) => `Fix: ${text}`,
     passed: {
@@ -39,8 +40,8 @@ export const publishing = {
     warnings: {
       photo_missing: () => 'There’s no photo yet',
       bio_missing: () => 'There’s no bio yet',
-      priorities_missing: () => 'There are no priorities yet',
-      positions_missing: () => 'There are no positions yet',
+      priorities_missing: () => 'There’s no line on your priorities yet',
+      positions_missing: () => 'It doesn’t say where you stand on any issue yet',
       contacts_missing: () => 'There’s no contact method yet',
       title_missing: (text) => `“${truncateText(text, EXCERPT_LENGTH).trim()}…” has no title`,
       contact_invalid: (text) => `“${text}” is incomplete, so it will show without a link`,
@@ -54,6 +55,7 @@ export const publishing = {
   changes: {
     nouns: {
       positions: 'position',
+      commitments: 'commitment',
       actions: 'action',
       contacts: 'contact method',
       events: 'event',
@@ -91,10 +93,13 @@ export const publishing = {
   published: {
     title: 'Your page is live',
     share: 'Share the link',
+    writePost: 'Write a post about it',
+    postIdea: (url) => `Invite people to visit my page and sign up for updates: ${url}`,
     shareImageMissing: 'We couldn’t make the picture for your link. Publish again to add it.',
   },
   unpublish: {
     label: 'Unpublish',
+    offline: 'Needs a connection',
     confirm: 'Unpublish now',
     title: 'Take your page offline?',
     message:
