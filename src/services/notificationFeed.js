@@ -5,6 +5,7 @@ import { NOTIFICATIONS } from '../../functions/domain/notifications/collections.
 import { SECOND_MS } from '../../functions/domain/time.js';
 import { strings } from '../i18n/strings.js';
 import { withTimeout } from '../utils/withTimeout.js';
+import { parseStoredJson, readJsonValue } from './storage/readJsonValue.js';
 import { getCollectionKey } from './storage/storageKeys.js';
 
 const MAX_SEPARATE_NOTIFICATIONS = 3;
@@ -33,7 +34,7 @@ function combineBurst(records) {
 /** Resolves to the records that no watcher has claimed before. */
 async function claimRecords(storage, profileId, records) {
   const key = getCollectionKey(profileId, NOTIFICATIONS.name, 'shown_ids');
-  const shownIds = JSON.parse(await storage.getItem(key)) ?? [];
+  const shownIds = (await readJsonValue(storage, key)) ?? [];
   const newRecords = records.filter(({ id, is_deleted }) => !is_deleted && !shownIds.includes(id));
   if (newRecords.length > 0) {
     const ids = [...shownIds, ...newRecords.map(({ id }) => id)];
@@ -62,7 +63,7 @@ export async function watchNotifications(services, profileId, { onCaughtUp, onEr
   }
 
   const remote = backend.createRemoteStore(profileId);
-  const unsubscribe = remote.subscribe(NOTIFICATIONS, JSON.parse(storedCursor), {
+  const unsubscribe = remote.subscribe(NOTIFICATIONS, parseStoredJson(storedCursor), {
     onRecords(...pull) {
       pullQueue = pullQueue.then(() => showRecords(...pull)).catch(onError);
     },

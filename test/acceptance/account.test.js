@@ -19,6 +19,8 @@ test('Sandbox guard', async () => {
 });
 
 describe('mentions', () => {
+  // The development catalogue has no outlet in New Zealand, so no other mention can arrive.
+  const profile = { country: 'NZ' };
   let feeds;
   beforeAll(async () => {
     feeds = await startFeedServer();
@@ -34,13 +36,13 @@ describe('mentions', () => {
   }
 
   test('a new mention produces a push by default', async () => {
-    const app = await launchSignedInApp();
+    const app = await launchSignedInApp({ profile });
     await publishMention(app);
     await waitFor(() => expect(app.services.notifications.shownNotifications).toHaveLength(1));
   });
 
   test('Notification prefs', async () => {
-    const app = await launchSignedInApp();
+    const app = await launchSignedInApp({ profile });
     const readCollection = (name) =>
       runServerAction('readCollection', { path: `profiles/${app.uid}/${name}` });
     await pressControl('Settings');

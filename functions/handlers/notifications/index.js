@@ -1,12 +1,19 @@
 import { EVENTS } from '../../domain/calendar/collections.js';
+import { createLazyHandler } from '../../server/createLazyHandler.js';
 import { defineHttpFunction } from '../../server/triggers.js';
+import { BURSTS_COLLECTION, sendDueDigests } from './bursts.js';
+import { CLAIMS_COLLECTION } from './claimEvent.js';
 import { sendEventReminders } from './sendEventReminders.js';
 import { sendHealthTips } from './sendHealthTips.js';
-import { serveEmailSettings } from './serveEmailSettings.js';
 
-export const functions = { emailSettings: defineHttpFunction({ handler: serveEmailSettings }) };
-export const scheduledJobs = [sendEventReminders, sendHealthTips];
-export const expiringCollections = ['notification_claims'];
+export const functions = {
+  emailSettings: defineHttpFunction({
+    handler: createLazyHandler(() => import('./serveEmailSettings.js'), 'serveEmailSettings'),
+  }),
+};
+export const scheduledJobs = [sendDueDigests, sendEventReminders, sendHealthTips];
+export const profileOwnedCollections = [BURSTS_COLLECTION];
+export const expiringCollections = [CLAIMS_COLLECTION];
 
 export const fieldOverrides = [
   {

@@ -15,9 +15,13 @@ async function sendHealthTip(context, profile) {
     next_tip_at: getNextTipTime(clock.now()),
   });
   const snapshots = getCollectionReference(firestore, profile.id, HEALTH_SNAPSHOTS);
+  // A device with a wrong clock can date a snapshot in the future.
   const [snapshot] = await queryRecords(
     HEALTH_SNAPSHOTS,
-    snapshots.orderBy('computed_at', 'desc').limit(1),
+    snapshots
+      .where('computed_at', '<=', clock.now().toISOString())
+      .orderBy('computed_at', 'desc')
+      .limit(1),
   );
   const [scope] = ROLE_TABLE[profile.role].scopes;
   const [suggestion] = snapshot ? listHealthSuggestions({ scores: snapshot.scores, scope }) : [];

@@ -18,7 +18,7 @@ export const notifications = {
   allow: 'Allow notifications',
   closedAppHeading: 'When Rostrum is closed',
   closedAppNote:
-    'Emails arrive on time, and so do event reminders unless your phone is saving battery. Other push notifications wait until your phone lets Rostrum check, which can take hours, or until you open it. Keep email on for anything urgent.',
+    'Emails arrive on time, and so do event reminders unless your phone is saving battery. Other push notifications wait until your phone lets Rostrum check, which can take hours, or until you open it. Keep email on for anything urgent. A run of mentions or messages is grouped every 10 minutes.',
   burstTitle: (count) => `${formatCount(count, 'update')} in Rostrum`,
   reminderBody: ({ is_all_day, starts_at, time_zone, location }) =>
     [is_all_day ? 'Today' : `Starts at ${formatInstant(starts_at, 'time', time_zone)}`, location]

@@ -8,6 +8,7 @@ import {
   NOTIFICATIONS,
 } from '../../../functions/domain/notifications/collections.js';
 import { DAY_MS, HOUR_MS } from '../../../functions/domain/time.js';
+import { BURST_WINDOW_MS } from '../../../functions/handlers/notifications/bursts.js';
 import { notifyOwner } from '../../../functions/handlers/notifications/notifyOwner.js';
 import { sendEventReminders } from '../../../functions/handlers/notifications/sendEventReminders.js';
 import { sendHealthTips } from '../../../functions/handlers/notifications/sendHealthTips.js';
@@ -42,6 +43,7 @@ async function countDeliveries({ uid, email }) {
 async function createNotifiedAccount() {
   const account = await server.createAccount();
   await notifyOfMention(account);
+  context.clock.advanceTime(BURST_WINDOW_MS);
   return { account, optOutUrl: smtp.findMessages(account.email)[0].text.match(/http\S+/)[0] };
 }
 
