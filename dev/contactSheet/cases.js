@@ -7,7 +7,6 @@ import { PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
 import { fillTemplate } from '../../src/data/fillTemplate.js';
 import { PORTRAIT_JPEGS, PORTRAIT_SIDE } from '../../src/data/sample/portraits.js';
 import { buildSampleProfile } from '../../src/data/sample/profile.js';
-import { designs } from '../../src/i18n/en/designs.js';
 
 const NOW = new Date('2027-03-18T15:00:00Z');
 const PAGE_URL = 'https://example.org/p/dana-reyes';
@@ -56,10 +55,18 @@ const PEOPLE = {
       'Promoted by Sam Ortiz of 12 Mill Lane, Riverton RV1 2AB on behalf of Alexandria Montgomery-Featherstonehaughs of 4 High Street, Riverton RV1 9ZZ',
     logo: LOGO,
   },
+  spanish: {
+    profile: { display_name: 'Marisol Ibáñez Peña', office: 'Alcaldesa', language: 'es' },
+    headline: 'Quien trabaja de noche merece un autobús de vuelta a casa.',
+    positionTitles: ['Calles seguras', 'Alquileres justos', 'Autobuses hasta tarde'],
+    event: { title: 'Reunión vecinal', location: 'Biblioteca del Este' },
+    disclaimer: 'Pagado por Amigos de Marisol Ibáñez',
+    logo: LOGO,
+  },
 };
 
-export const CONTENT_CASES = Object.keys(PEOPLE).flatMap((nameLength) =>
-  [true, false].map((hasPhoto) => ({ nameLength, hasPhoto })),
+export const CONTENT_CASES = Object.keys(PEOPLE).flatMap((personId) =>
+  [true, false].map((hasPhoto) => ({ personId, hasPhoto })),
 );
 
 function collectFacts(person) {
@@ -92,8 +99,8 @@ function collectFacts(person) {
 }
 
 /** Returns buildScene's `{ design, resources }` for each template of `format`. */
-export function buildTemplateCases({ format, brandKit, nameLength, hasPhoto }) {
-  const person = PEOPLE[nameLength];
+export function buildTemplateCases({ format, brandKit, personId, hasPhoto }) {
+  const person = PEOPLE[personId];
   const facts = collectFacts(person);
   const resources = {
     brandKit,
@@ -101,7 +108,7 @@ export function buildTemplateCases({ format, brandKit, nameLength, hasPhoto }) {
     initials: getInitials(facts.name),
     disclaimer: person.disclaimer,
     pageUrl: PAGE_URL,
-    qrCodeCaption: designs.qrCodeCaption,
+    locale: facts.locale,
   };
   return listTemplates({ format, scope: 'campaign' }).map((template) => ({
     design: fillTemplate({ templateId: template.id, format, facts }),

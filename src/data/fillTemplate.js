@@ -1,17 +1,17 @@
+import { buildTemplateTexts } from '../../functions/domain/designs/buildTemplateTexts.js';
 import { createDesign } from '../../functions/domain/designs/createDesign.js';
-import { templates } from '../i18n/en/designs/templates.js';
+import { designs } from '../i18n/en/designs.js';
 
 /** Returns a new design from template `templateId`, worded from the result of collectDesignFacts. */
 export function fillTemplate({ templateId, format, facts }) {
-  const { name, getTexts } = templates[templateId];
-  const { scope, country, photoId } = facts;
+  const { scope, country, photoId, subjectTitle } = facts;
   return createDesign({
     templateId,
     format,
     country,
     scope,
     photoId,
-    title: name,
-    texts: getTexts(facts),
+    title: subjectTitle || designs.templateNames[templateId],
+    texts: buildTemplateTexts(templateId, facts),
   });
 }

@@ -1,5 +1,5 @@
 import { truncateText } from '../text.js';
-import { MAX_LAYER_TEXT_LENGTH } from './collections.js';
+import { MAX_DESIGN_TITLE_LENGTH, MAX_LAYER_TEXT_LENGTH } from './collections.js';
 import { getFormatSize } from './formats.js';
 import { DISCLAIMER_LAYER_ID, IMAGE_LAYER_ID } from './layers.js';
 import { getDesignScope, getTemplate, hasPhotoFrame } from './templates/index.js';
@@ -23,7 +23,7 @@ export function createDesign({
   }));
   return {
     scope,
-    title,
+    title: truncateText(title, MAX_DESIGN_TITLE_LENGTH),
     template_id: templateId,
     format,
     ...getFormatSize(format, country),

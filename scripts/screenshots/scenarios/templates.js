@@ -22,8 +22,8 @@ export async function captureScreens({ browser, outputDirectory }) {
       await page.goto(`${PREVIEW_URL}/contact-sheet?${new URLSearchParams({ format, kit })}`, {
         timeout: BUNDLE_TIMEOUT_MS,
       });
-      for (const [index, { nameLength, hasPhoto }] of CONTENT_CASES.entries()) {
-        const path = `${outputDirectory}/templates/${format}-${kit}-${nameLength}-${hasPhoto ? 'photo' : 'no-photo'}.jpg`;
+      for (const [index, { personId, hasPhoto }] of CONTENT_CASES.entries()) {
+        const path = `${outputDirectory}/templates/${format}-${kit}-${personId}-${hasPhoto ? 'photo' : 'no-photo'}.jpg`;
         await page.getByTestId('contact-sheet').nth(index).screenshot({ path, quality: 90 });
         console.log(path);
       }

@@ -41,7 +41,7 @@ export default function ShareImage({ ref, profile, page, brandKit, borderRadius 
         maxSide: design.width,
         maxBytes: MAX_SHARE_IMAGE_BYTES,
       });
-      // With the content hash as its id, republishing an unchanged image stores nothing new.
+      // With the content hash as its id, republishing an unchanged image adds no asset.
       return saveAsset(workspace, { ...image, id: computeContentHash(image.data) });
     },
   }));

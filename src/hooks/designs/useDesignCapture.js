@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { loadAsync } from 'expo-font';
 import pTimeout from 'p-timeout';
 import { useState } from 'react';
@@ -22,21 +23,26 @@ async function loadScene(workspace, design, resources) {
   return buildScene(design, { ...resources, photo, logo });
 }
 
-/** Returns the `imageProps` for a scene's Images, and `imagesLoaded`, which their events settle. */
+/** Returns `getImageProps(element)` for a scene's Images, and `imagesLoaded`, which they settle. */
 function trackImageLoads(scene) {
-  let pendingCount = scene.elements.filter(({ image }) => image).length;
-  const imageProps = {};
+  // A set, because a native Image reports each reload, for example after its first layout.
+  const pendingElements = new Set(scene.elements.filter(({ image }) => image));
+  let getImageProps;
   const imagesLoaded = new Promise((resolve, reject) => {
-    if (pendingCount === 0) resolve();
-    imageProps.onLoad = () => {
-      pendingCount -= 1;
-      if (pendingCount === 0) resolve();
-    };
-    imageProps.onError = () =>
-      reject(new AppError('image_unreadable', 'An image of the scene failed to load'));
+    if (pendingElements.size === 0) resolve();
+    getImageProps = (element) => ({
+      onLoad() {
+        pendingElements.delete(element);
+        if (pendingElements.size === 0) resolve();
+      },
+      onError: () => reject(new AppError('image_unreadable', `The ${element.type} failed to load`)),
+    });
   });
-  return { imageProps, imagesLoaded };
+  return { getImageProps, imagesLoaded };
 }
+
+/** Receiving apps show this name, and some cache their preview under it, so it has the time. */
+const buildFileName = (now) => `Rostrum-${lightFormat(now, 'yyyy-MM-dd-HHmmss')}.png`;
 
 /**
  * `captureDesign(design, resources)` resolves to the URI of a PNG at the design's exact size. The
@@ -44,24 +50,27 @@ function trackImageLoads(scene) {
  */
 export function useDesignCapture() {
   const workspace = useWorkspace();
-  const { viewCapture, createId } = workspace.services;
+  const { viewCapture, files, clock, createId } = workspace.services;
   const [captureStage, setCaptureStage] = useState(null);
 
   async function renderAndCapture(design, resources) {
     const scene = await loadScene(workspace, design, resources);
-    const { imageProps, imagesLoaded } = trackImageLoads(scene);
+    const { getImageProps, imagesLoaded } = trackImageLoads(scene);
     const view = await new Promise((resolve) => {
       setCaptureStage(
         <CaptureStage
           key={createId()}
           scene={scene}
           layoutScale={viewCapture.getLayoutScale()}
-          imageProps={imageProps}
+          getImageProps={getImageProps}
           onMount={resolve}
         />,
       );
     });
-    return viewCapture.capturePng(view, { width: scene.width, height: scene.height, imagesLoaded });
+    const { width, height } = scene;
+    const uri = await viewCapture.capturePng(view, { width, height, imagesLoaded });
+    const name = buildFileName(clock.now());
+    return files.moveFile(uri, { profileId: workspace.profileId, name, isTemporary: true });
   }
 
   async function captureDesign(design, resources) {

@@ -52,7 +52,7 @@ export function useDesignEditor({ designId, initialValues = null }) {
     editDesign,
     editLayer,
     /** A null `placement` returns the text to its template position in the current format. */
-    placeText(layerId, placement) {
+    setTextPlacement(layerId, placement) {
       const current = getCurrentDesign();
       editLayer(layerId, {
         placements: { ...getLayer(current, layerId).placements, [current.format]: placement },

@@ -7,7 +7,7 @@ import {
 } from '../../../functions/domain/designs/collectDesignFacts.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
 import { getDisclaimer } from '../../../functions/domain/page/disclaimer.js';
-import { strings } from '../../i18n/strings.js';
+import { getPageLocale } from '../../../functions/domain/page/locale.js';
 import { useProfile } from '../useProfile.js';
 import { useSingleton } from '../useRecords.js';
 
@@ -17,18 +17,12 @@ export function useDesignResources(scope) {
   const [page] = useSingleton(PUBLIC_PAGE);
   const [brandKit] = useSingleton(BRAND_KIT);
   const initials = getInitials(profile.display_name);
+  const locale = getPageLocale({ profile, page });
   const disclaimer = getDisclaimer({ profile, page, scope });
   const isPagePromotable = canPromotePage({ profile, page, scope });
   const pageUrl = isPagePromotable ? getPublishedUrl(page) : null;
   return useMemo(
-    () => ({
-      brandKit,
-      initials,
-      disclaimer,
-      pageUrl,
-      isPagePromotable,
-      qrCodeCaption: strings.designs.qrCodeCaption,
-    }),
-    [brandKit, initials, disclaimer, pageUrl, isPagePromotable],
+    () => ({ brandKit, initials, locale, disclaimer, pageUrl, isPagePromotable }),
+    [brandKit, initials, locale, disclaimer, pageUrl, isPagePromotable],
   );
 }

@@ -44,6 +44,7 @@ export const brand = {
   removeLogo: 'Remove logo',
   logoRemoved: 'Logo removed',
   errors: {
+    image_offline: 'An image isn’t on this phone yet. It loads when you’re online.',
     image_missing: 'That image is no longer available. Choose it again.',
     image_unreadable: 'That image couldn’t be opened. Try a JPEG or PNG.',
     image_too_large: ({ max_bytes }) =>

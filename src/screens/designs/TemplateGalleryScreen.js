@@ -23,19 +23,19 @@ import { strings } from '../../i18n/strings.js';
 
 const text = strings.designs;
 
-/** `route.params.subject` is what "Make an image" started from; see useDesignNavigation. */
+/** `route.params` is `{ format?, subject? }`; useDesignNavigation describes `subject`. */
 export default function TemplateGalleryScreen({ navigation, route }) {
   const subject = route.params?.subject;
   const { createId } = useServices();
   const { country } = useProfile();
   const { scope: currentScope, scopes } = useScope();
   const [scope, setScope] = useState(subject?.scope ?? subject?.event?.scope ?? currentScope);
-  const [format, setFormat] = useState(FORMAT_IDS[0]);
+  const [format, setFormat] = useState(route.params?.format ?? FORMAT_IDS[0]);
   const designs = useTemplateDesigns({ format, scope, subject });
 
   const renderCell = (design, width) => (
     <Touchable
-      label={text.templateLabel(design.title)}
+      label={text.templateLabel(text.templateNames[design.template_id])}
       onPress={() =>
         navigation.navigate('DesignEditor', { designId: createId(), initialValues: design })
       }
@@ -43,7 +43,7 @@ export default function TemplateGalleryScreen({ navigation, route }) {
       <Column gap="xs">
         <DesignThumbnail design={design} width={width} />
         <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {design.title}
+          {text.templateNames[design.template_id]}
         </AppText>
       </Column>
     </Touchable>
@@ -92,7 +92,7 @@ export default function TemplateGalleryScreen({ navigation, route }) {
           keyExtractor={(design) => design.template_id}
           ListHeaderComponent={
             <AppText variant="caption" color="textSecondary">
-              {describeFormat(format, country)}
+              {describeFormat(format, country).join(' · ')}
             </AppText>
           }
           renderCell={renderCell}

@@ -26,7 +26,7 @@ const describeAsset = (record, uri) => ({ ...pick(record, ['mime_type', 'width',
 
 async function downloadAsset(workspace, store, assetId) {
   if (!workspace.isSandbox && !workspace.status.getState().isOnline) {
-    throw new AppError('offline', `Asset ${assetId} is not on this device`);
+    throw new AppError('image_offline', `Asset ${assetId} is not on this device`);
   }
   const record = await workspace.remote?.readRecord(ASSETS, assetId);
   if (!record?.data) throw new AppError('image_missing', `Asset ${assetId} does not exist`);

@@ -45,7 +45,7 @@ test('a load that failed offline succeeds online', async (testContext) => {
   const workspace = await openWorkspace(testContext, createServicesWithRemoteImage(), {
     isOnline: false,
   });
-  await assert.rejects(loadAsset(workspace, 'logo'), { code: 'offline' });
+  await assert.rejects(loadAsset(workspace, 'logo'), { code: 'image_offline' });
   workspace.setOnline(true);
   assert.equal(await readAssetDataUri(workspace, 'logo'), DATA_URI);
 });

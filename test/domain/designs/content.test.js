@@ -2,38 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BRAND_KIT } from '../../../functions/domain/brand/collections.js';
 import { buildAltText } from '../../../functions/domain/designs/buildAltText.js';
-import { collectDesignFacts } from '../../../functions/domain/designs/collectDesignFacts.js';
 import { extractExcerpt } from '../../../functions/domain/designs/extractExcerpt.js';
 import { getLayer } from '../../../functions/domain/designs/layers.js';
 import { buildScene } from '../../../functions/domain/designs/scene/buildScene.js';
 import { TEMPLATES } from '../../../functions/domain/designs/templates/index.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
 import { PROFILE } from '../../../functions/domain/profile/collections.js';
-import { fillTemplate } from '../../../src/data/fillTemplate.js';
 import { buildSampleProfile } from '../../../src/data/sample/profile.js';
-
-const now = new Date('2027-03-18T15:00:00Z');
-const profile = buildSampleProfile('candidate', now);
-const EVENT = {
-  scope: 'campaign',
-  title: 'Town hall',
-  location: 'Library',
-  is_public: true,
-  starts_at: '2027-03-26T01:30:00.000Z',
-  time_zone: 'America/New_York',
-};
-
-const collectFacts = (overrides) =>
-  collectDesignFacts({
-    profile,
-    page: PUBLIC_PAGE.defaults,
-    events: [],
-    scope: 'campaign',
-    now,
-    ...overrides,
-  });
-const buildDesign = (templateId, overrides) =>
-  fillTemplate({ templateId, format: 'social_square', facts: collectFacts(overrides) });
+import { buildDesign, collectFacts, EVENT, now, profile } from './support.js';
 
 test('a campaign design shows the disclaimer', () => {
   assert.equal(getLayer(buildDesign('quote'), 'disclaimer').is_hidden, false);
@@ -97,6 +73,21 @@ test('a delivered commitment fills the headline and details', () => {
     [getLayer(design, 'headline').text, getLayer(design, 'details').text],
     ['Sunday hours', 'Open from noon.'],
   );
+});
+
+test('a public event called a surgery fills the office hours template', () => {
+  const design = buildDesign('office_hours', { events: [{ ...EVENT, title: 'Ward surgery' }] });
+  assert.equal(getLayer(design, 'location').text, EVENT.location);
+});
+
+test('without positions, the lines of the page’s priorities become the pledges', () => {
+  const page = { ...PUBLIC_PAGE.defaults, priorities: 'I want:\n- Safe streets\n\n2. Fair rents' };
+  assert.deepEqual(collectFacts({ page }).positionTitles, ['Safe streets', 'Fair rents']);
+});
+
+test('a design made from an event is named after it', () => {
+  const subject = { source: 'event', title: EVENT.title, event: EVENT };
+  assert.equal(buildDesign('event', { subject }).title, 'Town hall');
 });
 
 test('names split around titles, particles and suffixes', () => {

@@ -18,14 +18,14 @@ const MIN_FONT_SIZE_UNITS = 1.9;
 
 const CASES = FORMAT_IDS.flatMap((format) =>
   Object.keys(BRAND_FONTS).flatMap((font) =>
-    ['short', 'long'].flatMap((nameLength) =>
+    ['short', 'long', 'spanish'].flatMap((personId) =>
       buildTemplateCases({
         format,
         brandKit: { ...BRAND_KITS['two-colour'], font },
-        nameLength,
+        personId,
         hasPhoto: true,
       }).map(({ design, resources }) => ({
-        name: `${design.template_id} ${format} ${font} ${nameLength}`,
+        name: `${design.template_id} ${format} ${font} ${personId}`,
         design,
         resources,
         scene: buildScene(design, resources),
@@ -124,6 +124,12 @@ test('no text shrinks below MIN_FONT_SIZE_UNITS', () => {
   const isTooSmall = ({ fontSize }, { design }) =>
     fontSize < (MIN_FONT_SIZE_UNITS * design.width) / FORMATS[design.format].unitCount;
   assert.deepEqual(findFaultyTexts(isTooSmall), []);
+});
+
+test('a UK imprint beside the QR code and logo takes at most four lines of a card', () => {
+  const isTooTall = ({ id, lines }, { design }) =>
+    design.format === 'card' && id === 'disclaimer' && lines.length > 4;
+  assert.deepEqual(findFaultyTexts(isTooTall), []);
 });
 
 test('no template puts text on a photo or across contrasting shapes', () => {

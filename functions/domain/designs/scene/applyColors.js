@@ -5,7 +5,8 @@ import { BLACK, computeContrast, MIN_TEXT_CONTRAST, mixColors, WHITE } from '../
 import { deriveBrandTheme } from '../../brand/deriveBrandTheme.js';
 import { findBackdrops } from './findBackdrops.js';
 
-const MIN_ORNAMENT_CONTRAST = 1.6;
+// At an equal ratio, two dark colours are harder to tell apart than two light ones.
+const MIN_ORNAMENT_CONTRASTS = { light: 1.6, dark: 2.2 };
 const MIN_CHOSEN_COLOR_CONTRAST = 3;
 const BACKING_OUTSET_EM = 0.22;
 
@@ -38,7 +39,8 @@ function findReadableColor(preferred, backgrounds, palette) {
 }
 
 function pickOrnamentColor(preferred, backgrounds, palette) {
-  if (hasContrast(preferred, backgrounds, MIN_ORNAMENT_CONTRAST)) return preferred;
+  const shade = hasContrast(WHITE, backgrounds, MIN_TEXT_CONTRAST) ? 'dark' : 'light';
+  if (hasContrast(preferred, backgrounds, MIN_ORNAMENT_CONTRASTS[shade])) return preferred;
   return findReadableColor(preferred, backgrounds, palette) ?? preferred;
 }
 

@@ -11,25 +11,25 @@ import {
   QR_CODE_LAYER_ID,
 } from '../layers.js';
 import { DEFAULT_PLACEMENT } from '../placement.js';
+import { DESIGN_STRINGS } from '../strings/index.js';
 import { getTemplate, listLayoutItems } from '../templates/index.js';
 import { DESIGN_FONT_FAMILIES } from '../text/fontFamilies.js';
 import { applyColors, buildPalette } from './applyColors.js';
-import { layoutFooter } from './layoutFooter.js';
+import { layoutFooter, SIDE_MARGIN } from './layoutFooter.js';
 import { layoutNodes } from './layoutNodes.js';
 import { layoutText, translateElement } from './layoutText.js';
 
-const MARGIN_UNITS = 8;
 const EDGE_UNITS = 2;
 const BACKGROUND_PHOTO_OPACITY = 0.18;
 const ADDED_TEXT_ITEM = { lines: 4, color: 'white' };
 
-function createLayoutContext(design, { brandKit, logo, disclaimer, pageUrl, qrCodeCaption }) {
+function createLayoutContext(design, { brandKit, logo, disclaimer, pageUrl, locale = 'en-US' }) {
   const format = FORMATS[design.format];
   const isShown = (id) => !getLayer(design, id).is_hidden;
   const disclaimerText = getLayer(design, DISCLAIMER_LAYER_ID).text ?? disclaimer;
   const footerTexts = {
     [DISCLAIMER_LAYER_ID]: { text: isShown(DISCLAIMER_LAYER_ID) ? disclaimerText : '' },
-    [QR_CODE_LAYER_ID]: { text: qrCodeCaption },
+    [QR_CODE_LAYER_ID]: { text: DESIGN_STRINGS[locale].qrCodeCaption },
   };
   return {
     format,
@@ -106,7 +106,7 @@ function applyPhoto({ design, template, elements }, { photo = null, initials = '
  * Resolves a design into positioned, coloured `elements` in exported pixels, which the renderer
  * draws at any scale. `bounds` is the frame within which text can be moved.
  *
- * @param resources `{ brandKit, photo?, logo?, initials?, disclaimer?, pageUrl?, qrCodeCaption? }`;
+ * @param resources `{ brandKit, photo?, logo?, initials?, disclaimer?, pageUrl?, locale? }`;
  *   `photo` and `logo` are `{ uri, width, height }`.
  */
 export function buildScene(design, resources) {
@@ -115,10 +115,12 @@ export function buildScene(design, resources) {
   const { format, unit, width, height, fontFamilies } = context;
   const layout = template.layouts[format.layout] ?? Object.values(template.layouts)[0];
 
-  const marginPercent = (100 * MARGIN_UNITS) / format.unitCount;
-  const span = layout.footerSpan ?? [marginPercent, 100 - marginPercent];
-  const footer = layoutFooter({ span, align: layout.footerAlign }, context);
-  const content = { y: format.safeTop, height: footer.top - format.safeTop };
+  const footer = layoutFooter(layout, template.background, context);
+  const content = {
+    y: format.safeTop,
+    height: footer.contentBottom - format.safeTop,
+    bleedBottom: footer.bleedBottom,
+  };
   const edge = EDGE_UNITS * unit;
   const bounds = {
     x: edge,
@@ -139,7 +141,7 @@ export function buildScene(design, resources) {
     width,
     height,
     bounds,
-    margin: MARGIN_UNITS * unit,
+    margin: SIDE_MARGIN * unit,
     palette,
     background,
     readingOrder: [...listTextLayers(design).map(({ id }) => id), DISCLAIMER_LAYER_ID],

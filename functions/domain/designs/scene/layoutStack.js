@@ -24,60 +24,72 @@ function alignFrame({ area, align }, width, height) {
   return { x: area.x + (area.width - width) * ALIGNMENT_RATIOS[align], y: 0, width, height };
 }
 
+function layoutTextItem(item, size, { area, align }, context) {
+  const layer = context.getLayer(item.slot);
+  if (isBlank(layer.text)) return [];
+  const box = { x: area.x, y: 0, width: area.width, size };
+  return [layoutText({ item, layer, box, defaultAlign: align }, context.fontFamilies)];
+}
+
+function layoutRuleItem({ color, length = Infinity }, size, stack, { unit }) {
+  const frame = alignFrame(stack, Math.min(length * unit, stack.area.width), size);
+  return [{ type: 'box', isOrnament: true, color, radius: size / 2, frame }];
+}
+
+function layoutIconItem({ name, color, count = 1 }, size, stack) {
+  const row = alignFrame(stack, size * (1 + (count - 1) * ICON_PITCH), size);
+  return range(count).map((index) => {
+    const frame = { ...row, x: row.x + index * size * ICON_PITCH, width: size };
+    return { type: 'icon', isOrnament: true, name, color, frame };
+  });
+}
+
+function layoutQuoteMarkItem({ color }, size, stack) {
+  const [width, height] = QUOTE_MARK.viewBox;
+  const frame = alignFrame(stack, (size * width) / height, size);
+  return [{ type: 'path', isOrnament: true, ...QUOTE_MARK, color, frame }];
+}
+
+function layoutPhotoItem({ color, ring }, size, stack) {
+  const side = Math.min(size, stack.area.width);
+  const outer = alignFrame(stack, side, side);
+  const inset = side * 0.035;
+  const frame = {
+    x: outer.x + inset,
+    y: inset,
+    width: side - 2 * inset,
+    height: side - 2 * inset,
+  };
+  return [
+    { type: 'box', color: ring, radius: side / 2, frame: outer },
+    { type: 'photo', color, radius: frame.width / 2, frame },
+  ];
+}
+
+function layoutLogoItem(item, size, stack, { logo }) {
+  return [{ type: 'logo', image: logo, frame: alignFrame(stack, getLogoWidth(logo, size), size) }];
+}
+
+function layoutQrCodeItem(item, size, stack, { pageUrl }) {
+  return [{ type: 'qrCode', url: pageUrl, frame: alignFrame(stack, size, size) }];
+}
+
 /** Each returns an item's elements at y = 0. `size` is the item's size in pixels. */
 const ITEM_LAYOUTS = {
-  text(item, size, { area, align }, context) {
-    const layer = context.getLayer(item.slot);
-    if (isBlank(layer.text)) return [];
-    const box = { x: area.x, y: 0, width: area.width, size };
-    return [layoutText({ item, layer, box, defaultAlign: align }, context.fontFamilies)];
-  },
-  rule({ color, length = Infinity }, size, stack, { unit }) {
-    const frame = alignFrame(stack, Math.min(length * unit, stack.area.width), size);
-    return [{ type: 'box', isOrnament: true, color, radius: size / 2, frame }];
-  },
-  icon({ name, color, count = 1 }, size, stack) {
-    const row = alignFrame(stack, size * (1 + (count - 1) * ICON_PITCH), size);
-    return range(count).map((index) => {
-      const frame = { ...row, x: row.x + index * size * ICON_PITCH, width: size };
-      return { type: 'icon', isOrnament: true, name, color, frame };
-    });
-  },
-  quoteMark({ color }, size, stack) {
-    const [width, height] = QUOTE_MARK.viewBox;
-    const frame = alignFrame(stack, (size * width) / height, size);
-    return [{ type: 'path', isOrnament: true, ...QUOTE_MARK, color, frame }];
-  },
-  photo({ color, ring }, size, stack) {
-    const side = Math.min(size, stack.area.width);
-    const outer = alignFrame(stack, side, side);
-    const inset = side * 0.035;
-    const frame = {
-      x: outer.x + inset,
-      y: inset,
-      width: side - 2 * inset,
-      height: side - 2 * inset,
-    };
-    return [
-      { type: 'box', color: ring, radius: side / 2, frame: outer },
-      { type: 'photo', color, radius: frame.width / 2, frame },
-    ];
-  },
-  logo(item, size, stack, { logo }) {
-    return [
-      { type: 'logo', image: logo, frame: alignFrame(stack, getLogoWidth(logo, size), size) },
-    ];
-  },
-  qrCode(item, size, stack, { pageUrl }) {
-    return [{ type: 'qrCode', url: pageUrl, frame: alignFrame(stack, size, size) }];
-  },
+  text: layoutTextItem,
+  rule: layoutRuleItem,
+  icon: layoutIconItem,
+  quoteMark: layoutQuoteMarkItem,
+  photo: layoutPhotoItem,
+  logo: layoutLogoItem,
+  qrCode: layoutQrCodeItem,
 };
 
 /** Gives the rows of a list, the items with a marker, the font size of the smallest. */
 function equalizeListRows(stack, unit, context) {
   const fontSizes = stack.items
     .filter(({ marker }) => marker)
-    .flatMap((item) => ITEM_LAYOUTS.text(item, item.size * unit, stack, context))
+    .flatMap((item) => layoutTextItem(item, item.size * unit, stack, context))
     .map(({ fontSize }) => fontSize);
   const maxFontSize = Math.min(...fontSizes);
   return stack.items.map((item) => (item.marker ? { ...item, maxFontSize } : item));

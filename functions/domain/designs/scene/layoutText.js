@@ -17,11 +17,11 @@ function resolveFont({ weight = 'heading', leading, tracking = 0 }, fontFamilies
 
 /** Returns `element` moved by `x` and `y`. */
 export function translateElement(element, x, y) {
-  const translate = (frame) => ({ ...frame, x: frame.x + x, y: frame.y + y });
+  const translateFrame = (frame) => ({ ...frame, x: frame.x + x, y: frame.y + y });
   return {
     ...element,
-    frame: translate(element.frame),
-    box: element.box && translate(element.box),
+    frame: translateFrame(element.frame),
+    box: element.box && translateFrame(element.box),
   };
 }
 

@@ -49,7 +49,7 @@ export const introduction = {
 const SIGN_NAME = [
   { ...STARS, size: 5 },
   { slot: 'first_name', size: 10, lines: 1.2, isUppercase: true, tracking: 0.12, color: 'accent' },
-  { slot: 'last_name', size: 30, isUppercase: true, leading: 0.3, gap: 1.5 },
+  { slot: 'last_name', size: 30, isUppercase: true, leading: 0.36, gap: 2 },
 ];
 const SIGN_OFFICE = [{ slot: 'office', size: 5.6, lines: 2, isUppercase: true, tracking: 0.04 }];
 

@@ -99,7 +99,7 @@ export const contact = {
         { type: 'box', area: [0, 0, 42, 100], color: 'primary' },
         {
           type: 'stack',
-          area: [4, 14, 34, 86],
+          area: [4, 11, 34, 84],
           align: 'center',
           scale: 1.1,
           items: [...CONTACT_PHOTO, ...CONTACT_NAME],

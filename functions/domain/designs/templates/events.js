@@ -46,6 +46,10 @@ const MONTH = [{ slot: 'month', size: 5.5, isUppercase: true, tracking: 0.1 }];
 const DAY = [{ slot: 'day', size: 24, leading: 0.15 }];
 const DATE_TITLE = [{ slot: 'headline', size: 10.5, lines: 2 }];
 const TIME_ROWS = [{ ...buildIconRow('time', 'time'), gap: 4 }, LOCATION_ROW];
+const CENTERED_TIME_ROWS = [
+  { slot: 'time', size: 6.4, color: 'accent' },
+  { slot: 'location', size: 4.8, lines: 2, weight: 'body', gap: 1.5 },
+];
 
 export const save_the_date = {
   background: 'primary',
@@ -80,7 +84,7 @@ export const save_the_date = {
           area: [8, 58, 84, 39],
           align: 'center',
           scale: 1.1,
-          items: [...DATE_TITLE, ...TIME_ROWS],
+          items: [...DATE_TITLE, ...CENTERED_TIME_ROWS],
         },
       ],
     },

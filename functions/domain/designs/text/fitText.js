@@ -14,7 +14,7 @@ const TOKEN_PATTERN = new RegExp(
 
 // "Ward 3", "Mar 25", "6:30 PM" and the postcode "RV1 2AB" stay on one line.
 const UNBREAKABLE_SPACE_PATTERN =
-  /(?<=\p{L}) (?=\d{1,2}[,.]?(?: |$))|(?<=\d) (?=[AaPp][Mm]\b)|(?<=\d[A-Z]?) (?=\d[A-Z]{2}\b)/gu;
+  /(?<=\p{L}) (?=\d{1,2}[,.]?(?: |$))|(?<=\d) (?=[AaPp]\.?[Mm]\b)|(?<=\d[A-Z]?) (?=\d[A-Z]{2}\b)/gu;
 const NO_BREAK_SPACE = '\u00a0';
 
 function splitTokens(paragraph) {

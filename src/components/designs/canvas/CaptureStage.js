@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import DesignCanvas from './DesignCanvas.js';
 
 /** Draws a scene off screen at its exported size, without the editor's handles. */
-export default function CaptureStage({ scene, layoutScale, imageProps, onMount }) {
+export default function CaptureStage({ scene, layoutScale, getImageProps, onMount }) {
   const canvasRef = useRef(null);
   useEffect(() => {
     onMount(canvasRef.current);
@@ -14,7 +14,7 @@ export default function CaptureStage({ scene, layoutScale, imageProps, onMount }
         ref={canvasRef}
         scene={scene}
         width={scene.width * layoutScale}
-        elementProps={{ imageProps }}
+        elementProps={{ getImageProps }}
       />
     </View>
   );

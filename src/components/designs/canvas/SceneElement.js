@@ -68,12 +68,12 @@ const CONTENTS = {
   text: TextContent,
 };
 
-/** Draws one element of a scene. `imageProps` go to its Image, if it has one. */
-export default function SceneElement({ element, scale, imageProps }) {
+/** Draws one element of a scene. `getImageProps(element)` returns extra props for its Image. */
+export default function SceneElement({ element, scale, getImageProps }) {
   const Content = CONTENTS[element.type];
   return (
     <View aria-hidden style={[styles.element, getFrameStyle(element.frame, scale)]}>
-      <Content element={element} scale={scale} imageProps={imageProps} />
+      <Content element={element} scale={scale} imageProps={getImageProps?.(element)} />
     </View>
   );
 }

@@ -23,7 +23,7 @@ function EditorElement({ element, scale, scene, editor, selection, activeGuides,
         isSelected={selection.layerId === layerId}
         onTap={() => onSelect({ panel: 'words', layerId })}
         onPlace={(placement) => {
-          editor.placeText(layerId, placement);
+          editor.setTextPlacement(layerId, placement);
           onSelect({ panel: 'textStyle', layerId });
         }}
       />

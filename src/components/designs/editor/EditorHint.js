@@ -10,8 +10,7 @@ import { strings } from '../../../i18n/strings.js';
 const text = strings.designs.editor;
 
 function findWarning(scene, imageError) {
-  if (imageError)
-    return imageError.code === 'offline' ? text.imageUnavailable : describeError(imageError);
+  if (imageError) return describeError(imageError);
   return scene.elements.some(({ isHardToRead }) => isHardToRead) ? text.hardToRead : null;
 }
 

@@ -1,10 +1,4 @@
 import { buildAltText } from '../../../../functions/domain/designs/buildAltText.js';
-import { DISCLAIMER_LAYER_ID } from '../../../../functions/domain/designs/layers.js';
-import { PUBLIC_PAGE } from '../../../../functions/domain/page/collections.js';
-import {
-  getDisclaimer,
-  isDisclaimerIncomplete,
-} from '../../../../functions/domain/page/disclaimer.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import AppText from '../../../design/AppText.js';
 import Banner from '../../../design/Banner.js';
@@ -15,36 +9,16 @@ import SectionLabel from '../../../design/SectionLabel.js';
 import { useSnackbar } from '../../../design/SnackbarProvider.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useProfile } from '../../../hooks/useProfile.js';
-import { useSingleton } from '../../../hooks/useRecords.js';
 import { useTextActions } from '../../../hooks/useTextActions.js';
 import { describeFormat } from '../../../i18n/describeFormat.js';
 import { strings } from '../../../i18n/strings.js';
+import ExportWarnings from './ExportWarnings.js';
 
 const text = strings.designs.export;
 
-function findDisclaimerWarning({ scope }, elements, { profile, page }) {
-  const shownText = elements.find(({ id }) => id === DISCLAIMER_LAYER_ID)?.text;
-  if (scope !== 'campaign') return null;
-  if (shownText === undefined) return text.disclaimerHidden;
-  // The country's prefill has no placeholders, so it is checked as a blank disclaimer.
-  const blankPage = { ...page, scope, disclaimer: '' };
-  const isPrefill = shownText === getDisclaimer({ profile, page: blankPage, scope });
-  const checkedPage = isPrefill ? blankPage : { ...blankPage, disclaimer: shownText };
-  return isDisclaimerIncomplete({ profile, page: checkedPage }) ? text.disclaimerIncomplete : null;
-}
-
-function listWarnings(design, { elements }, records) {
-  const prompt = elements.find((element) => strings.designs.prompts.includes(element.text));
-  return [
-    prompt && text.promptLeft(prompt.text),
-    findDisclaimerWarning(design, elements, records),
-  ].filter(Boolean);
-}
-
-export default function ExportSheet({ scene, editor, exportPng, onClose }) {
+export default function ExportSheet({ scene, editor, exportPng, onSelect, onClose }) {
   const { sharing, photos, links } = useServices();
   const profile = useProfile();
-  const [page] = useSingleton(PUBLIC_PAGE);
   const { copyText } = useTextActions();
   const showSnackbar = useSnackbar();
   const altText = buildAltText(scene);
@@ -94,11 +68,13 @@ export default function ExportSheet({ scene, editor, exportPng, onClose }) {
   return (
     <BottomSheet title={text.open} onClose={() => !isExporting && onClose()} footer={footer}>
       <AppText color="textSecondary">
-        {describeFormat(editor.design.format, profile.country)}
+        {describeFormat(editor.design.format, profile.country).join('\n')}
       </AppText>
-      {listWarnings(editor.design, scene, { profile, page }).map((message) => (
-        <Banner key={message} message={message} />
-      ))}
+      <ExportWarnings
+        design={editor.design}
+        scene={scene}
+        onSelect={(selection) => !isExporting && onSelect(selection)}
+      />
       {altText !== '' && (
         <Card>
           <SectionLabel>{text.altText}</SectionLabel>

@@ -12,6 +12,7 @@ import ListGroup from '../../../design/ListGroup.js';
 import TextField from '../../../design/TextField.js';
 import ToggleItem from '../../../design/ToggleItem.js';
 import { strings } from '../../../i18n/strings.js';
+import AddLogoItem from './AddLogoItem.js';
 
 const text = strings.designs.extras;
 
@@ -44,12 +45,11 @@ export default function ExtrasSheet({ editor, resources, onClose }) {
       footer={<Button label={strings.common.done} onPress={onClose} />}
     >
       <ListGroup>
-        <LayerToggle
-          editor={editor}
-          layerId={LOGO_LAYER_ID}
-          title={text.logo}
-          disabledReason={!resources.brandKit.logo_path && text.logoMissing}
-        />
+        {resources.brandKit.logo_path ? (
+          <LayerToggle editor={editor} layerId={LOGO_LAYER_ID} title={text.logo} />
+        ) : (
+          <AddLogoItem />
+        )}
         <LayerToggle
           editor={editor}
           layerId={QR_CODE_LAYER_ID}

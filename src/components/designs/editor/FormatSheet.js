@@ -32,7 +32,7 @@ export default function FormatSheet({ editor, onClose }) {
           key={format}
           icon={FORMAT_ICONS[format]}
           title={text.formats[format].name}
-          subtitle={describeFormat(format, country)}
+          subtitle={describeFormat(format, country).join('\n')}
           isSelected={format === editor.design.format}
           onPress={() => selectFormat(format)}
         />

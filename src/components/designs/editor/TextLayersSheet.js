@@ -1,6 +1,7 @@
 import { MAX_TEXT_LAYER_COUNT } from '../../../../functions/domain/designs/collections.js';
 import { listTextLayers } from '../../../../functions/domain/designs/layers.js';
 import { findFreePlacement } from '../../../../functions/domain/designs/placement.js';
+import { DESIGN_STRINGS } from '../../../../functions/domain/designs/strings/index.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import BottomSheet from '../../../design/BottomSheet.js';
 import Button from '../../../design/Button.js';
@@ -12,7 +13,7 @@ import DisabledReason from '../../common/DisabledReason.js';
 const text = strings.designs.text;
 
 /** Lists every text layer, including those too small to tap or emptied. */
-export default function TextLayersSheet({ scene, editor, onSelect, onClose }) {
+export default function TextLayersSheet({ scene, editor, resources, onSelect, onClose }) {
   const { createId } = useServices();
   const layers = listTextLayers(editor.design);
   const isAtLimit = layers.length >= MAX_TEXT_LAYER_COUNT;
@@ -20,7 +21,7 @@ export default function TextLayersSheet({ scene, editor, onSelect, onClose }) {
   function addText() {
     const layerId = createId();
     editor.editLayer(layerId, {
-      text: text.added,
+      text: DESIGN_STRINGS[resources.locale].prompts.addedText,
       placements: { [editor.design.format]: findFreePlacement(scene) },
     });
     onSelect({ panel: 'words', layerId });

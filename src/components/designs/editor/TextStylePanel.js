@@ -19,8 +19,9 @@ const TOOL_ICONS = { size: 'text-outline', color: 'color-palette-outline', move:
 export default function TextStylePanel({ scene, editor, element, onSelect }) {
   const [activeTool, setActiveTool] = useState('size');
   const { id: layerId, frame } = element;
-  const resizeBy = (factor) => editor.placeText(layerId, resizeText(scene, element, factor));
-  const moveBy = (translation) => editor.placeText(layerId, moveText(scene, element, translation));
+  const resizeBy = (factor) => editor.setTextPlacement(layerId, resizeText(scene, element, factor));
+  const moveBy = (translation) =>
+    editor.setTextPlacement(layerId, moveText(scene, element, translation));
 
   function deleteText() {
     editor.editDesign({ layers: removeText(editor.design, layerId) });
@@ -65,7 +66,7 @@ export default function TextStylePanel({ scene, editor, element, onSelect }) {
           <IconButton
             icon="refresh-outline"
             label={text.reset}
-            onPress={() => editor.placeText(layerId, null)}
+            onPress={() => editor.setTextPlacement(layerId, null)}
           />
         </ToolRow>
       )}

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { MAX_LAYER_TEXT_LENGTH } from '../../../../functions/domain/designs/collections.js';
 import { getLayer } from '../../../../functions/domain/designs/layers.js';
+import { isPrompt } from '../../../../functions/domain/designs/strings/index.js';
 import Button from '../../../design/Button.js';
 import Row from '../../../design/Row.js';
 import TextField from '../../../design/TextField.js';
@@ -16,7 +17,7 @@ export default function WordsPanel({ editor, selection: { layerId }, onSelect })
           autoFocus
           multiline
           minLines={2}
-          selectTextOnFocus={strings.designs.prompts.includes(value)}
+          selectTextOnFocus={isPrompt(value)}
           label={strings.designs.text.field}
           value={value}
           maxLength={MAX_LAYER_TEXT_LENGTH}
