@@ -38,23 +38,32 @@ async function listCollectionPaths(context, profileReference) {
   );
 }
 
-/** Returns the records by path of the collections that fit one response, and the others' paths. */
-async function readSmallCollections(context, profileReference) {
-  const result = { large_collection_paths: [] };
+/**
+ * Returns the first records of each collection by path, as many as fit one response, and
+ * `next_pages`: the input that continues each incomplete collection.
+ */
+async function readFirstPages(context, profileReference) {
+  const result = { next_pages: [] };
   let remainingCharacters = MAX_RESPONSE_CHARACTERS;
   for (const path of await listCollectionPaths(context, profileReference)) {
-    const page =
-      remainingCharacters > 0
-        ? await readPage(profileReference.collection(path), { maxCharacters: remainingCharacters })
-        : null;
-    if (page?.nextAfterId === null) result[path] = page.records;
-    else result.large_collection_paths.push(path);
-    remainingCharacters -= page?.characterCount ?? 0;
+    if (remainingCharacters <= 0) {
+      result[path] = [];
+      result.next_pages.push({ collection_path: path, after_id: null });
+      continue;
+    }
+    const page = await readPage(profileReference.collection(path), {
+      maxCharacters: remainingCharacters,
+    });
+    result[path] = page.records;
+    if (page.nextAfterId !== null) {
+      result.next_pages.push({ collection_path: path, after_id: page.nextAfterId });
+    }
+    remainingCharacters -= page.characterCount;
   }
   return result;
 }
 
-/** Returns one page of `collection_path` or, without one, the profile and its small collections. */
+/** Returns one page of `collection_path` or, without one, the profile and each collection's first page. */
 export async function exportAccount(context, { input, profile, email }) {
   const profileReference = getProfileReference(context.firestore, profile.id);
   if (input.collection_path) {
@@ -68,6 +77,6 @@ export async function exportAccount(context, { input, profile, email }) {
     exported_at: context.clock.now().toISOString(),
     email,
     profile,
-    ...(await readSmallCollections(context, profileReference)),
+    ...(await readFirstPages(context, profileReference)),
   };
 }

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../../domain/time.js';
 import { defineCallable, idSchema } from '../../server/callable.js';
+import { createLazyHandler } from '../../server/createLazyHandler.js';
 import { defineHttpFunction } from '../../server/triggers.js';
 import { deleteAccount, resumeAccountDeletions } from './deleteAccount.js';
-import { exportAccount } from './exportAccount.js';
-import { getAccountStatus } from './getAccountStatus.js';
-import { serveDeletionPage } from './serveDeletionPage.js';
 
 const DELETION_TIMEOUT_SECONDS = 300;
 /** Relative to the profile: `name` or `name/id/name`. */
@@ -17,13 +15,13 @@ export const functions = {
     timeoutSeconds: DELETION_TIMEOUT_SECONDS,
   }),
   accountDeletion: defineHttpFunction({
-    handler: serveDeletionPage,
+    handler: createLazyHandler(() => import('./serveDeletionPage.js'), 'serveDeletionPage'),
     timeoutSeconds: DELETION_TIMEOUT_SECONDS,
   }),
   getAccountStatus: defineCallable({
     access: 'public',
     inputSchema: z.object({ profile_id: idSchema }),
-    handler: getAccountStatus,
+    handler: createLazyHandler(() => import('./getAccountStatus.js'), 'getAccountStatus'),
   }),
   exportAccount: defineCallable({
     rateLimit: { maxCount: 300, windowMs: MINUTE_MS },
@@ -34,7 +32,7 @@ export const functions = {
         .regex(/^[^/]{1,256}$/)
         .nullish(),
     }),
-    handler: exportAccount,
+    handler: createLazyHandler(() => import('./exportAccount.js'), 'exportAccount'),
   }),
 };
 

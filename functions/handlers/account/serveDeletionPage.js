@@ -19,6 +19,7 @@ const DELETED_NOTICE = {
 const ERROR_TEXTS = {
   invalid_input: 'Enter an email address like you@example.org.',
   mail_failed: 'We couldn’t send the email. Check the address and try again.',
+  mail_unavailable: 'We can’t send email right now. Try again in a few minutes.',
   rate_limited: 'Too many tries. Try again later.',
   code_incorrect: 'That code isn’t right.',
   code_expired: 'That code has expired. Ask for a new one.',

@@ -41,7 +41,11 @@ export async function sendEmailCode(context, { purpose, email, composeMessage })
     await context.mailer.sendMail({ to: email, ...composeMessage(code) });
   } catch (error) {
     context.logger.error('Code email failed', { code: error.code, status: error.responseCode });
-    throw new AppError('mail_failed', `SMTP delivery failed with ${error.code}`);
+    const isAddressRejected = error.command === 'RCPT TO' && error.responseCode >= 500;
+    throw new AppError(
+      isAddressRejected ? 'mail_failed' : 'mail_unavailable',
+      `SMTP delivery failed with ${error.code}`,
+    );
   }
 }
 

@@ -5,11 +5,10 @@ import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import ConfirmSheet from '../../design/ConfirmSheet.js';
 import ListGroup from '../../design/ListGroup.js';
 import ListItem from '../../design/ListItem.js';
-import { useActionGuard } from '../../hooks/useActionGuard.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { strings } from '../../i18n/strings.js';
-import { exportAccount } from '../../stores/account/exportAccount.js';
 import { withTimeout } from '../../utils/withTimeout.js';
+import ExportItem from './ExportItem.js';
 
 const text = strings.account;
 const FINAL_PUSH_TIMEOUT_MS = 4000;
@@ -18,9 +17,7 @@ export default function AccountSection() {
   const navigation = useNavigation();
   const session = useSession();
   const workspace = useWorkspace();
-  const { blockReason } = useActionGuard({ kind: 'server' });
   const [unsyncedCount, setUnsyncedCount] = useState(0);
-  const exporting = useAsyncAction(() => exportAccount(workspace));
   const signingOut = useAsyncAction(async () => {
     // A failed push leaves its changes pending, and the sheet below then warns of them.
     await Promise.allSettled([withTimeout(workspace.flushOutbox(), FINAL_PUSH_TIMEOUT_MS)]);
@@ -28,23 +25,15 @@ export default function AccountSection() {
     if (pendingCount === 0) await session.signOut();
     else setUnsyncedCount(pendingCount);
   });
-  const exportSubtitle = exporting.isRunning ? text.export.running : text.export.subtitle;
 
   return (
     <>
       <ListGroup>
-        <ListItem
-          icon="download-outline"
-          title={text.export.title}
-          subtitle={blockReason ?? exportSubtitle}
-          isDisabled={blockReason !== null}
-          trailing={null}
-          onPress={exporting.runAction}
-        />
+        <ExportItem />
         <ListItem
           icon="log-out-outline"
           title={text.signOut.title}
-          subtitle={workspace.email}
+          subtitle={signingOut.isRunning ? text.signOut.running : workspace.email}
           trailing={null}
           onPress={signingOut.runAction}
         />

@@ -8,6 +8,7 @@ export const account = {
   },
   signOut: {
     title: 'Sign out',
+    running: 'Saving your last changes…',
     unsyncedTitle: 'Sign out and lose changes?',
     unsyncedMessage: (count) =>
       `${formatCount(count, 'change')} ${count === 1 ? 'hasn’t' : 'haven’t'} synced yet. Signing out erases your data from this phone, so connect first to keep everything.`,

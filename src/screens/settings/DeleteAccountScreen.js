@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { MINUTE_MS } from '../../../functions/domain/time.js';
 import GuardedButton from '../../components/common/GuardedButton.js';
+import ExportItem from '../../components/settings/ExportItem.js';
 import { useSession } from '../../contexts/SessionContext.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import AppText from '../../design/AppText.js';
@@ -42,6 +43,9 @@ export default function DeleteAccountScreen() {
         {text.consequences.map((consequence) => (
           <ListItem key={consequence.title} tone="warning" {...consequence} />
         ))}
+      </ListGroup>
+      <ListGroup>
+        <ExportItem />
       </ListGroup>
       <ConfirmSheet
         isDestructive

@@ -22,6 +22,7 @@ const ROUTE_ICONS_BY_SECTION = {
   },
   work: {
     MyVoice: 'mic-outline',
+    WritingSamples: 'documents-outline',
     BrandKit: 'color-palette-outline',
     NewsSources: 'newspaper-outline',
   },

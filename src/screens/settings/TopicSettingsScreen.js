@@ -9,7 +9,11 @@ export default function TopicSettingsScreen() {
   const updateProfile = useProfileUpdater();
   return (
     <Screen title={strings.settings.items.TopicSettings.title} trailing={<SyncIndicator />}>
-      <TopicPicker value={profile.topics} onChange={(topics) => updateProfile({ topics })} />
+      <TopicPicker
+        profile={profile}
+        value={profile.topics}
+        onChange={(topics) => updateProfile({ topics })}
+      />
     </Screen>
   );
 }

@@ -1,31 +1,24 @@
-import { mapAsync, zipObject } from 'es-toolkit/array';
+import { mapAsync } from 'es-toolkit/array';
 
 const EXPORT_CONCURRENCY = 5;
 
-async function readCollection(workspace, collectionPath) {
-  const records = [];
-  let afterId = null;
-  do {
-    const page = await workspace.callFunction('exportAccount', {
-      collection_path: collectionPath,
-      after_id: afterId,
-    });
-    records.push(...page.records);
-    afterId = page.next_after_id;
-  } while (afterId !== null);
-  return records;
+async function readRemainingRecords(workspace, input) {
+  const { records, next_after_id } = await workspace.callFunction('exportAccount', input);
+  if (next_after_id === null) return records;
+  return records.concat(
+    await readRemainingRecords(workspace, { ...input, after_id: next_after_id }),
+  );
 }
 
 /** Reads every page of every collection from the server, and opens the share sheet with the file. */
 export async function exportAccount(workspace) {
   const { profileId, services } = workspace;
-  const { large_collection_paths, ...account } = await workspace.callFunction('exportAccount', {});
-  const recordLists = await mapAsync(
-    large_collection_paths,
-    (collectionPath) => readCollection(workspace, collectionPath),
-    { concurrency: EXPORT_CONCURRENCY },
-  );
-  const exported = { ...account, ...zipObject(large_collection_paths, recordLists) };
+  const { next_pages, ...exported } = await workspace.callFunction('exportAccount', {});
+  async function completeCollection(input) {
+    const records = await readRemainingRecords(workspace, input);
+    exported[input.collection_path] = exported[input.collection_path].concat(records);
+  }
+  await mapAsync(next_pages, completeCollection, { concurrency: EXPORT_CONCURRENCY });
   const uri = await services.files.writeFile({
     profileId,
     name: 'rostrum-export.json',
