@@ -38,6 +38,23 @@ test('adds a weekly event while offline', async () => {
   expect(screen.getByText(/^6:00\sPM/)).toBeVisible();
 });
 
+test('infers the type of a new event from its title', async () => {
+  await renderCalendar();
+  fireEvent.press(screen.getByText('Add event'));
+  await fillField('Title', 'Eastside town hall');
+  expect(await screen.findByRole('button', { name: 'Type: Town hall' })).toBeVisible();
+});
+
+test('keeps a chosen type when the title changes', async () => {
+  await renderCalendar();
+  fireEvent.press(screen.getByText('Add event'));
+  await pressControl('Type: Other');
+  await pressControl('Rally', 'radio');
+  await fillField('Title', 'Outside the town hall');
+  await screen.findByDisplayValue('Outside the town hall');
+  expect(await screen.findByRole('button', { name: 'Type: Rally' })).toBeVisible();
+});
+
 test('refuses an end before the start', async () => {
   await renderCalendar();
   await pressControl(/Ward meeting/);
@@ -65,7 +82,6 @@ test('offers to publish an event that became public', async () => {
 test('restores a deleted event on Undo', async () => {
   await renderCalendar();
   await pressControl(/Ward meeting/);
-  await pressControl('More actions for Ward meeting');
   await pressControl('Delete event');
   await screen.findByText('Nothing planned for this day.');
   await pressControl('Undo');

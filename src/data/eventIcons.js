@@ -3,6 +3,7 @@ const EVENT_ICONS = {
   town_hall: 'mic-outline',
   debate: 'chatbubbles-outline',
   fundraiser: 'heart-outline',
+  meet_and_greet: 'happy-outline',
   rally: 'megaphone-outline',
   phone_bank: 'call-outline',
   volunteer_shift: 'hand-left-outline',

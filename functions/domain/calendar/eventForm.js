@@ -1,7 +1,7 @@
 // The editor works in local dates and times; records hold instants.
 
 import { pick, pickBy } from 'es-toolkit/object';
-import { addCalendarDays, countDaysBetween, getCalendarDate } from '../time.js';
+import { addCalendarDays, countDaysBetween, getCalendarDate, HOUR_MS } from '../time.js';
 import { buildAllDayTimes, convertToInstant, getClockTime, getEventDates } from './eventTimes.js';
 import { listOccurrenceDates } from './repeats.js';
 
@@ -18,10 +18,21 @@ const DETAIL_NAMES = [
 const SCHEDULE_NAMES = ['is_all_day', 'start_date', 'start_time', 'end_date', 'end_time'];
 const DEFAULT_CLOCK_TIMES = { start_time: '18:00', end_time: '19:00' };
 
-function getSchedule(event, { timeZone, defaultDate }) {
-  if (event.starts_at === null) {
-    return { start_date: defaultDate, end_date: defaultDate, ...DEFAULT_CLOCK_TIMES };
-  }
+/** Once today's default start has passed, a new event starts at the next full hour. */
+function getDefaultSchedule({ timeZone, now, defaultDate }) {
+  const today = getCalendarDate(now, timeZone);
+  const date = defaultDate ?? today;
+  const schedule = { start_date: date, end_date: date, ...DEFAULT_CLOCK_TIMES };
+  if (date !== today || getClockTime(now, timeZone) < schedule.start_time) return schedule;
+  const nextHourMs = now.getTime() + HOUR_MS;
+  const start = {
+    start_date: getCalendarDate(nextHourMs, timeZone),
+    start_time: `${getClockTime(nextHourMs, timeZone).slice(0, 2)}:00`,
+  };
+  return { ...start, ...computeMovedEnd(schedule, start) };
+}
+
+function getSchedule(event, timeZone) {
   const { firstDate, lastDate } = getEventDates(event, timeZone);
   if (event.is_all_day)
     return { start_date: firstDate, end_date: lastDate, ...DEFAULT_CLOCK_TIMES };
@@ -34,11 +45,13 @@ function getSchedule(event, { timeZone, defaultDate }) {
   };
 }
 
-/** `options` is `{ timeZone, defaultDate }`; `defaultDate` serves an event without `starts_at`. */
+/** `options` is `{ timeZone, now, defaultDate? }`; `defaultDate` serves an event without `starts_at`. */
 export function buildEventForm(event, options) {
   return {
     ...pick(event, [...DETAIL_NAMES, 'is_all_day']),
-    ...getSchedule(event, options),
+    ...(event.starts_at === null
+      ? getDefaultSchedule(options)
+      : getSchedule(event, options.timeZone)),
     repeat: 'none',
     occurrence_count: '8',
   };

@@ -7,7 +7,6 @@ import {
   buildNewEvents,
   listLaterOccurrences,
 } from '../../../functions/domain/calendar/eventForm.js';
-import { getCalendarDate } from '../../../functions/domain/time.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { strings } from '../../i18n/strings.js';
 import { useProfile } from '../useProfile.js';
@@ -30,7 +29,8 @@ export function useEventEditor({ event, values, date }) {
   const [initialForm] = useState(() =>
     buildEventForm(event ?? { ...EVENTS.defaults, scope, ...values }, {
       timeZone,
-      defaultDate: date ?? getCalendarDate(clock.now(), timeZone),
+      now: clock.now(),
+      defaultDate: date,
     }),
   );
   const form = useForm({ defaultValues: initialForm, mode: 'onChange' });

@@ -27,6 +27,10 @@ export const calendar = {
     title: 'Title',
     titleRequired: 'Give the event a title.',
     type: 'Type',
+    typesByCountry: {
+      GB: { office_hours: 'Surgery', debate: 'Hustings or debate', canvass: 'Canvassing' },
+      IE: { office_hours: 'Clinic', canvass: 'Canvassing' },
+    },
     location: 'Location',
     startDate: 'Starts',
     startTime: 'Start time',

@@ -66,7 +66,7 @@ function EventEditor({ eventId, values, date }) {
           />
         </ListGroup>
       )}
-      <DetailFields control={form.control} />
+      <DetailFields form={form} isNew={!eventId} />
       <ScheduleFields form={form} />
       {!eventId && <RepeatFields control={form.control} />}
       <VisibilityField control={form.control} />

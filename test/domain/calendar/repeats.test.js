@@ -11,7 +11,7 @@ import { listOccurrenceDates, listRepeats } from '../../../functions/domain/cale
 
 const timeZone = 'Europe/London';
 const buildForm = (values) => ({
-  ...buildEventForm(EVENTS.defaults, { timeZone, defaultDate: '2027-03-25' }),
+  ...buildEventForm(EVENTS.defaults, { timeZone, now: new Date('2027-03-25T09:00:00Z') }),
   start_time: '18:30',
   end_time: '20:00',
   ...values,
