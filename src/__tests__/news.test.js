@@ -1,25 +1,39 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { fillField, openTab, pressControl } from '../../test/jest/interactions.js';
 import {
   buildHeadlineRecords,
+  createReducedMotionServices,
   getShownHeadline,
   HEADLINES,
   swipeTicker,
 } from '../../test/jest/newsTicker.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
-import { TICKER_GESTURE_ID, TICKER_INTERVAL_MS } from '../hooks/news/useTicker.js';
+import {
+  TICKER_GESTURE_ID,
+  TICKER_INTERVAL_MS,
+  VISIBILITY_CHECK_INTERVAL_MS,
+} from '../hooks/news/useTicker.js';
 
 const functions = { refreshNews: () => ({}) };
 
 describe('ticker', () => {
   const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-  afterEach(() => jest.useRealTimers());
+  const stubTickerTop = (top) =>
+    View.prototype.measureInWindow.mockImplementation((onMeasure) => onMeasure(0, top, 360, 100));
+  afterEach(() => {
+    jest.useRealTimers();
+    View.prototype.measureInWindow.mockReset();
+  });
 
   /** The app loads on real timers with the ticker held, and the ticker then starts on fake ones. */
   async function renderTicker() {
-    const services = await renderLocalApp({ records: buildHeadlineRecords(), functions });
-    act(() => services.accessibility.reducedMotion.emit(true));
+    const services = await renderLocalApp({
+      records: buildHeadlineRecords(),
+      functions,
+      services: createReducedMotionServices(),
+    });
     await screen.findByText(HEADLINES[0]);
     jest.useFakeTimers();
     act(() => services.accessibility.reducedMotion.emit(false));
@@ -42,15 +56,30 @@ describe('ticker', () => {
     expect(getShownHeadline()).toBe(HEADLINES.at(-1));
   });
 
+  test('resumes when scrolled back onto the screen', async () => {
+    await renderTicker();
+    stubTickerTop(-200);
+    await advanceTime(VISIBILITY_CHECK_INTERVAL_MS);
+    stubTickerTop(200);
+    await advanceTime(VISIBILITY_CHECK_INTERVAL_MS);
+    await advanceTime(TICKER_INTERVAL_MS);
+    expect(getShownHeadline()).toBe(HEADLINES[1]);
+  });
+
   test.each([
     ['under a finger', () => getByGestureTestId(TICKER_GESTURE_ID).handlers.onBegin()],
     ['behind another tab', () => fireEvent.press(screen.getByLabelText('Create'))],
+    ['when scrolled above the screen', () => stubTickerTop(-200)],
+    ['when it is below the screen', () => stubTickerTop(5000)],
     ['in the background', ({ appLifecycle }) => appLifecycle.emit(false)],
     ['with a screen reader', ({ accessibility }) => accessibility.screenReader.emit(true)],
     ['with reduced motion', ({ accessibility }) => accessibility.reducedMotion.emit(true)],
   ])('pauses %s', async (description, pauseTicker) => {
     const services = await renderTicker();
-    act(() => pauseTicker(services));
+    act(() => {
+      pauseTicker(services);
+    });
+    await advanceTime(VISIBILITY_CHECK_INTERVAL_MS);
     await advanceTime(TICKER_INTERVAL_MS);
     expect(getShownHeadline()).toBe(HEADLINES[0]);
   });

@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { startFeedServer } from '../fakes/startFeedServer.js';
 import { fillField, openTab, pressControl } from '../jest/interactions.js';
-import { buildHeadlineRecords, HEADLINES, swipeTicker } from '../jest/newsTicker.js';
+import {
+  buildHeadlineRecords,
+  createReducedMotionServices,
+  HEADLINES,
+  swipeTicker,
+} from '../jest/newsTicker.js';
 import { runServerAction } from '../support/runServerAction.js';
 import { launchSignedInApp } from './support/launchApp.js';
 
@@ -20,9 +25,12 @@ beforeAll(async () => {
 afterAll(() => site.close());
 
 test('Ticker', async () => {
-  const { services } = await launchSignedInApp({ profile, records: buildHeadlineRecords() });
-  // Auto-scroll is held until the swipe is checked, so only the swipe can bring the next headline.
-  services.accessibility.reducedMotion.emit(true);
+  // Auto-scroll is paused until the swipe is checked, so only the swipe can bring the next headline.
+  const { services } = await launchSignedInApp({
+    profile,
+    records: buildHeadlineRecords(),
+    services: createReducedMotionServices(),
+  });
   await screen.findByText(HEADLINES[0]);
   swipeTicker(-120);
   expect(await screen.findByText(HEADLINES[1])).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { ARTICLES } from '../../functions/domain/news/collections.js';
 import { HOUR_MS } from '../../functions/domain/time.js';
 import { TICKER_GESTURE_ID } from '../../src/hooks/news/useTicker.js';
+import { createFakeDevice } from '../fakes/device/index.js';
 
 /** In ranked order: the articles differ only in age. */
 export const HEADLINES = [
@@ -23,6 +24,13 @@ export function buildHeadlineRecords(headlineCount = HEADLINES.length) {
     published_at: new Date(Date.now() - (index + 1) * HOUR_MS).toISOString(),
   }));
   return [{ collection: ARTICLES, records }];
+}
+
+/** Services with which the ticker stays still from launch, however slowly the app loads. */
+export function createReducedMotionServices() {
+  const { accessibility } = createFakeDevice();
+  accessibility.reducedMotion.emit(true);
+  return { accessibility };
 }
 
 export const getShownHeadline = () =>

@@ -7,6 +7,8 @@ import { createTopicMatcher, listProfileTopics } from './topics.js';
 import { getTownName } from './townNames.js';
 import { countSharedWords, extractKeywords } from './words.js';
 
+// One related term outside the title, such as "bridge" in a football report, is often chance.
+const MIN_LEAD_TERM_COUNT = 2;
 const HALF_LIFE_MS = 1.5 * DAY_MS;
 const REASON_WEIGHTS = {
   mention: 4,
@@ -46,7 +48,9 @@ function matchesPosition(position, { titleWords, words }) {
 function analyzeArticle(article, interests, now) {
   const titleWords = getTitleWords(article);
   const words = getLeadWords(article);
-  const topics = interests.topics.filter(({ isMatch }) => isMatch(words));
+  const topics = interests.topics.filter(
+    ({ isMatch }) => isMatch(titleWords) || isMatch(words, MIN_LEAD_TERM_COUNT),
+  );
   const mainTopic = topics.find(({ isMatch }) => isMatch(titleWords)) ?? topics[0];
   const position = interests.positions.find((candidate) =>
     matchesPosition(candidate, { titleWords, words }),

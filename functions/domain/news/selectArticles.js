@@ -9,7 +9,7 @@ import { countSharedWords, extractKeywords } from './words.js';
 
 const MAX_RELATED_COUNT = 3;
 const MAX_RELATED_CANDIDATES = 100;
-const MIN_RELATED_SCORE = 2;
+const MIN_SHARED_WORD_COUNT = 2;
 
 const sortNewestFirst = (articles) => orderBy(articles, ['published_at'], ['desc']);
 
@@ -53,11 +53,13 @@ export function findRelatedArticles(article, articles, rankingOptions) {
       return {
         other,
         sharesTopic: topicMatchers.some((isMatch) => isMatch(otherWords)),
-        score: countSharedWords(otherWords, words) + countSharedWords(otherWords, titleWords),
+        sharedWordCount: countSharedWords(otherWords, words),
       };
     })
-    .filter(({ score, sharesTopic }) => sharesTopic || score >= MIN_RELATED_SCORE);
-  const closest = orderBy(candidates, ['score'], ['desc'])
+    .filter(
+      ({ sharedWordCount, sharesTopic }) => sharesTopic || sharedWordCount >= MIN_SHARED_WORD_COUNT,
+    );
+  const closest = orderBy(candidates, ['sharedWordCount'], ['desc'])
     .slice(0, MAX_RELATED_CANDIDATES)
     .map(({ other }) => other);
   const stories = rankStories([article, ...closest], rankingOptions);

@@ -57,7 +57,7 @@ const THEMES = [
       'pollution recycling emission solar flooding wildlife contaminacion reciclaje inundacion',
     feedTopic: 'environment',
   },
-  { names: 'park recreation parque', terms: 'playground trail greenway riverfront' },
+  { names: 'park recreation parque', terms: 'playground greenway riverfront' },
   { names: 'senior aging', terms: 'elderly retiree pension pensioner medicare' },
   { names: 'farming agriculture farm agricultura', terms: 'farmer crop livestock harvest dairy' },
   { names: 'library biblioteca', terms: 'librarian' },
@@ -81,11 +81,11 @@ export function listFeedTopics(topics) {
   return [...new Set(topics.flatMap(listThemes).flatMap(({ feedTopic }) => feedTopic ?? []))];
 }
 
-/** Returns a predicate over a keyword set: it has every word of `topic`, or one related term. */
+/** Returns `isMatch(keywords, minTermCount)`: every word of `topic` is there, or enough related terms. */
 export function createTopicMatcher(topic) {
   const words = extractKeywords(topic);
-  const terms = listThemes(topic).flatMap((theme) => [...theme.terms]);
-  return (keywords) =>
+  const terms = new Set(listThemes(topic).flatMap((theme) => [...theme.terms]));
+  return (keywords, minTermCount = 1) =>
     (words.size > 0 && countSharedWords(words, keywords) === words.size) ||
-    terms.some((term) => keywords.has(term));
+    countSharedWords(terms, keywords) >= minTermCount;
 }

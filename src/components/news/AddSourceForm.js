@@ -4,6 +4,7 @@ import Banner from '../../design/Banner.js';
 import Card from '../../design/Card.js';
 import FormTextField from '../../design/FormTextField.js';
 import { useSourceActions } from '../../hooks/news/useSourceActions.js';
+import { useActionGuard } from '../../hooks/useActionGuard.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
@@ -21,6 +22,7 @@ export default function AddSourceForm() {
   const { runAction, isRunning, errorMessage } = useAsyncAction(submitForm, {
     isErrorInline: true,
   });
+  const { blockReason, guardAction } = useActionGuard({ kind: 'server' });
   return (
     <Card>
       <FormTextField
@@ -33,6 +35,8 @@ export default function AddSourceForm() {
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => blockReason === null && guardAction(runAction)}
       />
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <GuardedButton kind="server" label={text.add} isLoading={isRunning} onPress={runAction} />

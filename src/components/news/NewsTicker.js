@@ -3,19 +3,18 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { ARTICLES } from '../../../functions/domain/news/collections.js';
+import { ARTICLES, NEWS_SOURCES } from '../../../functions/domain/news/collections.js';
 import AppText from '../../design/AppText.js';
 import Card from '../../design/Card.js';
-import ListGroup from '../../design/ListGroup.js';
-import ListItem from '../../design/ListItem.js';
 import Row from '../../design/Row.js';
 import { RADII, TYPOGRAPHY } from '../../design/tokens.js';
 import { useColors } from '../../design/useColors.js';
 import { TOP_STORY_ARTICLE_COUNT, useStories } from '../../hooks/news/useStories.js';
 import { useTicker } from '../../hooks/news/useTicker.js';
 import { useNow } from '../../hooks/useNow.js';
+import { useOnlineStatus } from '../../hooks/useOnlineStatus.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
-import { useCollectionStatus } from '../../hooks/useRecords.js';
+import { useCollectionStatus, useRecords } from '../../hooks/useRecords.js';
 import { formatElapsedTime } from '../../i18n/formatElapsedTime.js';
 import { strings } from '../../i18n/strings.js';
 
@@ -77,20 +76,28 @@ function TickerCard({ stories }) {
   );
 }
 
+/** It has TickerCard's height, so Home does not shift when the first stories arrive. */
+function EmptyTicker() {
+  const openLink = useOpenLink();
+  const isOnline = useOnlineStatus();
+  const isLoading = useCollectionStatus(ARTICLES) === 'loading';
+  const isFirstFetch = useRecords(NEWS_SOURCES).every(({ status }) => status === 'pending');
+  const title = isLoading || (isOnline && isFirstFetch) ? strings.news.loading : text.empty;
+  return (
+    <Card label={title} onPress={() => openLink({ name: 'news' })}>
+      <AppText variant="overline" color="textSecondary">
+        {text.overline}
+      </AppText>
+      <AppText variant="bodyStrong" style={styles.headline}>
+        {title}
+      </AppText>
+    </Card>
+  );
+}
+
 export default function NewsTicker() {
   const stories = useStories(TOP_STORY_ARTICLE_COUNT).slice(0, MAX_STORY_COUNT);
-  const isLoading = useCollectionStatus(ARTICLES) === 'loading';
-  const openLink = useOpenLink();
-  if (stories.length > 0) return <TickerCard stories={stories} />;
-  return (
-    <ListGroup>
-      <ListItem
-        icon="newspaper-outline"
-        title={isLoading ? strings.news.loading : text.empty}
-        onPress={() => openLink({ name: 'news' })}
-      />
-    </ListGroup>
-  );
+  return stories.length > 0 ? <TickerCard stories={stories} /> : <EmptyTicker />;
 }
 
 const styles = StyleSheet.create({

@@ -34,6 +34,7 @@ export function useNewsRefresh() {
   const settingsKey = JSON.stringify([
     profile.country,
     profile.region,
+    profile.language,
     profile.topics,
     listProfileNames(profile),
     mutedIds,

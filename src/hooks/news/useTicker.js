@@ -12,6 +12,7 @@ import { SECOND_MS } from '../../../functions/domain/time.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 
 export const TICKER_INTERVAL_MS = 5 * SECOND_MS;
+export const VISIBILITY_CHECK_INTERVAL_MS = SECOND_MS;
 export const TICKER_GESTURE_ID = 'news-ticker';
 const ACTIVATION_DISTANCE = 12;
 const MIN_SWIPE_DISTANCE = 40;
@@ -31,7 +32,10 @@ function useIsInViewport(viewRef, isEnabled) {
     if (!isEnabled) return undefined;
     const handleMeasure = (x, y, width, height) =>
       setIsInViewport(y + height > 0 && y < windowHeight);
-    const timer = setInterval(() => viewRef.current?.measureInWindow(handleMeasure), SECOND_MS);
+    const timer = setInterval(
+      () => viewRef.current?.measureInWindow(handleMeasure),
+      VISIBILITY_CHECK_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [viewRef, isEnabled, windowHeight]);
   return isInViewport;

@@ -1,4 +1,5 @@
-import { MAX_FEED_MEGABYTES } from '../../../functions/domain/news/limits.js';
+import { FEED_TIMEOUT_MS, MAX_FEED_MEGABYTES } from '../../../functions/domain/news/limits.js';
+import { SECOND_MS } from '../../../functions/domain/time.js';
 import { formatCount } from '../format.js';
 
 export const news = {
@@ -34,7 +35,8 @@ export const news = {
     message: 'Rostrum checks your sources every half hour. You can add your local paper too.',
   },
   noResults: { title: 'No stories match', message: 'Try another topic or fewer words.' },
-  uncovered: (region) => `We don’t know a local source for ${region} yet. Add your local paper.`,
+  uncovered: (region) =>
+    `We don’t know a local source for ${region} yet. Add your local paper, or add your state or region in Settings.`,
   addSource: 'Add a source',
   mentions: {
     empty: {
@@ -101,9 +103,10 @@ export const news = {
       `${formatCount(count, 'source')} you added ${count === 1 ? 'isn’t' : 'aren’t'} working.`,
     review: 'Review',
     credit:
-      'Sources are chosen from your region and topics, using the open directories of 3DLNews2 (William & Mary), Kagi and news-feed-list-of-countries. Stories belong to their publishers.',
+      'Sources are chosen from your region and topics, using the open directories of 3DLNews2 (William & Mary), Kagi and others, and place names from GeoNames. Stories belong to their publishers.',
   },
   ticker: {
+    overline: 'Headlines',
     empty: 'Find news for your area',
     position: (position, count) => `Story ${position} of ${count}`,
     next: 'Next story',
@@ -118,7 +121,7 @@ export const news = {
     feed_address_invalid: 'That isn’t a web address. Try one like example.org.',
     feed_blocked: 'That address is on a private network, so Rostrum can’t read it.',
     feed_unreachable: 'We couldn’t open that site. Check the address.',
-    feed_timeout: 'That site took too long to answer.',
+    feed_timeout: `That site didn’t answer within ${FEED_TIMEOUT_MS / SECOND_MS} seconds.`,
     feed_too_large: `That feed is over the limit of ${MAX_FEED_MEGABYTES} MB.`,
     feed_not_found: 'We found no news feed there. Look for an RSS link on the site and paste that.',
     source_limit_reached: ({ max_count }) =>

@@ -44,9 +44,18 @@ function ArticleDetails({ article }) {
   return (
     <Screen title={article.source} footer={footer}>
       <AppText variant="title">{article.title}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {formatInstant(article.published_at, 'dateTime')}
-      </AppText>
+      <Row wrap justify="space-between">
+        <AppText variant="caption" color="textSecondary">
+          {formatInstant(article.published_at, 'dateTime')}
+        </AppText>
+        <Button
+          isCompact
+          variant="text"
+          icon="open-outline"
+          label={text.openOriginal}
+          onPress={() => openUrl(article.url)}
+        />
+      </Row>
       {isActiveMention(article) && (
         <Card>
           <Row wrap justify="space-between">
@@ -59,19 +68,12 @@ function ArticleDetails({ article }) {
         </Card>
       )}
       <SummaryCard article={article} />
-      <Card>
-        <SectionLabel>{text.excerpt}</SectionLabel>
-        {article.text !== '' && (
+      {article.text !== '' && (
+        <Card>
+          <SectionLabel>{text.excerpt}</SectionLabel>
           <AppText numberOfLines={MAX_EXCERPT_LINES}>{article.text.replace(/\n/g, '\n\n')}</AppText>
-        )}
-        <Button
-          isCompact
-          variant="secondary"
-          icon="open-outline"
-          label={text.openOriginal}
-          onPress={() => openUrl(article.url)}
-        />
-      </Card>
+        </Card>
+      )}
       <RelatedArticles article={article} />
     </Screen>
   );

@@ -70,7 +70,7 @@ export default function NewsScreen({ navigation, route }) {
         onChange={(value) => navigation.setParams({ section: value })}
       />
       {isFeed && isSearching && (
-        <SearchField label={text.search} value={query} onChangeText={setQuery} />
+        <SearchField autoFocus label={text.search} value={query} onChangeText={setQuery} />
       )}
       {isFeed && topics.length > 0 && (
         <ChipGroup isScrollable>

@@ -80,6 +80,11 @@ test('matches an English topic in a Spanish story', () => {
   assert.deepEqual(reason, { type: 'topic', label: 'Housing' });
 });
 
+test('matches no topic on one related term outside the title', () => {
+  const [{ topics }] = rankArticles({ ...CHESS, text: 'The winner practices in her apartment.' });
+  assert.deepEqual(topics, []);
+});
+
 test('relates two stories on one of the user’s topics', () => {
   const zoning = buildArticle('zoning', 'Zoning vote delayed');
   const { related } = findRelatedArticles(TENANTS, [TENANTS, zoning, CHESS], { profile, now });
