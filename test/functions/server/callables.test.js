@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createTestServer } from '../../support/createTestServer.js';
+import { listCallableNames } from './support.js';
 
 const PUBLIC_CALLABLES = ['getAccountStatus', 'requestCode', 'verifyCode'];
 
@@ -8,12 +9,7 @@ const server = await createTestServer();
 const account = await server.createAccount();
 after(server.close);
 
-// The Firebase CLI reads `__endpoint` to learn each function's trigger.
-const callableNames = Object.keys(server.functions).filter(
-  (name) => server.functions[name].__endpoint.callableTrigger,
-);
-
-for (const name of callableNames) {
+for (const name of listCallableNames(server)) {
   test(`${name} refuses malformed input`, async () => {
     await assert.rejects(server.call(name, 'not an object', account), { code: 'invalid_input' });
   });
