@@ -1,25 +1,50 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 const IOS_DISPLAYS = { date: 'inline', time: 'spinner' };
 
-/**
- * The system's picker for `mode` 'date' or 'time', shown while mounted: a dialog on Android and
- * an inline control on iOS. `value` is a Date in the device's time zone.
- */
-export default function DateTimePicker({ mode, value, accentColor, onChange, onClose }) {
-  function handleValueChange(event, date) {
-    if (Platform.OS === 'android') onClose();
-    onChange(date);
-  }
+function InlinePicker({ mode, value, accentColor, onChange }) {
   return (
     <NativeDateTimePicker
       mode={mode}
       value={value}
-      display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
+      display={IOS_DISPLAYS[mode]}
       accentColor={accentColor}
-      onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onValueChange={(event, date) => onChange(date)}
     />
   );
+}
+
+/** Opens once. The library's component resets the open dialog whenever a callback prop changes. */
+function DialogPicker({ mode, value, onChange, onClose }) {
+  const finishPicking = useEffectEvent((date) => {
+    onClose();
+    if (date) onChange(date);
+  });
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      onValueChange: (event, date) => finishPicking(date),
+      onDismiss: () => finishPicking(null),
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+  return null;
+}
+
+/**
+ * The system's picker for `mode` 'date' or 'time', shown while mounted. `value` is a Date in the
+ * device's time zone.
+ */
+export default function DateTimePicker(props) {
+  return Platform.OS === 'android' ? <DialogPicker {...props} /> : <InlinePicker {...props} />;
 }
