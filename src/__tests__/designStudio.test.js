@@ -150,7 +150,11 @@ describe('brand kit', () => {
 
   test('a new colour reaches an existing design', async () => {
     await enterMainColor('#a3162b');
-    expect(screen.getByTestId('editor-canvas', HIDDEN)).toHaveStyle({ backgroundColor: '#A3162B' });
+    await waitFor(() =>
+      expect(screen.getByTestId('editor-canvas', HIDDEN)).toHaveStyle({
+        backgroundColor: '#A3162B',
+      }),
+    );
   });
 
   test('an invalid hex code is refused with a message', async () => {

@@ -1,7 +1,7 @@
 const SANS_SERIF = "system-ui, -apple-system, 'Segoe UI', Roboto, Arial, sans-serif";
 const SERIF = "Georgia, 'Times New Roman', serif";
 
-export const DEFAULT_FONT_ID = 'nunito';
+const DEFAULT_FONT_ID = 'nunito';
 
 function defineFont(id, label, fallbackStack, headingWeight) {
   return {

@@ -1,6 +1,6 @@
 // Undo and redo over snapshots of a design.
 
-export const MAX_UNDO_COUNT = 100;
+const MAX_UNDO_COUNT = 100;
 export const EMPTY_HISTORY = { past: [], future: [], groupKey: null };
 
 /** Records the `snapshot` from before an edit. Consecutive edits with one `groupKey` undo together. */

@@ -1,6 +1,6 @@
 import { truncateText } from '../text.js';
 
-export const MAX_EXCERPT_LENGTH = 180;
+const MAX_EXCERPT_LENGTH = 180;
 
 const URL_PATTERN = /https?:\/\/\S+/g;
 // The lookbehind keeps "St." and initials from ending a sentence.

@@ -1,7 +1,7 @@
 // Frames are `{ x, y, width, height }` in exported pixels. Functions marked 'worklet' also run on
 // the UI thread during a gesture.
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 export const ALIGNMENT_RATIOS = { left: 0, start: 0, center: 0.5, right: 1, end: 1 };
 
 export function clampNumber(value, min, max) {

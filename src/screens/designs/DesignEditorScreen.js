@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { BRAND_KIT } from '../../../functions/domain/brand/collections.js';
 import { DESIGNS } from '../../../functions/domain/designs/collections.js';
 import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
@@ -14,8 +13,6 @@ const text = strings.designs;
 /** `route.params` is `{ designId, initialValues? }`. */
 export default function DesignEditorScreen({ navigation, route }) {
   const editor = useDesignEditor(route.params);
-  // On iOS, a rightward drag on the canvas would otherwise start the back gesture.
-  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   return (
     <CollectionBoundary collections={[DESIGNS, BRAND_KIT, PUBLIC_PAGE]} screenTitle={text.title}>
       {editor.design ? (
