@@ -4,12 +4,18 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
+import { sendFailurePage } from './sendFailurePage.js';
 
 export function defineHttpFunction({ handler, ...functionOptions }) {
   return ({ getContext, options }) =>
-    onRequest({ ...options, invoker: 'public', ...functionOptions }, (request, response) =>
-      handler(getContext(), request, response),
-    );
+    onRequest({ ...options, invoker: 'public', ...functionOptions }, async (request, response) => {
+      const context = getContext();
+      try {
+        await handler(context, request, response);
+      } catch (error) {
+        sendFailurePage(context, { request, response, error });
+      }
+    });
 }
 
 /** Enqueue with `context.taskQueue.enqueue(functionName, data)`. A task runs at least once. */

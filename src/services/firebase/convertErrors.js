@@ -9,6 +9,9 @@ const FIRESTORE_ERROR_CODES = {
   unavailable: 'server_unreachable',
   'deadline-exceeded': 'server_unreachable',
   aborted: 'server_unreachable',
+  cancelled: 'server_unreachable',
+  internal: 'server_unreachable',
+  unknown: 'server_unreachable',
   'failed-precondition': 'server_unreachable',
   'resource-exhausted': 'server_unreachable',
 };
