@@ -129,6 +129,7 @@ async function loadFeed(context, url, maxAgeMs) {
       lastModified: state.last_modified,
     });
     if (response.isModified) return await storeFeed(context, url, response);
+    if (state.failure_count === 0) return cachedFeed;
     return await updateState({ failure_count: 0, error_code: null });
   } catch (error) {
     const isExpected = error instanceof AppError;

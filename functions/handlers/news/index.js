@@ -3,12 +3,10 @@ import { ARTICLES } from '../../domain/news/collections.js';
 import { MAX_SOURCE_ADDRESS_LENGTH } from '../../domain/news/limits.js';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { defineCallable, idSchema } from '../../server/callable.js';
+import { createLazyHandler } from '../../server/createLazyHandler.js';
 import { defineTaskFunction } from '../../server/triggers.js';
 import { MODEL_CALLABLE_TIMEOUT_SECONDS } from '../assistant/index.js';
-import { addNewsSource, removeNewsSource } from './customSources.js';
-import { refreshNews, refreshNewsBatch } from './refreshNews.js';
 import { enqueueDueRefreshes, SCHEDULES_COLLECTION } from './schedules.js';
-import { summariseArticle } from './summariseArticle.js';
 
 const FETCH_OPTIONS = { memory: '1GiB', timeoutSeconds: 70 };
 
@@ -16,7 +14,7 @@ export const functions = {
   refreshNews: defineCallable({
     ...FETCH_OPTIONS,
     rateLimit: { maxCount: 12, windowMs: MINUTE_MS },
-    handler: refreshNews,
+    handler: createLazyHandler(() => import('./refreshNews.js'), 'refreshNews'),
   }),
   refreshNewsBatch: defineTaskFunction({
     ...FETCH_OPTIONS,
@@ -24,23 +22,23 @@ export const functions = {
     concurrency: 4,
     // The next refresh delivers whatever a failed one missed.
     retryConfig: { maxAttempts: 1 },
-    handler: refreshNewsBatch,
+    handler: createLazyHandler(() => import('./refreshNews.js'), 'refreshNewsBatch'),
   }),
   addNewsSource: defineCallable({
     ...FETCH_OPTIONS,
     rateLimit: { maxCount: 60, windowMs: HOUR_MS },
     inputSchema: z.object({ address: z.string().max(MAX_SOURCE_ADDRESS_LENGTH) }),
-    handler: addNewsSource,
+    handler: createLazyHandler(() => import('./customSources.js'), 'addNewsSource'),
   }),
   removeNewsSource: defineCallable({
     inputSchema: z.object({ source_id: idSchema }),
-    handler: removeNewsSource,
+    handler: createLazyHandler(() => import('./customSources.js'), 'removeNewsSource'),
   }),
   summarise: defineCallable({
     ...FETCH_OPTIONS,
     timeoutSeconds: MODEL_CALLABLE_TIMEOUT_SECONDS,
     inputSchema: z.object({ article_id: idSchema }),
-    handler: summariseArticle,
+    handler: createLazyHandler(() => import('./summariseArticle.js'), 'summariseArticle'),
   }),
 };
 
