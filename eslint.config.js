@@ -53,6 +53,19 @@ export default defineConfig([
     },
   },
   {
+    files: ['App.js', 'src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A string outside a Text component is an error on a phone.',
+        },
+      ],
+    },
+  },
+  {
     files: ['functions/domain/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo|firebase|node:)' }] }],

@@ -42,7 +42,7 @@ export default function Banner({
             </AppText>
           </Touchable>
         )}
-      </Row>{' '}
+      </Row>
     </Row>
   );
 }
