@@ -3,7 +3,7 @@ import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 import TextField from './TextField.js';
 
-export default function SearchField({ label, value, onChangeText }) {
+export default function SearchField({ label, value, onChangeText, autoFocus }) {
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -19,6 +19,7 @@ export default function SearchField({ label, value, onChangeText }) {
       placeholder={label}
       value={value}
       onChangeText={onChangeText}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

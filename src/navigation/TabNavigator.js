@@ -26,6 +26,7 @@ export default function TabNavigator() {
     tabBarAccessibilityLabel: strings.common.tabs[route.name],
     tabBarHideOnKeyboard: true,
     tabBarInactiveTintColor: colors.textSecondary,
+    tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
     tabBarIcon: ({ focused }) => (
