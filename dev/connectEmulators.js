@@ -1,5 +1,6 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { getFunctionsUrl, PORTS, PROJECT_ID } from './addresses.js';
 
@@ -11,8 +12,9 @@ export function getDevConfig(host) {
   };
 }
 
-export function connectEmulators({ auth, firestore, functions }, host) {
+export function connectEmulators({ auth, firestore, firestoreLite, functions }, host) {
   connectAuthEmulator(auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, PORTS.firestore);
+  connectLiteEmulator(firestoreLite, host, PORTS.firestore);
   connectFunctionsEmulator(functions, host, PORTS.functions);
 }

@@ -4,7 +4,6 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
-import { sendFailurePage } from './sendFailurePage.js';
 
 export function defineHttpFunction({ handler, ...functionOptions }) {
   return ({ getContext, options }) =>
@@ -13,6 +12,8 @@ export function defineHttpFunction({ handler, ...functionOptions }) {
       try {
         await handler(context, request, response);
       } catch (error) {
+        // Imported on use, so functions start without the page renderer.
+        const { sendFailurePage } = await import('./sendFailurePage.js');
         sendFailurePage(context, { request, response, error });
       }
     });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
+import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import { LOOPBACK_HOST } from '../../dev/addresses.js';
 import { connectEmulators, getDevConfig } from '../../dev/connectEmulators.js';
@@ -14,6 +15,7 @@ export function createClientBackend() {
   const firebase = {
     auth: initializeAuth(app, { persistence: inMemoryPersistence }),
     firestore: getFirestore(app),
+    firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app),
   };
   connectEmulators(firebase, LOOPBACK_HOST);

@@ -7,7 +7,7 @@ import { createRemoteStore } from './createRemoteStore.js';
 const DEFAULT_CALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Wraps the Firebase SDK instances that an entry point has initialised. */
-export function createBackend({ auth, firestore, functions }) {
+export function createBackend({ auth, firestore, firestoreLite, functions }) {
   return {
     /** Calls `listener({ uid, email })`, or `listener(null)`, now and on every change. */
     subscribeToUser: (listener) =>
@@ -31,6 +31,6 @@ export function createBackend({ auth, firestore, functions }) {
       }
     },
 
-    createRemoteStore: (profileId) => createRemoteStore(firestore, profileId),
+    createRemoteStore: (profileId) => createRemoteStore({ firestore, firestoreLite }, profileId),
   };
 }

@@ -4,6 +4,7 @@ import { initializeApp } from 'firebase/app';
 
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
+import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 export function initializeFirebase(options, persistence = getReactNativePersistence(AsyncStorage)) {
@@ -11,6 +12,7 @@ export function initializeFirebase(options, persistence = getReactNativePersiste
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app),
   };
 }
