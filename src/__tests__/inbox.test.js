@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { CONTACTS } from '../../functions/domain/contacts/collections.js';
 import { buildBlockRecords } from '../../functions/domain/inbox/blockedSenders.js';
 import { BLOCKED_SENDERS, INBOX_MESSAGES } from '../../functions/domain/inbox/collections.js';
 import { fillField, openTab, pressControl } from '../../test/jest/interactions.js';
@@ -81,6 +82,19 @@ test('Block sender stores the address that the server checks', async () => {
 
   const [{ id }] = buildBlockRecords(MESSAGE.received);
   await waitForRecord(BLOCKED_SENDERS, id, { address: 'ruth@example.org' });
+});
+
+test('a text from someone who opted out says so', async () => {
+  const phone = '+12025550142';
+  const received = { source: 'sms', name: 'Ruth Castellano', phone, text: 'Stop, wrong number' };
+  await openMessage({
+    records: [
+      { collection: INBOX_MESSAGES, records: [{ ...MESSAGE, received }] },
+      { collection: CONTACTS, records: [{ id: 'ruth', phone, unsubscribed_sms: true }] },
+    ],
+  });
+
+  expect(await screen.findByText('They opted out of your texts.')).toBeVisible();
 });
 
 test('a deleted message leaves the inbox', async () => {

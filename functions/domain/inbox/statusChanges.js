@@ -1,6 +1,6 @@
 import { addCalendarDays } from '../time.js';
 
-export const DEFAULT_FOLLOW_UP_DAY_COUNT = 7;
+const DEFAULT_FOLLOW_UP_DAY_COUNT = 7;
 
 /** Returns the changes that give a message `status`. Only a waiting message has a follow-up date. */
 export function buildStatusChanges(status, today) {

@@ -55,6 +55,7 @@ export const inbox = {
     unblock: 'Unblock',
     blocked: 'Sender blocked',
     blockedNotice: 'You blocked this sender. New messages from them are discarded.',
+    optedOut: 'They opted out of your texts.',
     delete: 'Delete message',
     deleted: 'Message deleted',
   },

@@ -9,6 +9,7 @@ import CollectionBoundary from '../../components/common/CollectionBoundary.js';
 import MessageCard from '../../components/inbox/MessageCard.js';
 import MessageMenu from '../../components/inbox/MessageMenu.js';
 import MessageStatusFields from '../../components/inbox/MessageStatusFields.js';
+import OptOutBanner from '../../components/inbox/OptOutBanner.js';
 import ReplyCard from '../../components/inbox/ReplyCard.js';
 import ReplyField from '../../components/inbox/ReplyField.js';
 import SendReplyButton from '../../components/inbox/SendReplyButton.js';
@@ -28,7 +29,8 @@ function MessageDetail({ message }) {
   const senderBlock = useSenderBlock(message);
   const { scopes } = useScope();
   const updateMessage = (changes) => store.updateRecord(message.id, changes);
-  const hasEmail = getMessageContent(message).email !== '';
+  const { source, email, phone } = getMessageContent(message);
+  const hasEmail = email !== '';
 
   return (
     <Screen
@@ -45,6 +47,7 @@ function MessageDetail({ message }) {
           onAction={senderBlock.unblockSender}
         />
       )}
+      {source === 'sms' && <OptOutBanner phone={phone} />}
       <MessageCard message={message} />
       {message.replies.map((reply) => (
         <ReplyCard key={reply.id} reply={reply} />

@@ -3,7 +3,11 @@ import { after, test } from 'node:test';
 import { CONTACTS } from '../../../functions/domain/contacts/collections.js';
 import { INBOX_MESSAGES, MAX_MESSAGE_LENGTH } from '../../../functions/domain/inbox/collections.js';
 import { HONEYPOT_FIELD_NAME } from '../../../functions/domain/page/html/form.js';
-import { FORM_RATE_LIMITS, MAX_FORM_BYTES } from '../../../functions/domain/page/visitorForms.js';
+import {
+  FORM_RATE_LIMITS,
+  MAX_FORM_BYTES,
+  MAX_REPORT_LENGTH,
+} from '../../../functions/domain/page/visitorForms.js';
 import { createPageServer, createPublishedPage, postForm } from '../../support/createPageServer.js';
 
 const MESSAGE = { name: 'Sam Lee', email: 'sam@example.org', text: 'The light on Elm is out.' };
@@ -96,4 +100,10 @@ test('a report reaches the operator with the page’s URL', async () => {
   const [{ text }] = server.smtp.findMessages(server.context.config.operatorEmail);
   assert.ok(text.includes(url));
   assert.match(text, /not the real candidate/);
+});
+
+test('rejects a report over MAX_REPORT_LENGTH', async () => {
+  const { url } = await createPublishedPage(server);
+  const response = await postForm(`${url}/report`, { text: 'a'.repeat(MAX_REPORT_LENGTH + 1) });
+  assert.equal(response.status, 400);
 });

@@ -1,18 +1,7 @@
 import { html } from 'hono/html';
 import { parseContactMethod } from '../contactMethods.js';
+import { NETWORK_NAMES } from '../networkNames.js';
 import { renderParagraphs } from './paragraphs.js';
-
-const NETWORK_NAMES = {
-  instagram: 'Instagram',
-  facebook: 'Facebook',
-  x: 'X',
-  bluesky: 'Bluesky',
-  threads: 'Threads',
-  tiktok: 'TikTok',
-  youtube: 'YouTube',
-  linkedin: 'LinkedIn',
-  whatsapp: 'WhatsApp',
-};
 
 /** A value that does not parse is listed as text, without a link. */
 export function listContactMethods({ page, profile }) {

@@ -147,6 +147,10 @@ export const enUS = {
     ],
   },
   backToPage: (name) => `Back to ${name}`,
+  unavailable: {
+    title: 'This page isn’t available right now',
+    text: 'Something went wrong on our side. Try again in a few minutes.',
+  },
   notFound: {
     title: 'Page not found',
     text: 'There’s no page at this address. Check the spelling, or try again later.',

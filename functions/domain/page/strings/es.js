@@ -150,6 +150,10 @@ export const es = {
     ],
   },
   backToPage: (name) => `Volver a ${name}`,
+  unavailable: {
+    title: 'Esta página no está disponible por ahora',
+    text: 'Hubo un problema de nuestro lado. Vuelve a intentarlo en unos minutos.',
+  },
   notFound: {
     title: 'Página no encontrada',
     text: 'No hay ninguna página en esta dirección. Revisa cómo está escrita o inténtalo más tarde.',

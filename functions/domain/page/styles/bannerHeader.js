@@ -16,11 +16,13 @@ export const BANNER_HEADER_STYLES = css`
     background: var(--surface);
   }
   .wordmark {
+    display: -webkit-box;
+    max-width: 16rem;
     overflow: hidden;
     color: var(--primary-text);
-    font: var(--heading-weight) 1.25rem/2.2 var(--heading-font);
-    text-overflow: ellipsis;
-    white-space: nowrap;
+    font: var(--heading-weight) 1.125rem/1.25 var(--heading-font);
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
   }
   .top-bar .button {
     flex: none;
@@ -77,7 +79,7 @@ export const BANNER_HEADER_STYLES = css`
   }
   @media screen and (min-height: 30rem) {
     html {
-      scroll-padding-top: 4rem;
+      scroll-padding-top: 5rem;
     }
     .top-bar {
       position: sticky;
@@ -103,9 +105,13 @@ export const BANNER_HEADER_STYLES = css`
   @media screen and (min-width: 68rem) {
     nav {
       display: flex;
-      flex: none;
-      gap: 1.5rem;
-      margin: 0 0.75rem 0 auto;
+      flex: 1;
+      gap: 0 1.25rem;
+      justify-content: end;
+      margin-right: 0.5rem;
+    }
+    nav a {
+      padding: 0.25rem 0;
     }
     .hero:not(:has(.photo)) {
       padding-block: 6rem;

@@ -1,3 +1,4 @@
+import { NETWORK_NAMES } from '../../../../functions/domain/page/networkNames.js';
 import { formatCount, formatNumber } from '../../format.js';
 
 export const editor = {
@@ -104,15 +105,7 @@ export const editor = {
       phone: 'Phone',
       website: 'Website',
       address: 'Street address',
-      instagram: 'Instagram',
-      facebook: 'Facebook',
-      x: 'X',
-      bluesky: 'Bluesky',
-      threads: 'Threads',
-      tiktok: 'TikTok',
-      youtube: 'YouTube',
-      linkedin: 'LinkedIn',
-      whatsapp: 'WhatsApp',
+      ...NETWORK_NAMES,
     },
     empty: {
       title: 'Let people reach you',
