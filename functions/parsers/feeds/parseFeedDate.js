@@ -36,7 +36,7 @@ const ZONE_OFFSETS = {
   AKDT: '-0800',
   HST: '-1000',
 };
-const ZONE_SUFFIX = /(?:\dZ|\b[A-Z]{1,4}|:\d\d(?:\.\d+)?\s*(?:GMT|UTC)?[+-]\d\d:?(?:\d\d)?|\))$/i;
+const ZONE_SUFFIX = /(?:\dZ|\b[A-Z]{1,4}|:\d\d(?:\.\d+)?\s*(?:GMT|UTC)?[+-]\d\d:?(?:\d\d)?)$/i;
 // Zones whose offset depends on the date.
 const NAMED_ZONE = /\b(?:[ECMP]T|[A-Z][a-z]+(?:\/[A-Z]\w+)+)$/;
 const IANA_NAMES = {
@@ -53,8 +53,9 @@ const YEAR = /(?<![+\d-])\d{4}|\d[ -][a-z]{3,}[ -]\d\d(?!:)/i;
 function normalizeDateText(text) {
   return (
     translateMonth(text.replace(/<[^<>]*>/g, '').trim())
-      // "10:00 (CEST)"
+      // "10:00 (CEST)" and "10:00 GMT+0100 (British Summer Time)"
       .replace(/(:\d\d) \(([A-Z]{3,4})\)$/, '$1 $2')
+      .replace(/ \([^()]*\)$/, '')
       .replace(/\b[A-Z]{3,4}$/, (zone) => ZONE_OFFSETS[zone] ?? zone)
       // "June 1st, 2027 - 10:00am" and "3 p.m."
       .replace(/(\d)(?:st|nd|rd|th)\b/, '$1')
@@ -81,7 +82,7 @@ function putMonthFirst(text) {
 }
 
 function parseWithUtcDefault(text) {
-  if (ZONE_SUFFIX.test(text) && !/[ap]m$/.test(text)) return Date.parse(text);
+  if (ZONE_SUFFIX.test(text) && !/[ap]m$/i.test(text)) return Date.parse(text);
   return Date.parse(/\dT\d/.test(text) ? `${text}Z` : `${text} GMT`);
 }
 

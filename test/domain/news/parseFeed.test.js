@@ -3,6 +3,9 @@ import { test } from 'node:test';
 import { parseFeed } from '../../../functions/parsers/parseFeed.js';
 import { renderFeed } from '../../fakes/startFeedServer.js';
 
+// Far from UTC, so a date that is read in the server's own time zone fails.
+process.env.TZ = 'Pacific/Auckland';
+
 const now = new Date('2027-06-30T12:00:00Z');
 const parseItems = (content) =>
   parseFeed({ bytes: Buffer.from(content), feedUrl: 'https://example.org/news/feed', now }).items;
@@ -186,6 +189,7 @@ const EXPECTED_DATES = {
   'Tue, 05 Jan 2027 10:00:00 America/Los_Angeles': '2027-01-05T18:00:00.000Z',
   'Tue, 01 Jun 2027 10:00:00 (CEST)': '2027-06-01T08:00:00.000Z',
   '<time>Tue, 01 Jun 2027 10:00:00 +0000</time>': '2027-06-01T10:00:00.000Z',
+  'Tue Jun 01 2027 10:00:00 GMT+0100 (British Summer Time)': '2027-06-01T09:00:00.000Z',
   '01-Jun-2027 10:00:00 GMT': '2027-06-01T10:00:00.000Z',
   'Tue, 06/15/2027 - 10:00': '2027-06-15T10:00:00.000Z',
   '15.06.2027 10:00': '2027-06-15T10:00:00.000Z',

@@ -16,7 +16,6 @@ async function selectSourcesFor(values, excludedUrls) {
   const rankedFeeds = rankFeeds({ catalog, townsByName, profile });
   return selectSources({ rankedFeeds, profile, excludedUrls });
 }
-const selectNames = async (values) => (await selectSourcesFor(values)).map(({ name }) => name);
 
 const REGION_CASES = [
   ['US', 'Dayton, OH', 'Ohio'],
@@ -34,7 +33,10 @@ const REGION_CASES = [
   ['US', 'Washington, D.C.', 'District of Columbia'],
   ['US', 'Little Rock, Arkansas', 'Arkansas'],
   ['US', 'Lake in the Hills', 'Illinois'],
+  ['US', 'Portland', 'Oregon'],
   ['US', 'Springfield', null],
+  ['US', 'Franklin County', null],
+  ['US', '', null],
   ['US', 'Ward 3', null],
   ['CA', 'Montréal, Québec', 'Quebec'],
   ['CA', 'Vancouver', 'British Columbia'],
@@ -43,6 +45,7 @@ const REGION_CASES = [
   ['GB', 'Cardiff', 'Wales'],
   ['GB', 'Paisley', 'Scotland'],
   ['GB', 'Derry', 'Northern Ireland'],
+  ['GB', 'London Borough of Camden', 'England'],
   ['GB', 'Newcastle', 'England'],
   ['IE', 'Dublin', 'Leinster'],
   ['NZ', 'Dunedin', 'Otago'],
@@ -95,7 +98,7 @@ test('gives an uncovered region national feeds', async () => {
 });
 
 test('adds a feed for a topic', async () => {
-  assert.equal((await selectNames({ topics: ['Climate'] })).at(-1), 'Grist');
+  assert.equal((await selectSourcesFor({ topics: ['Climate'] })).at(-1).name, 'Grist');
 });
 
 const EXPECTED_TOWNS = {
