@@ -122,7 +122,7 @@ describe('My voice', () => {
     await openMyVoice({ hasSamples: true });
     await expectText(PROPOSAL);
     await pressControl('Forget it');
-    await waitFor(() => expect(screen.queryByText(PROPOSAL)).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText(PROPOSAL).length).toBe(0));
   });
 
   test('a reset removes samples, rules and proposals', async () => {
@@ -165,6 +165,12 @@ describe('in the composer', () => {
   test('an avoided word is flagged', async () => {
     await writePost('We met stakeholders.');
     await expectText('“stakeholders” is on your list of words to avoid.');
+  });
+
+  test('an avoided word is highlighted in the text', async () => {
+    await writePost('We met stakeholders.');
+    const highlight = await screen.findByText('stakeholders', { includeHiddenElements: true });
+    expect(highlight.props.style).toHaveProperty('backgroundColor');
   });
 
   test('"Fix" applies a swap', async () => {

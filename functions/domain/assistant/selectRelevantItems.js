@@ -8,12 +8,17 @@ const TITLE_WEIGHT = 2;
 // An item far behind the best match shares only incidental words with the query.
 const MIN_RELATIVE_SCORE = 0.35;
 
+// English and Spanish, without accents, as splitWords returns them.
 const STOP_WORDS = new Set(
   `about after again all also and any are because been before but can come could did does dont each
   every for from get had has have her here him his how into its just keep let like make many more most
   much must need new not now one only other our out over own said say see she should some such take
   than thank thanks that the their them then there these they this those through too very want was
-  way were what when where which while who why will with would year years you your`.split(/\s+/),
+  way were what when where which while who why will with would year years you your
+  ano anos aqui cada como con cuando del desde donde entre esa ese esta estamos estan este esto fue
+  gracias hace hacer han hasta hay hoy las les los mas mis muy nos nuestra nuestras nuestro nuestros
+  nueva nuevo para pero por porque que ser sin sobre son sus tambien tiene toda todas todo todos una
+  uno vamos`.split(/\s+/),
 );
 
 /** Returns crude stems, so that "buses" meets "bus"; unspaced scripts yield character pairs. */

@@ -1,9 +1,7 @@
 import parseTweet from 'twitter-text/dist/parseTweet.js';
+import { CHANNELS } from './channels.js';
 import { measureSms } from './measureSms.js';
 
-export { MAX_SMS_SEGMENTS } from './measureSms.js';
-
-export const CHANNELS = ['x', 'facebook', 'instagram', 'linkedin', 'sms'];
 export const MAX_INSTAGRAM_HASHTAGS = 5;
 
 const CHANNEL_LIMITS = {

@@ -4,7 +4,7 @@ import {
   MAX_IDEA_LENGTH,
   MAX_SOURCE_LENGTH,
 } from '../assistant/documentFields.js';
-import { CHANNELS } from '../channels/measureChannelText.js';
+import { CHANNELS } from '../channels/channels.js';
 import { defineCollection } from '../records/defineCollection.js';
 import { field } from '../records/fields.js';
 import { getCopyTitle, MAX_TITLE_LENGTH } from './draftTitle.js';

@@ -8,8 +8,10 @@ const MAX_COPY_PREFIX_LENGTH = 44;
 
 /** Returns the explicit title, or else the first line of the draft's most telling text. */
 export function getDraftTitle(draft) {
-  const { title, details = {}, idea, body, source_text } = draft;
-  const source = [title, details.headline, details.occasion, idea, body, source_text].find(
+  const { kind, title, details = {}, idea, body, source_text } = draft;
+  // Replies open alike, so the text that they answer tells them apart.
+  const fallbacks = kind === 'reply' ? [source_text, body] : [body, source_text];
+  const source = [title, details.headline, details.occasion, idea, ...fallbacks].find(
     (text) => !isBlank(text),
   );
   return truncateAtSentence(source?.match(/\S.*/)[0] ?? '', MAX_TITLE_LENGTH).trimEnd();

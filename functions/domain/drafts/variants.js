@@ -1,4 +1,5 @@
-import { CHANNELS, measureChannelText } from '../channels/measureChannelText.js';
+import { CHANNELS } from '../channels/channels.js';
+import { measureChannelText } from '../channels/measureChannelText.js';
 import { computeContentHash } from '../hash.js';
 import { isBlank } from '../text.js';
 import { appendFooter, getFooter } from './footer.js';

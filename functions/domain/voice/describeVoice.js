@@ -12,6 +12,8 @@ const TRAIT_DESCRIPTIONS = {
   first_person_singular: 'Speaks as "I" more than as "we"',
   contractions: 'Uses contractions',
   no_contractions: 'Avoids contractions',
+  familiar_address: 'Addresses the reader as "tú", not "usted"',
+  formal_address: 'Addresses the reader as "usted", not "tú"',
   questions: 'Often asks the reader a question',
   exclamations: 'Often uses exclamation marks',
   dashes: 'Often uses dashes',

@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit/array';
-import { mean } from 'es-toolkit/math';
+import { mean, sumBy } from 'es-toolkit/math';
 import { listActiveTraits } from './buildVoice.js';
 import { getMatchLevel } from './styleProfile.js';
 import { testTrait } from './traits/findTraits.js';
@@ -13,6 +13,13 @@ const MAX_REASON_COUNT = 3;
 const MIN_EXPECTED_SHARE = 0.6;
 const MAX_SIMILAR_LENGTH_RATIO = 1.5;
 const MATCH_REASON_COUNTS = { high: 2, medium: 1, low: 0 };
+const MIN_MATCH_SHARES = { high: 0.7, medium: 0.4 };
+
+/** Exact wording says the most. An absence says much when broken, and little when kept. */
+function getSalience({ type, value, isMatch }) {
+  if (HABITS[type]?.isAbsence) return isMatch ? 0 : 2;
+  return value ? 2 : 1;
+}
 
 function listTraitReasons(traits, measurement) {
   const reasons = traits.flatMap((trait) => {
@@ -20,11 +27,6 @@ function listTraitReasons(traits, measurement) {
     const isExpected = trait.count >= MIN_EXPECTED_SHARE * trait.total;
     return isMatch || (isMatch === false && isExpected) ? [{ ...trait, isMatch }] : [];
   });
-  // Exact wording says the most. An absence says much when broken, and little when kept.
-  const getSalience = ({ type, value, isMatch }) => {
-    if (HABITS[type]?.isAbsence) return isMatch ? 0 : 2;
-    return value ? 2 : 1;
-  };
   return orderBy(reasons, [getSalience], ['desc']);
 }
 
@@ -43,6 +45,18 @@ function listLengthReasons(styleProfile, { sentenceLengths, wordCount }, traitRe
   ].filter(Boolean);
 }
 
+/** Matching lengths alone are not enough for 'high'. */
+function getReasonLevel(reasons, traitReasons) {
+  const sumMatches = (items) =>
+    sumBy(
+      items.filter(({ isMatch }) => isMatch),
+      getSalience,
+    );
+  const matchShare = sumMatches(reasons) / sumBy(reasons, getSalience);
+  if (matchShare >= MIN_MATCH_SHARES.high && sumMatches(traitReasons) > 0) return 'high';
+  return matchShare >= MIN_MATCH_SHARES.medium ? 'medium' : 'low';
+}
+
 function selectReasons(reasons, level) {
   const matches = reasons.filter(({ isMatch }) => isMatch);
   const mismatches = reasons.filter(({ isMatch }) => !isMatch);
@@ -59,8 +73,11 @@ export function judgeStyleMatch(text, voice, sampleKind) {
   if (styleProfile.sampleCount < MIN_JUDGING_SAMPLE_COUNT) return null;
   const measurement = measureText(text);
   if (measurement.wordCount < MIN_JUDGED_WORD_COUNT) return null;
-  const level = getMatchLevel(styleProfile, text);
   const traitReasons = listTraitReasons(listActiveTraits(voice, sampleKind), measurement);
   const reasons = [...traitReasons, ...listLengthReasons(styleProfile, measurement, traitReasons)];
+  // The score's background is English: in another language every text scores high.
+  const level = styleProfile.isEnglish
+    ? getMatchLevel(styleProfile, text)
+    : getReasonLevel(reasons, traitReasons);
   return { level, reasons: selectReasons(reasons, level), sampleCount: styleProfile.sampleCount };
 }

@@ -36,7 +36,7 @@ export function buildStyleProfile(texts, measurements = texts.map(measureText)) 
 
 /** The model is built on first use and cached outside the profile, which stays serialisable. */
 export const getScoringModel = memoize(
-  ({ recentTexts, kind, isEnglish }) => buildScoringModel(recentTexts, { kind, isEnglish }),
+  ({ recentTexts, kind }) => buildScoringModel(recentTexts, kind),
   { cache: new WeakMap() },
 );
 
@@ -52,7 +52,7 @@ export function scoreStyleMatch(styleProfile, text) {
   return scoreFeatures(getScoringModel(styleProfile), extractFeatures(selectScoredText(text)));
 }
 
-/** Returns 'low', 'medium' or 'high'. */
+/** Returns 'low', 'medium' or 'high'. The thresholds hold for English only. */
 export function getMatchLevel(styleProfile, text) {
   const score = scoreStyleMatch(styleProfile, text);
   const { thresholds } = getScoringModel(styleProfile);

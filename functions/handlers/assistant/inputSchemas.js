@@ -10,7 +10,7 @@ import {
 import { MAX_REPORT_COMMENT_LENGTH, REPORT_REASONS } from '../../domain/assistant/reports.js';
 import { MAX_INSTRUCTION_LENGTH, REWRITES } from '../../domain/assistant/rewrites.js';
 import { TEXT_KINDS } from '../../domain/assistant/textKinds.js';
-import { CHANNELS } from '../../domain/channels/measureChannelText.js';
+import { CHANNELS } from '../../domain/channels/channels.js';
 import {
   MAX_DETAIL_LENGTHS,
   MAX_SPEECH_MINUTES,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { CHANNELS } from '../../../functions/domain/channels/measureChannelText.js';
+import { CHANNELS } from '../../../functions/domain/channels/channels.js';
 import { getFooter } from '../../../functions/domain/drafts/footer.js';
 import { findVariant, hashBody } from '../../../functions/domain/drafts/variants.js';
 import Button from '../../design/Button.js';

@@ -1,8 +1,10 @@
+import { sortBy } from 'es-toolkit/array';
 import { MAX_BODY_LENGTH } from '../../../functions/domain/drafts/collections.js';
 import Card from '../../design/Card.js';
 import Column from '../../design/Column.js';
 import Divider from '../../design/Divider.js';
 import TextArea from '../../design/TextArea.js';
+import { useRuleHighlights } from '../../hooks/voice/useRuleHighlights.js';
 import { strings } from '../../i18n/strings.js';
 import AssistantPanel from '../assistant/AssistantPanel.js';
 import AssistantStatus from '../assistant/AssistantStatus.js';
@@ -13,6 +15,7 @@ const { text, kinds } = strings.drafts;
 /** A draft's body with the assistant around it. A long text has its toolbar above it, within reach. */
 export default function BodyEditor({ assistant, marks, highlights }) {
   const { kind, body, history } = assistant.document;
+  const ruleHighlights = useRuleHighlights(body);
   const isPost = kind === 'post';
   const hasTopToolbar = !isPost && history.length > 0;
   const toolbar = (
@@ -35,7 +38,7 @@ export default function BodyEditor({ assistant, marks, highlights }) {
           placeholder={text.placeholder}
           maxLength={MAX_BODY_LENGTH}
           value={body}
-          highlights={highlights}
+          highlights={sortBy([...highlights, ...ruleHighlights], ['start'])}
           onChangeText={assistant.setBody}
         />
         {isPost && (

@@ -9,11 +9,10 @@ import {
 } from '../../../functions/domain/voice/judgeStyleMatch.js';
 import Banner from '../../design/Banner.js';
 import { useDebouncedValue } from '../../hooks/voice/useDebouncedValue.js';
+import { STYLE_ANALYSIS_DELAY_MS } from '../../hooks/voice/useRuleHighlights.js';
 import { useVoice } from '../../hooks/voice/useVoice.js';
 import { strings } from '../../i18n/strings.js';
 import StyleMatchSummary from './StyleMatchSummary.js';
-
-const ANALYSIS_DELAY_MS = 500;
 
 function describeViolations(violations) {
   const messages = violations.map((violation) =>
@@ -47,7 +46,7 @@ export default function StyleMatchCard({
 }) {
   const navigation = useNavigation();
   const voice = useVoice();
-  const debouncedText = useDebouncedValue(text, ANALYSIS_DELAY_MS);
+  const debouncedText = useDebouncedValue(text, STYLE_ANALYSIS_DELAY_MS);
   const analysis = useMemo(
     () => voice && analyzeText(debouncedText, voice, { sampleKind, kind }),
     [debouncedText, voice, sampleKind, kind],

@@ -57,7 +57,7 @@ export const voice = {
     basis: (count) => `Compared with ${formatNumber(count)} of your texts`,
     fix: 'Fix',
     needsSamples: (count) =>
-      `Add ${formatNumber(count)} of your own texts and drafts will sound like you.`,
+      `Add ${formatNumber(count)} or more of your own texts so drafts sound like you.`,
     addSamples: 'Add samples',
     openVoice: 'Open My voice',
   },

@@ -86,6 +86,11 @@ for (const [query, expectedItems] of [
   });
 }
 
+test('Spanish function words make no position relevant', () => {
+  const positions = [{ title: 'Agua para todos', text: 'Los vecinos que no tienen drenaje.' }];
+  assert.deepEqual(selectRelevantItems(positions, 'Un parque para que jueguen los niños'), []);
+});
+
 test('orders the prompt: sliders, samples, rules, date, author, idea', () => {
   const rules = [{ type: 'avoid', text: 'synergy' }];
   assert.match(

@@ -34,3 +34,8 @@ test('a long idea is cut at a sentence for the title', () => {
   const idea = `Keep the night bus. ${'Nurses need it and '.repeat(9)}so do we.`;
   assert.equal(getDraftTitle(buildDraft({ idea })), 'Keep the night bus.');
 });
+
+test('a reply is titled by the text that it answers', () => {
+  const reply = buildDraft({ kind: 'reply', body: 'Thank you.', source_text: 'Fix my street.' });
+  assert.equal(getDraftTitle(reply), 'Fix my street.');
+});

@@ -64,6 +64,8 @@ const CORRECTIONS = {
   'a relative date': ['Come tomorrow to see it.', 'Come tonight to see it.'],
   'a figure': ['It has 12 rooms.', 'It has 14 rooms.'],
   'a number word': ['It has twelve rooms.', 'It has fourteen rooms.'],
+  'a Spanish number word': ['Tiene tres salas.', 'Tiene cuatro salas.'],
+  'a Spanish time of day': ['Ven esta tarde a verla.', 'Ven esta noche a verla.'],
   'a name': ['We thank Jon for it.', 'We thank John for it.'],
   'a name that starts a sentence': ['Smith paid for it.', 'Jones paid for it.'],
   'an article': ['Come see a mural.', 'Come see the mural.'],

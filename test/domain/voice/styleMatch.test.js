@@ -36,6 +36,13 @@ test('tells two Spanish styles apart', () => {
   assert.deepEqual(levels, ['high', 'low']);
 });
 
+test('a Spanish text with the author’s words but none of their habits is rated low', () => {
+  const spanishVoice = buildVoice({ samples: buildSamples(SPANISH_POSTS) });
+  const text =
+    'Yo tengo un plan para el autobús y para la biblioteca y estoy en la plaza y en el parque para cuidarla y arreglarla con mis vecinos.';
+  assert.equal(judgeStyleMatch(text, spanishVoice, 'post').level, 'low');
+});
+
 test('scores a Chinese text in the same style above a different one', () => {
   const profile = buildStyleProfile(CHINESE_POSTS);
   assert.ok(

@@ -34,6 +34,21 @@ const EXPECTED_TRAITS = [
   ['frequent_emoji:🌳', 'English', incumbentVoice.posts],
   ['british_spelling', 'English', BRITISH_POSTS],
   ['first_person_plural', 'Spanish', SPANISH_POSTS],
+  [
+    'first_person_plural',
+    'pronoun-free Spanish',
+    ['Abrimos el parque.', 'Terminamos la calle.', 'Queremos el agua.'],
+  ],
+  [
+    'familiar_address',
+    'Spanish',
+    ['Te espero en la plaza.', 'El parque es tuyo.', 'Tu voz es la clave.'],
+  ],
+  [
+    'formal_address',
+    'Spanish',
+    ['Usted es la clave.', 'El parque es para usted.', 'Cuento con usted.'],
+  ],
   ['opening:vecinos,', 'Spanish', SPANISH_POSTS],
   ['opening:各位邻居，', 'Chinese', CHINESE_POSTS],
   ['short_sentences', 'Chinese', CHINESE_POSTS],

@@ -121,7 +121,7 @@ test('adapt costs nothing when every channel fails', async () => {
   assert.equal(await readCreditsUsed(account), 0);
 });
 
-test('adapt straightens punctuation for SMS only', async () => {
+test('adapt replaces non-GSM punctuation for SMS only', async () => {
   model.respond = () => ({ content: 'We’re in.' });
   const { variants } = await callAssistant(
     'adapt',
@@ -162,4 +162,10 @@ test('reportOutput stores one report for each text', async () => {
     docs.map((report) => [report.get('text'), report.get('reason')]),
     [['Bad text', 'offensive']],
   );
+});
+
+test('adapt asks for an X text that fits beside the footer', async () => {
+  const input = { text: 'Hello', channels: ['x'], footer_length: 60 };
+  await callAssistant('adapt', input, await server.createAccount());
+  assert.match(getPromptText(model.requests[0]), /Never exceed 200 characters/);
 });

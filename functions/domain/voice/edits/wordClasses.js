@@ -2,21 +2,24 @@
 
 import { memoize } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
+import { NUMBER_WORDS_SOURCE } from '../../assistant/claims/numberWords.js';
 import { FUNCTION_WORDS, parseWordList } from '../traits/lexicons.js';
 
+const NUMBER_WORD_PATTERN = new RegExp(`^${NUMBER_WORDS_SOURCE}$`);
 const FACT_WORDS = parseWordList(
   'today tonight tomorrow yesterday morning afternoon evening noon midnight next last pm ' +
     'day days week weeks weekend month months year years hour hours minutes ' +
     'spring summer fall autumn winter north south east west percent half dozen ' +
-    'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen ' +
-    'sixteen seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety ' +
-    'hundred hundreds thousand thousands million millions billion first second third ' +
+    'hundred hundreds thousand thousands million millions billion ' +
+    'tarde noche mediodía próximo próxima pasado pasada día días semana semanas mes meses año años ' +
+    'hora horas minutos primavera verano otoño invierno norte sur oeste mitad cientos miles ' +
     "hoy mañana ayer aujourd'hui demain hier heute morgen gestern hoje amanhã ontem oggi domani",
 );
 
 const GRAMMAR_WORDS = parseWordList(
   'a an to in on by from as or but if so not no be am was were been has had do does did can ' +
-    'could would should he she they him her his them their your these those there who which',
+    'could would should he she they him her his them their your these those there who which ' +
+    'un al lo le les se su sus si pero como este esta estos estas ese esa son fue ha han hay',
 );
 
 /** Returns the lowercase names of the months and weekdays in `language`. */
@@ -32,7 +35,12 @@ const getCalendarWords = memoize((language) => {
 /** `word` is normalised. `language` is a BCP 47 tag, of which the primary subtag is used. */
 export function isFactWord(word, language) {
   const calendarWords = getCalendarWords(language.match(/^[a-z]{2,3}\b/)?.[0] ?? 'en');
-  return /\p{N}/u.test(word) || FACT_WORDS.has(word) || calendarWords.has(word);
+  return (
+    /\p{N}/u.test(word) ||
+    NUMBER_WORD_PATTERN.test(word) ||
+    FACT_WORDS.has(word) ||
+    calendarWords.has(word)
+  );
 }
 
 export function isGrammarWord(word) {

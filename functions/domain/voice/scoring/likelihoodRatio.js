@@ -27,24 +27,22 @@ export function parseBackground({ groups, ...parameters }) {
  * Returns one family's log-likelihood ratio, scaled so that texts of any length compare.
  *
  * @param model `{ background, featureCounts, textCount }`.
- * @param heldOutCount 1 when `features` are those of one of the model's own texts, to exclude it.
  */
-export function scoreFamily(model, features, family, heldOutCount = 0) {
+export function scoreFamily(model, features, family) {
   const { background, featureCounts, textCount } = model;
   const logRatio = sumBy(features[family], (hash) => {
     const { rate, priorStrength } =
       background.statistics[family].get(hash) ?? background.rareFeature;
-    const count = (featureCounts[family].get(hash) ?? 0) - heldOutCount;
-    const authorRate = (count + priorStrength * rate) / (textCount - heldOutCount + priorStrength);
+    const count = featureCounts[family].get(hash) ?? 0;
+    const authorRate = (count + priorStrength * rate) / (textCount + priorStrength);
     return Math.log(authorRate / rate);
   });
   return logRatio / (features[family].length + 1) ** background.lengthExponent;
 }
 
-export function scoreFeatures(model, features, heldOutCount) {
+export function scoreFeatures(model, features) {
   return sumBy(
     FAMILY_NAMES,
-    (family) =>
-      model.background.weights[family] * scoreFamily(model, features, family, heldOutCount),
+    (family) => model.background.weights[family] * scoreFamily(model, features, family),
   );
 }

@@ -60,6 +60,14 @@ export const HABITS = {
   },
   contractions: { ...USUAL, testText: createEnglishTest('contraction', 'expansion') },
   no_contractions: { ...USUAL, testText: createEnglishTest('expansion', 'contraction') },
+  familiar_address: {
+    ...USUAL,
+    testText: ({ spanishCounts: { familiar, formal } }) => compareCounts(familiar, formal),
+  },
+  formal_address: {
+    ...USUAL,
+    testText: ({ spanishCounts: { familiar, formal } }) => compareCounts(formal, familiar),
+  },
   questions: { ...FREQUENT, testText: createPatternTest(/[?？؟]/) },
   exclamations: { ...FREQUENT, testText: hasExclamation },
   dashes: { ...FREQUENT, testText: createPatternTest(/\S ?— ?\S|\S (?:–|--?) \S/) },

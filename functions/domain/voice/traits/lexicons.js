@@ -17,7 +17,7 @@ const WORD_LISTS = {
   es: {
     markers: 'el los las y que de en del por para con una es la nuestro nuestra',
     singular: 'yo me mi mis mí conmigo soy estoy tengo quiero voy',
-    plural: 'nosotros nosotras nos nuestro nuestra nuestros nuestras somos estamos tenemos vamos',
+    plural: 'nosotros nosotras nos nuestro nuestra nuestros nuestras somos hemos vamos',
   },
   fr: {
     markers: 'le les et des du est pour dans une nous je de la que vous',
@@ -69,6 +69,15 @@ export const ENGLISH_PATTERNS = {
     /\b(?:(?:neighb|col|fav|hon|lab|behavi|harb)or(?:s|ed|ing|ite|hoods?)?|centers?|theaters?|defense|traveled|canceled|(?:organ|recogn|real|priorit|apolog|modern)iz\w+)\b/g,
   british:
     /\b(?:(?:neighb|col|fav|hon|lab|behavi|harb)our\w*|centres?|theatres?|defence|programmes?|travelled|(?:organ|recogn|real|priorit|apolog|modern)is(?:e[sdr]?|ing|ations?))\b/g,
+};
+
+/** Each pattern applies to lowercase Spanish words joined by spaces. */
+export const SPANISH_PATTERNS = {
+  familiar: /(?<!\S)(?:tú|tus?|te|ti|contigo|tuy[oa]s?|puedes|tienes|quieres|eres)(?!\S)/g,
+  formal: /(?<!\S)usted(?!\S)/g,
+  // Spanish drops "nosotros", so the verb ending carries it. The exceptions are not verbs.
+  pluralVerb:
+    /(?<!\S)(?!(?:extremos|supremos|tramos|reclamos|\S*gramos|\S*[áéíóú]\S*[ai]mos)(?!\S))\S{2,}[aei]mos(?!\S)/g,
 };
 
 export function countListedWords(words, wordSet) {

@@ -9,7 +9,7 @@ import {
   removeAddresses,
   splitSentences,
 } from '../tokenize.js';
-import { countListedWords, ENGLISH_PATTERNS, findLexicon } from './lexicons.js';
+import { countListedWords, ENGLISH_PATTERNS, findLexicon, SPANISH_PATTERNS } from './lexicons.js';
 
 const MAX_CLOSING_WORD_COUNT = 8;
 // A salutation of up to three words, such as "Good morning, ".
@@ -38,16 +38,20 @@ export function measureText(text) {
   const words = joinedWords.split(' ').filter(Boolean);
   const lexicon = findLexicon(words);
   const prose = removeAddresses(text);
+  const countMatches = (patterns, language) =>
+    mapValues(patterns, (pattern) =>
+      lexicon?.language === language ? (joinedWords.match(pattern) ?? []).length : 0,
+    );
+  const spanishCounts = countMatches(SPANISH_PATTERNS, 'es');
   return {
     prose,
     language: lexicon?.language ?? null,
     wordCount: words.length,
     sentenceLengths: sentences.map((entry) => entry.words.length),
     singularCount: lexicon ? countListedWords(words, lexicon.singular) : 0,
-    pluralCount: lexicon ? countListedWords(words, lexicon.plural) : 0,
-    englishCounts: mapValues(ENGLISH_PATTERNS, (pattern) =>
-      lexicon?.language === 'en' ? (joinedWords.match(pattern) ?? []).length : 0,
-    ),
+    pluralCount: lexicon ? countListedWords(words, lexicon.plural) + spanishCounts.pluralVerb : 0,
+    englishCounts: countMatches(ENGLISH_PATTERNS, 'en'),
+    spanishCounts,
     emoji: prose.match(EMOJI_PATTERN) ?? [],
     hashtags: prose.match(HASHTAG_PATTERN) ?? [],
     opening: findOpening(text.trim()),

@@ -48,6 +48,16 @@ export const traits = {
     'Words written out in full, like yours',
     'You usually write “it is,” not “it’s”',
   ),
+  familiar_address: defineHabit(
+    'Says “tú”',
+    'Says “tú,” as you do',
+    'You usually say “tú,” not “usted”',
+  ),
+  formal_address: defineHabit(
+    'Says “usted”',
+    'Says “usted,” as you do',
+    'You usually say “usted,” not “tú”',
+  ),
   questions: defineHabit(
     'Asks questions',
     'Asks a question, as you often do',

@@ -1,0 +1,1 @@
+export const CHANNELS = ['x', 'facebook', 'instagram', 'linkedin', 'sms'];
