@@ -1,6 +1,7 @@
 // One fetch of a feed serves every profile. feed_cache holds each feed's request state, and
 // feed_items its parsed items, which are read only when a profile has not received them yet.
 
+import { setTimeout as delay } from 'node:timers/promises';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { orderBy, uniqBy } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
@@ -9,6 +10,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { AppError } from '../../domain/errors.js';
 import { computeContentHash } from '../../domain/hash.js';
 import { getFeedId, isFetchDue } from '../../domain/news/feedState.js';
+import { FEED_TIMEOUT_MS } from '../../domain/news/limits.js';
 import { truncateText } from '../../domain/text.js';
 import { DAY_MS } from '../../domain/time.js';
 
@@ -17,8 +19,12 @@ const MAX_CACHED_ITEM_COUNT = 200;
 const MAX_CACHED_TEXT_LENGTH = 20000;
 // A Firestore document holds 1 MiB.
 const MAX_COMPRESSED_BYTES = 900_000;
+// The request, then parsing and storing. After this time a claim's process is presumed dead.
+const MAX_FETCH_DURATION_MS = 1.5 * FEED_TIMEOUT_MS;
+const POLL_INTERVAL_MS = 500;
 const INITIAL_STATE = {
   requested_at: null,
+  is_fetching: false,
   failure_count: 0,
   error_code: null,
   etag: null,
@@ -111,17 +117,28 @@ async function claimRequest(snapshot, state) {
   }
 }
 
-async function loadFeed(context, url, maxAgeMs) {
-  const { firestore, feedClient, clock, logger } = context;
-  const now = clock.now();
-  const snapshot = await getStateReference(firestore, url).get();
-  // The items of an expired state may be deleted already, so its validators must not be sent.
-  const isCached = snapshot.exists && snapshot.get('expires_at').toDate() > now;
-  const state = isCached ? snapshot.data() : { ...INITIAL_STATE, expires_at: getExpiry(now) };
-  const cachedFeed = { state, loadItems: once(() => readItems(firestore, url)) };
-  if (!isFetchDue(state, { now, maxAgeMs })) return cachedFeed;
-  if (!(await claimRequest(snapshot, { ...state, requested_at: now.toISOString() })))
-    return cachedFeed;
+function createCachedFeed(firestore, url, state) {
+  return { state, loadItems: once(() => readItems(firestore, url)) };
+}
+
+/** Resolves to the result of another process's fetch, so its items reach this one's profiles too. */
+async function waitForFetch(firestore, url) {
+  const deadlineMs = performance.now() + MAX_FETCH_DURATION_MS;
+  let state;
+  do {
+    await delay(POLL_INTERVAL_MS);
+    state = (await getStateReference(firestore, url).get()).data();
+  } while (state.is_fetching && performance.now() < deadlineMs);
+  return createCachedFeed(firestore, url, state);
+}
+
+async function fetchFeed(context, url, state) {
+  const { firestore, feedClient, logger } = context;
+  async function finishFetch(result) {
+    const changes = { ...result, is_fetching: false };
+    await getStateReference(firestore, url).update(changes);
+    return createCachedFeed(firestore, url, { ...state, ...changes });
+  }
 
   try {
     const response = await feedClient.fetchDocument(url, {
@@ -129,22 +146,32 @@ async function loadFeed(context, url, maxAgeMs) {
       lastModified: state.last_modified,
     });
     if (response.isModified) return await storeFeed(context, url, response);
-    if (state.failure_count === 0) return cachedFeed;
-    return await updateState({ failure_count: 0, error_code: null });
+    return await finishFetch({ failure_count: 0, error_code: null });
   } catch (error) {
     const isExpected = error instanceof AppError;
     if (!isExpected)
-      logger.error('Feed refresh failed', { feedId: snapshot.id, stack: error.stack });
-    return updateState({
+      logger.error('Feed refresh failed', { feedId: getFeedId(url), stack: error.stack });
+    return finishFetch({
       failure_count: state.failure_count + 1,
       error_code: isExpected ? error.code : 'feed_invalid',
     });
   }
+}
 
-  async function updateState(changes) {
-    await snapshot.ref.update(changes);
-    return { ...cachedFeed, state: { ...state, ...changes } };
+async function loadFeed(context, url, maxAgeMs) {
+  const { firestore, clock } = context;
+  const now = clock.now();
+  const snapshot = await getStateReference(firestore, url).get();
+  // The items of an expired state may be deleted already, so its validators must not be sent.
+  const isCached = snapshot.exists && snapshot.get('expires_at').toDate() > now;
+  const state = isCached ? snapshot.data() : { ...INITIAL_STATE, expires_at: getExpiry(now) };
+  if (state.is_fetching && now - Date.parse(state.requested_at) < MAX_FETCH_DURATION_MS) {
+    return waitForFetch(firestore, url);
   }
+  if (!isFetchDue(state, { now, maxAgeMs })) return createCachedFeed(firestore, url, state);
+  const claim = { ...state, requested_at: now.toISOString(), is_fetching: true };
+  const isClaimed = await claimRequest(snapshot, claim);
+  return isClaimed ? fetchFeed(context, url, state) : waitForFetch(firestore, url);
 }
 
 /**

@@ -20,7 +20,7 @@ async function refreshProfile(context, profile, loadFeed) {
       source,
       feed: await loadFeed(source.url),
     });
-    // Another process is fetching this feed for the first time.
+    // Another process claimed this feed's first fetch and has not finished it.
     if (status === 'pending') await scheduleRefresh(context, [profile.id], MINUTE_MS);
     return { isSelectionStale: (status === 'dead') !== (source.status === 'dead') };
   };

@@ -48,6 +48,15 @@ test('finds a mention that an edit adds to a delivered story', async (testContex
   assert.equal(article.is_mention, true);
 });
 
+test('delivers one fetch to every refresh that runs during it', async (testContext) => {
+  const news = await setUpNews(testContext);
+  news.addCatalogFeed(news.site.stubFeed('/feed', buildStories(1), { delayMs: 300 }));
+  const accounts = [news.account, await news.server.createAccount()];
+  await Promise.all(accounts.map((account) => news.server.call('refreshNews', {}, account)));
+  const titleLists = await Promise.all(accounts.map((account) => news.listTitles(account)));
+  assert.deepEqual(titleLists, [['Story 0'], ['Story 0']]);
+});
+
 test('splits the due profiles into tasks of PROFILES_PER_TASK', async (testContext) => {
   const { news, batchSizes } = await setUpDueProfiles(testContext, 8 * PROFILES_PER_TASK);
   await news.runSchedule(0);
