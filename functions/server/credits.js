@@ -16,14 +16,14 @@ function requireCredits(balance, creditCost) {
 }
 
 /**
- * Runs `generate` and charges for it once per `requestId`; a repeat returns the stored result.
+ * Runs `generateResult` and charges for it once per `requestId`; a repeat returns the stored result.
  *
  * @param usageType 'draft', 'rewrite', 'adapt' or 'summary': the key in ai_credits_by_type.
- * @param maxCreditCost The balance that must remain before `generate` starts.
- * @param generate Resolves to `{ result, creditCost }`. When it throws, nothing is charged.
+ * @param maxCreditCost The balance that must remain before `generateResult` starts.
+ * @param generateResult Resolves to `{ result, creditCost }`. When it throws, nothing is charged.
  */
 export async function runPaidRequest(context, request) {
-  const { profile, requestId, usageType, maxCreditCost, generate } = request;
+  const { profile, requestId, usageType, maxCreditCost, generateResult } = request;
   const { firestore, clock } = context;
   const profileReference = getProfileReference(firestore, profile.id);
   const resultReference = profileReference
@@ -33,7 +33,7 @@ export async function runPaidRequest(context, request) {
   const storedResult = await resultReference.get();
   if (storedResult.exists) return storedResult.get('result');
   requireCredits(getCreditBalance(profile, clock.now()), maxCreditCost);
-  const { result, creditCost } = await generate();
+  const { result, creditCost } = await generateResult();
 
   return firestore.runTransaction(async (transaction) => {
     const [profileSnapshot, resultSnapshot] = await transaction.getAll(

@@ -26,7 +26,7 @@ export function adaptDraft(context, { input: brief, profile }) {
     requestId: brief.request_id,
     usageType: 'adapt',
     maxCreditCost: brief.channels.length,
-    async generate() {
+    async generateResult() {
       const author = await loadAuthor(context, profile, brief);
       const sections = buildPromptSections(author, brief);
       const outcomes = await Promise.all(

@@ -19,7 +19,7 @@ export function generateDraft(context, { input: brief, profile }) {
     requestId: brief.request_id,
     usageType: 'draft',
     maxCreditCost: 1,
-    async generate() {
+    async generateResult() {
       const author = await loadAuthor(context, profile, brief, { isScoring: true });
       const { voice } = author;
       const sections = buildPromptSections(author, brief);

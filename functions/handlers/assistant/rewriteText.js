@@ -12,7 +12,7 @@ export function rewriteText(context, { input: brief, profile }) {
     requestId: brief.request_id,
     usageType: 'rewrite',
     maxCreditCost: 1,
-    async generate() {
+    async generateResult() {
       const author = await loadAuthor(context, profile, brief);
       const messages = buildMessages(
         buildPromptSections(author, brief),

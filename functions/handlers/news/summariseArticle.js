@@ -50,7 +50,7 @@ export async function summariseArticle(context, { input, profile }) {
     requestId: article.id,
     usageType: 'summary',
     maxCreditCost: 1,
-    async generate() {
+    async generateResult() {
       requireConsent(profile);
       const [text, page] = await Promise.all([
         readArticleText(context, article),
