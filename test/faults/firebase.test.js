@@ -5,7 +5,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import * as fullSdk from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { LOOPBACK_HOST, PORTS } from '../../dev/addresses.js';
 import { CONTACT_LISTS } from '../../functions/domain/contacts/collections.js';
@@ -31,27 +32,33 @@ const EDITS = [
 ];
 
 // The SDK logs every failed connection.
-setLogLevel('silent');
+[fullSdk, liteSdk].forEach((sdk) => sdk.setLogLevel('silent'));
 const server = await createTestServer();
 after(server.close);
 
 /** Resolves to a backend whose every request goes through `proxy` to `targetPort`. */
-async function setUpBackend(testContext, { targetPort, uid }) {
+async function connectBackend({ targetPort, uid }) {
   const proxy = await startFaultyProxy(targetPort);
   const app = initializeApp({ projectId: server.projectId }, randomUUID());
-  const firebase = { firestore: getFirestore(app), functions: getFunctions(app) };
-  connectFirestoreEmulator(firebase.firestore, LOOPBACK_HOST, proxy.port, {
-    mockUserToken: uid && { sub: uid },
+  const [firestore, firestoreLite] = [fullSdk, liteSdk].map((sdk) => {
+    const instance = sdk.getFirestore(app);
+    const mockUserToken = uid && { sub: uid };
+    sdk.connectFirestoreEmulator(instance, LOOPBACK_HOST, proxy.port, { mockUserToken });
+    return instance;
   });
-  connectFunctionsEmulator(firebase.functions, LOOPBACK_HOST, proxy.port);
-  testContext.after(() => deleteApp(app).finally(proxy.close));
-  return { proxy, backend: createBackend(firebase) };
+  const functions = getFunctions(app);
+  connectFunctionsEmulator(functions, LOOPBACK_HOST, proxy.port);
+  const closeBackend = () => deleteApp(app).finally(proxy.close);
+  return { proxy, backend: createBackend({ firestore, firestoreLite, functions }), closeBackend };
 }
 
 /** Resolves to a new account's workspace, which is offline until the test sets it online. */
 async function setUpWorkspace(testContext) {
   const { uid } = await server.createAccount();
-  const { proxy, backend } = await setUpBackend(testContext, { targetPort: PORTS.firestore, uid });
+  const { proxy, backend, closeBackend } = await connectBackend({
+    targetPort: PORTS.firestore,
+    uid,
+  });
   const services = {
     backend,
     clock: server.context.clock,
@@ -61,7 +68,7 @@ async function setUpWorkspace(testContext) {
   };
   const workspace = createWorkspace({ services, profileId: uid, deviceId: 'device-1' });
   await workspace.open();
-  testContext.after(workspace.close);
+  testContext.after(() => workspace.close().finally(closeBackend));
   return { proxy, workspace };
 }
 
@@ -73,7 +80,10 @@ function listStoredRecords({ profileId }, collection) {
 describe('Firebase outages', { concurrency: true }, () => {
   for (const state of OUTAGE_STATES) {
     test(`a call is reported as failed while Functions are ${state}`, async (testContext) => {
-      const { proxy, backend } = await setUpBackend(testContext, { targetPort: PORTS.functions });
+      const { proxy, backend, closeBackend } = await connectBackend({
+        targetPort: PORTS.functions,
+      });
+      testContext.after(closeBackend);
       proxy.setState(state);
       await assertUserMessage(
         () => backend.callFunction('getPublishedPage', {}, { timeoutMs: 1000 }),

@@ -1,0 +1,14 @@
+import { PAGE_LOCALES } from '../domain/page/collections.js';
+import { PAGE_STRINGS } from '../domain/page/strings/index.js';
+import { sendNoticePage } from './htmlResponse.js';
+
+/** Logs `error`, and answers with a notice in the browser's language that names no cause. */
+export function sendFailurePage({ logger }, { request, response, error }) {
+  logger.error('HTTP function failed', error);
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  const locale = request.acceptsLanguages(...PAGE_LOCALES) || PAGE_LOCALES[0];
+  sendNoticePage(request, response, { status: 503, locale, ...PAGE_STRINGS[locale].unavailable });
+}

@@ -1,0 +1,39 @@
+// The Admin SDK retries for about 45 s before it rejects, so these tests supply that rejection.
+
+import assert from 'node:assert/strict';
+import { after, mock, test } from 'node:test';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { buildUnsubscribeUrl } from '../../functions/handlers/campaigns/unsubscribeToken.js';
+import { postForm } from '../support/createPageServer.js';
+import { createTestServer } from '../support/createTestServer.js';
+
+const OUTAGE_ERROR = Object.assign(new Error('No connection'), { code: GrpcStatus.UNAVAILABLE });
+
+const server = await createTestServer();
+const pageUrl = `${server.baseUrl}/p/dana-reyes`;
+mock.method(server.context.firestore, 'getAll', () => Promise.reject(OUTAGE_ERROR));
+after(server.close);
+
+test('a visitor is asked to try again while Firestore is down', async () => {
+  const response = await fetch(pageUrl);
+  assert.equal(response.status, 503);
+  assert.match(await response.text(), /Try again in a few minutes/);
+});
+
+test("that notice is in the visitor's language", async () => {
+  const response = await fetch(pageUrl, { headers: { 'accept-language': 'es' } });
+  assert.match(await response.text(), /no está disponible/);
+});
+
+test('an unsubscribe that could not be stored is not confirmed', async () => {
+  const reader = { profileId: 'owner', email: 'sam@example.org' };
+  const response = await postForm(buildUnsubscribeUrl(server.context.config, reader), {
+    'List-Unsubscribe': 'One-Click',
+  });
+  assert.equal(response.status, 503);
+});
+
+test('the cause is logged for the operator', async () => {
+  await fetch(pageUrl);
+  assert.equal(server.logEntries.at(-1).details, OUTAGE_ERROR);
+});
