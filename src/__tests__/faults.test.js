@@ -11,6 +11,7 @@ import { createFakeClock } from '../../test/fakes/createFakeClock.js';
 import { createMemoryStorage, DISK_FULL_ERROR } from '../../test/fakes/createMemoryStorage.js';
 import { createFakeDevice } from '../../test/fakes/device/index.js';
 import { fillField, openTab, pressControl } from '../../test/jest/interactions.js';
+import { listUnwrappedStrings } from '../../test/jest/listUnwrappedStrings.js';
 import { openDraft } from '../../test/jest/openDraft.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
 import { getCollectionKey } from '../services/storage/storageKeys.js';
@@ -73,6 +74,11 @@ describe('a full phone', () => {
   test('marks the open post as not saved', async () => {
     await editWhileFull();
     await expectText('Not saved');
+  });
+
+  test('shows its message in a form that a phone can render', async () => {
+    await editWhileFull();
+    expect(listUnwrappedStrings()).toEqual([]);
   });
 
   test('saves the edit on "Try again" once there is space', async () => {

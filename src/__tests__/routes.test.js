@@ -5,6 +5,7 @@ import App from '../../App.js';
 import { getDevConfig } from '../../dev/connectEmulators.js';
 import { createFakeDevice } from '../../test/fakes/device/index.js';
 import { pressControl } from '../../test/jest/interactions.js';
+import { listUnwrappedStrings } from '../../test/jest/listUnwrappedStrings.js';
 import { LINKS } from '../data/links.js';
 import { buildSampleRecords } from '../data/sample/index.js';
 import { buildSampleProfile } from '../data/sample/profile.js';
@@ -96,6 +97,7 @@ test.each(['candidate', 'official'])(
       const findings = [
         ...services.log.reportedErrors,
         ...listInaccessibleControls(),
+        ...listUnwrappedStrings(),
         ...requestNetwork.mock.calls,
       ];
       expect([destination[0], findings]).toEqual([destination[0], []]);
