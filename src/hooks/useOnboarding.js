@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { PROFILE } from '../../functions/domain/profile/collections.js';
 import { STYLE_SAMPLES } from '../../functions/domain/voice/collections.js';
+import { splitPastedText } from '../../functions/domain/voice/samples/splitSamples.js';
 import { useWorkspace } from '../contexts/WorkspaceContext.js';
 import { getDeviceValue, setDeviceValue } from '../stores/deviceCollections.js';
 import { addStyleSamples } from '../stores/voice/addStyleSamples.js';
@@ -32,7 +33,10 @@ function getInitialProgress(workspace) {
 async function replaceSamples(workspace, texts) {
   const sampleStore = await workspace.loadStore(STYLE_SAMPLES);
   sampleStore.deleteRecords(getDeviceValue(workspace, SAMPLE_IDS_KEY) ?? []);
-  const { records } = await addStyleSamples(workspace, texts);
+  const { records } = await addStyleSamples(
+    workspace,
+    texts.flatMap((text) => splitPastedText(text)),
+  );
   const sampleIds = records.map(({ id }) => id);
   setDeviceValue(workspace, SAMPLE_IDS_KEY, sampleIds);
 }

@@ -1,23 +1,27 @@
 import { addCalendarDays, countDaysBetween } from '../time.js';
 
 export const MIN_OVERDUE_STEP_COUNT = 4;
-const DAYS_PER_STEP = 2;
+const MAX_DAYS_PER_STEP = 2;
 
 /**
- * Returns `[{ step, dueDate }]`, which distributes the overdue steps in order from `today` over at
- * most half of the days left. A step that depends on a key date is never moved.
+ * Returns `[{ step, dueDate }]` for the overdue steps, scheduled from `today`, and for the later steps
+ * that must move to stay in order. A step that depends on a key date is never moved.
  */
 export function scheduleCatchUp({ steps, today, electionDate }) {
-  const overdueSteps = steps.filter(
-    ({ status, dueDate, hasKeyDate }) => status === 'open' && dueDate < today && !hasKeyDate,
+  const movableSteps = steps.filter(
+    ({ status, dueDate, hasKeyDate }) =>
+      status === 'open' && dueDate <= electionDate && !hasKeyDate,
   );
-  if (overdueSteps.length < MIN_OVERDUE_STEP_COUNT || electionDate <= today) return [];
-  const dayCount = Math.min(
-    overdueSteps.length * DAYS_PER_STEP,
-    countDaysBetween(today, electionDate) / 2,
+  const overdueCount = movableSteps.filter(({ dueDate }) => dueDate < today).length;
+  if (overdueCount < MIN_OVERDUE_STEP_COUNT || electionDate <= today) return [];
+  const daysPerStep = Math.min(
+    MAX_DAYS_PER_STEP,
+    countDaysBetween(today, electionDate) / movableSteps.length,
   );
-  return overdueSteps.map((step, index) => ({
-    step,
-    dueDate: addCalendarDays(today, Math.floor((dayCount * index) / overdueSteps.length)),
-  }));
+  return movableSteps
+    .map((step, index) => ({
+      step,
+      dueDate: addCalendarDays(today, Math.floor(index * daysPerStep)),
+    }))
+    .filter(({ step, dueDate }) => dueDate > step.dueDate);
 }

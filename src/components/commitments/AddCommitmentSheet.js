@@ -6,7 +6,7 @@ import FormTextField from '../../design/FormTextField.js';
 import { useSingleton } from '../../hooks/useRecords.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
-import FormSheet from '../home/FormSheet.js';
+import FormSheet from '../common/FormSheet.js';
 
 const text = strings.home.commitments;
 
@@ -30,6 +30,7 @@ export default function AddCommitmentSheet({ onClose }) {
       onClose={onClose}
     >
       <FormTextField
+        autoFocus
         control={form.control}
         name="title"
         rules={requireText(text.titleRequired)}

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { getEventDates } from '../../../functions/domain/calendar/eventTimes.js';
 import {
   buildActionChanges,
   listPositions,
@@ -18,24 +17,21 @@ import FormTextField from '../../design/FormTextField.js';
 import SelectField from '../../design/SelectField.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { useToday } from '../../hooks/home/useToday.js';
-import { useProfile } from '../../hooks/useProfile.js';
 import { useSingleton } from '../../hooks/useRecords.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
-import FormSheet from '../home/FormSheet.js';
+import FormSheet from '../common/FormSheet.js';
 
 const { action: text, limitReached, untitled } = strings.home.commitments;
 
-/** Adds an action to the page, starting from a past `event` or backing the position `positionId`. */
-export default function RecordActionSheet({ event, positionId = '', onDismiss, onClose }) {
+/** Adds an action to the page. With a `positionId`, the action backs that position. */
+export default function RecordActionSheet({ initialValues, positionId = '', onDismiss, onClose }) {
   const { createId } = useServices();
   const showSnackbar = useSnackbar();
-  const { time_zone } = useProfile();
   const { today } = useToday();
   const [page, savePage] = useSingleton(PUBLIC_PAGE);
-  const date = event ? getEventDates(event, time_zone).firstDate : today;
   const form = useForm({
-    defaultValues: { title: event?.title ?? '', text: '', date, positionId },
+    defaultValues: { title: '', text: '', date: today, positionId, ...initialValues },
   });
   const { control } = form;
   const options = listPositions(page).map(({ id, title }) => ({
@@ -45,7 +41,7 @@ export default function RecordActionSheet({ event, positionId = '', onDismiss, o
   const isFull = page.actions.length >= MAX_ACTION_COUNT;
 
   function saveAction({ positionId: selectedPositionId, ...values }) {
-    const action = { id: createId(), ...values, ...(event && { event_id: event.id }) };
+    const action = { id: createId(), ...values };
     savePage(buildActionChanges(page, action, selectedPositionId));
     showSnackbar({ message: text.saved });
   }
@@ -66,6 +62,7 @@ export default function RecordActionSheet({ event, positionId = '', onDismiss, o
         name="title"
         rules={requireText(text.titleRequired)}
         label={text.titleLabel}
+        placeholder={text.titlePlaceholder}
         maxLength={MAX_ITEM_TITLE_LENGTH}
       />
       <FormTextField

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   // The cards wrap once large text makes a label wider than a third of the row.
   action: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '29%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,

@@ -15,31 +15,29 @@ import RecordActionSheet from '../commitments/RecordActionSheet.js';
 import { listTodayItems } from './todayItems.js';
 
 const text = strings.home.today;
-// An event is offered for a week, so older dismissals no longer matter.
-const MAX_DISMISSED_EVENT_COUNT = 100;
+// An action is offered for a week, so older dismissals no longer matter.
+const MAX_DISMISSED_ID_COUNT = 100;
 
 export default function TodaySection() {
   const state = useRoleState();
   const openLink = useOpenLink();
-  const [recordedEvent, setRecordedEvent] = useState(null);
-  const [dismissedEventIds, setDismissedEventIds] = useDeviceValue('dismissed_event_ids', []);
+  const [actionOffer, setActionOffer] = useState(null);
+  const [dismissedIds, setDismissedIds] = useDeviceValue('dismissed_event_ids', []);
   const items = listTodayItems({
     ...state,
     scope: useScope().scope,
     messages: useRecords(INBOX_MESSAGES),
     events: useRecords(EVENTS),
     drafts: useRecords(DRAFTS),
-    dismissedEventIds,
+    dismissedIds,
     openLink,
-    recordEvent: setRecordedEvent,
+    openActionOffer: setActionOffer,
     startMonthlyUpdate: useCommitmentDrafts(state.page).startMonthlyUpdate,
   });
 
-  function dismissEvent() {
-    setDismissedEventIds(
-      [recordedEvent.id, ...dismissedEventIds].slice(0, MAX_DISMISSED_EVENT_COUNT),
-    );
-    setRecordedEvent(null);
+  function dismissOffer() {
+    setDismissedIds([actionOffer.id, ...dismissedIds].slice(0, MAX_DISMISSED_ID_COUNT));
+    setActionOffer(null);
   }
 
   return (
@@ -49,11 +47,11 @@ export default function TodaySection() {
           <ListItem key={id} {...item} />
         ))}
       </ListSection>
-      {recordedEvent && (
+      {actionOffer && (
         <RecordActionSheet
-          event={recordedEvent}
-          onDismiss={dismissEvent}
-          onClose={() => setRecordedEvent(null)}
+          initialValues={actionOffer.values}
+          onDismiss={dismissOffer}
+          onClose={() => setActionOffer(null)}
         />
       )}
     </>

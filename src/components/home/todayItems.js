@@ -1,11 +1,6 @@
 // The rows of Home's Today list. Each builder returns `[{ id, icon, title, subtitle, onPress }]`.
 
 import { getEventDates, listEventsOnDate } from '../../../functions/domain/calendar/eventTimes.js';
-import { findUnrecordedEvent } from '../../../functions/domain/commitments/findUnrecordedEvent.js';
-import {
-  findDueUpdateMonth,
-  listActionsInMonth,
-} from '../../../functions/domain/commitments/monthlyUpdate.js';
 import {
   getMessageContent,
   getSenderLabel,
@@ -14,12 +9,11 @@ import { summarizeInbox } from '../../../functions/domain/inbox/summarizeInbox.j
 import { KEY_DATE_FIELDS } from '../../../functions/domain/plan/collections.js';
 import { getPlanStage } from '../../../functions/domain/plan/currentPlan.js';
 import { getOfficeStatus } from '../../../functions/domain/roles/roleStatus.js';
-import { SCOPE_TABLE } from '../../../functions/domain/roles/roleTable.js';
 import { isBlank } from '../../../functions/domain/text.js';
 import { addCalendarDays, countDaysBetween, DAY_MS } from '../../../functions/domain/time.js';
 import { formatInstant } from '../../i18n/format.js';
-import { formatElapsedTime } from '../../i18n/formatElapsedTime.js';
 import { strings } from '../../i18n/strings.js';
+import { listReminderItems } from './reminderItems.js';
 
 const text = strings.home.today;
 const MAX_FOLLOW_UP_COUNT = 2;
@@ -130,48 +124,13 @@ function listRoleItems(context) {
   ].filter(Boolean);
 }
 
-function listRecordActionItems(context) {
-  const event = findUnrecordedEvent(context);
-  if (!event) return [];
-  const subtitle = `${event.title} · ${formatElapsedTime(event.ends_at, context.now)}`;
-  const onPress = () => context.recordEvent(event);
-  return [
-    {
-      id: 'record_action',
-      icon: 'checkmark-done-outline',
-      title: text.recordAction,
-      subtitle,
-      onPress,
-    },
-  ];
-}
-
-function listMonthlyUpdateItems(context) {
-  const month = findDueUpdateMonth(context);
-  if (!month) return [];
-  const { action, source } = strings.home.commitments.monthly;
-  const subtitle = source(listActionsInMonth(context.page, month).length);
-  const onPress = () => context.startMonthlyUpdate(month);
-  return [
-    { id: 'monthly_update', icon: 'newspaper-outline', title: action(month), subtitle, onPress },
-  ];
-}
-
-const REMINDER_BUILDERS = {
-  record_action: listRecordActionItems,
-  monthly_update: listMonthlyUpdateItems,
-};
-
 /** An incumbent has one day, so messages, events and deadlines of both scopes are listed. */
 export function listTodayItems(context) {
-  const reminderBuilders = SCOPE_TABLE[context.scope].home.reminders.map(
-    (name) => REMINDER_BUILDERS[name],
-  );
   const builders = [
     listInboxItems,
     listEventItems,
     listKeyDateItems,
-    ...reminderBuilders,
+    listReminderItems,
     listRoleItems,
   ];
   return builders.flatMap((listItems) => listItems(context));

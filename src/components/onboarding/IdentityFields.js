@@ -9,7 +9,6 @@ import {
 import FormField from '../../design/FormField.js';
 import FormTextField from '../../design/FormTextField.js';
 import SelectField from '../../design/SelectField.js';
-import { getLocalExamples } from '../../i18n/en/onboarding/examples.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
 
@@ -48,7 +47,7 @@ export default function IdentityFields({ control }) {
         name="region"
         rules={requireText(text.regionRequired)}
         label={text.regionLabel}
-        placeholder={getLocalExamples({ country, language }).region}
+        placeholder={strings.onboarding.getLocalExamples({ country, language }).region}
         maxLength={PROFILE.fields.region.maxSize}
         autoCapitalize="words"
       />

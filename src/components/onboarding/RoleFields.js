@@ -9,7 +9,6 @@ import {
 import AppText from '../../design/AppText.js';
 import FormTextField from '../../design/FormTextField.js';
 import { useNow } from '../../hooks/useNow.js';
-import { getLocalExamples } from '../../i18n/en/onboarding/examples.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
 import DateFields from '../roles/DateFields.js';
@@ -33,7 +32,7 @@ export default function RoleFields({ control }) {
         name="office"
         rules={requireText(text.officeRequired)}
         label={text.options[role].officeLabel}
-        placeholder={getLocalExamples(values).offices[scopes.at(-1)]}
+        placeholder={strings.onboarding.getLocalExamples(values).offices[scopes.at(-1)]}
         maxLength={PROFILE.fields.office.maxSize}
         autoCapitalize="words"
       />

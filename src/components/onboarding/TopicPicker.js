@@ -10,16 +10,15 @@ import ChipGroup from '../../design/ChipGroup.js';
 import IconButton from '../../design/IconButton.js';
 import SectionLabel from '../../design/SectionLabel.js';
 import TextField from '../../design/TextField.js';
-import { listSuggestedTopics } from '../../i18n/en/onboarding/examples.js';
 import { strings } from '../../i18n/strings.js';
 import DisabledReason from '../common/DisabledReason.js';
 
 const text = strings.onboarding.topics;
 
-export default function TopicPicker({ value: topics, profile = {}, onChange }) {
+export default function TopicPicker({ value: topics, profile, onChange }) {
   const [customTopic, setCustomTopic] = useState('');
   const isFull = topics.length >= MAX_TOPIC_COUNT;
-  const options = union(listSuggestedTopics(profile), topics);
+  const options = union(text.listSuggestedTopics(profile), topics);
 
   function toggleTopic(topic) {
     onChange(

@@ -10,11 +10,12 @@ export default function CatchUpBanner({ plan }) {
   const { moveSteps } = useStepChanges(plan.planId);
   const moves = plan.stage === 'running' ? scheduleCatchUp(plan) : [];
   if (moves.length === 0) return null;
+  const overdueCount = moves.filter(({ step }) => step.dueDate < plan.today).length;
   return (
     <Banner
       tone="primary"
       icon="time-outline"
-      message={text.message(moves.length)}
+      message={text.message(overdueCount)}
       actionLabel={text.action}
       onAction={() => moveSteps(moves)}
     />

@@ -7,7 +7,7 @@ import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { useStepChanges } from '../../hooks/plan/useStepChanges.js';
 import { strings } from '../../i18n/strings.js';
 import { requireText } from '../../utils/formRules.js';
-import FormSheet from '../home/FormSheet.js';
+import FormSheet from '../common/FormSheet.js';
 import StepActions from './StepActions.js';
 
 const text = strings.plan;

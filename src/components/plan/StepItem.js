@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../design/AppText.js';
 import IconButton from '../../design/IconButton.js';
 import Row from '../../design/Row.js';
@@ -28,7 +28,11 @@ export default function StepItem({ step, today, onPress, onToggle, onOpenMenu })
         onPress={onToggle}
       />
       <Touchable onPress={() => onPress()} style={styles.content}>
-        <AppText variant={isOpen ? 'bodyStrong' : 'body'} color={isOpen ? 'text' : 'textSecondary'}>
+        <AppText
+          variant={isOpen ? 'bodyStrong' : 'body'}
+          color={isOpen ? 'text' : 'textSecondary'}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {isOpen && Boolean(note) && (
@@ -47,12 +51,14 @@ export default function StepItem({ step, today, onPress, onToggle, onOpenMenu })
           </AppText>
         )}
       </Touchable>
-      <IconButton
-        icon="ellipsis-horizontal"
-        color="textSecondary"
-        label={strings.common.moreActions(title)}
-        onPress={onOpenMenu}
-      />
+      <View style={styles.menu}>
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="textSecondary"
+          label={strings.common.moreActions(title)}
+          onPress={onOpenMenu}
+        />
+      </View>
     </Row>
   );
 }
@@ -60,5 +66,14 @@ export default function StepItem({ step, today, onPress, onToggle, onOpenMenu })
 const styles = StyleSheet.create({
   // The icon buttons' own padding replaces the card's.
   row: { marginHorizontal: -SPACING.md },
-  content: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.md, gap: 2 },
+  content: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.md,
+    paddingEnd: SPACING.md,
+    gap: 2,
+  },
+  // Only the title shares its lines with the menu button.
+  title: { marginEnd: SIZES.touchTarget - SPACING.md },
+  menu: { position: 'absolute', top: 0, end: 0 },
 });

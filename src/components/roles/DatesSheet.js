@@ -6,7 +6,7 @@ import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { useRoleState } from '../../hooks/roles/useRoleState.js';
 import { strings } from '../../i18n/strings.js';
 import { saveDates } from '../../stores/roles/saveDates.js';
-import FormSheet from '../home/FormSheet.js';
+import FormSheet from '../common/FormSheet.js';
 import DateFields from './DateFields.js';
 
 const text = strings.roles;

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { EVENTS } from '../../../functions/domain/calendar/collections.js';
 import { CONTACT_SUMMARY } from '../../../functions/domain/contacts/collections.js';
 import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
@@ -52,9 +53,12 @@ export function useHealth() {
     return { inputs: healthInputs, ...computeHealthScores(healthInputs) };
   }, [page, drafts, events, articles, consentedContactCount, now]);
 
-  useEffect(() => {
-    saveHealthSnapshot(workspace, { today, scores, total });
-  }, [workspace, today, scores, total]);
+  // A covered screen holds stale records, which must not overwrite a newer snapshot.
+  useFocusEffect(
+    useCallback(() => {
+      saveHealthSnapshot(workspace, { today, scores, total });
+    }, [workspace, today, scores, total]),
+  );
 
   const suggestions = listHealthSuggestions({ scores, scope, inputs }).map((suggestion) => ({
     ...suggestion,

@@ -1,6 +1,8 @@
 import { formatCount } from '../format.js';
+import { getLocalExamples, listSuggestedTopics } from './onboarding/examples.js';
 
 export const onboarding = {
+  getLocalExamples,
   stepCounter: (stepNumber, stepCount) => `Step ${stepNumber} of ${stepCount}`,
   finish: 'Finish',
   useOtherAccount: 'Use another account',
@@ -45,6 +47,7 @@ export const onboarding = {
     title: 'What do you care about?',
     subtitle: 'Your topics pick your news and give you ideas for posts and your page.',
     counter: (count, maxCount) => `${count} of ${maxCount} chosen`,
+    listSuggestedTopics,
     customLabel: 'Add your own',
     customPlaceholder: 'Night buses',
     addTopic: 'Add topic',

@@ -24,7 +24,7 @@ export const roles = {
   },
   scopeHints: {
     campaign: 'New work goes to your campaign.',
-    official: 'New work goes to your office: no asking for votes or money.',
+    official: 'New work is official: no asking for votes or money.',
   },
   title: 'Role and dates',
   names: { candidate: 'Candidate', official: 'Elected official', both: 'In office and running' },

@@ -95,8 +95,12 @@ function Plan({ initialSection }) {
     >
       <ConnectionBanner />
       <ElectionResultPrompt />
-      <PlanOverview {...plan} />
-      <CatchUpBanner plan={plan} />
+      {section !== 'dates' && (
+        <>
+          <PlanOverview {...plan} />
+          <CatchUpBanner plan={plan} />
+        </>
+      )}
       {isComplete && <Banner tone="primary" icon="checkmark-circle" message={text.planComplete} />}
       {section === 'week' && (
         <StepSections sections={buildWeekSections(plan)} planId={planId} today={today} />

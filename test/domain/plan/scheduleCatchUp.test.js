@@ -22,8 +22,15 @@ test('schedules an overdue step every other day from today', () => {
   assert.deepEqual(listDueDates(), ['2027-03-01', '2027-03-03', '2027-03-05', '2027-03-07']);
 });
 
-test('uses at most half of the days to the election', () => {
-  assert.equal(listDueDates({ electionDate: '2027-03-05' }).at(-1), '2027-03-02');
+test('fits the steps before a near election day', () => {
+  assert.equal(listDueDates({ electionDate: '2027-03-03' }).at(-1), '2027-03-02');
+});
+
+test('keeps an upcoming step after the overdue steps that precede it', () => {
+  const upcomingStep = { status: 'open', dueDate: '2027-03-02' };
+  const steps = [...Array(MIN_OVERDUE_STEP_COUNT).fill(OVERDUE_STEP), upcomingStep];
+  const moves = scheduleCatchUp({ steps, today: '2027-03-01', electionDate: '2027-11-02' });
+  assert.deepEqual(moves.at(-1), { step: upcomingStep, dueDate: '2027-03-09' });
 });
 
 test('moves nothing below MIN_OVERDUE_STEP_COUNT', () => {

@@ -1,7 +1,7 @@
 // Regular expression sources that both languages use. A space matches a short run of white space.
 
 // \b treats accented letters as separators, so the ends of a word are spelled out.
-export const LETTER = '[a-zà-ÿ]';
+const LETTER = '[a-zà-ÿ]';
 export const CAPITALIZED_WORD = `[A-ZÀ-Þ](?:['’][A-Z]|a?c[A-Z])?${LETTER}+`;
 export const SENTENCE_START = String.raw`(?<=^|[.!?:¡¿\n]\s{0,3})`;
 export const SENTENCE_END = String.raw`(?=\s{0,3}(?:[.!?\n]|$))`;

@@ -40,13 +40,14 @@ export const commitments = {
   action: {
     record: 'Record an action',
     titleLabel: 'What did you do?',
+    titlePlaceholder: 'Voted to fund the school crossing',
     titleRequired: 'Say what you did.',
     textLabel: 'What came of it? (optional)',
     dateLabel: 'Date',
     commitmentLabel: 'Commitment it backs',
     noCommitment: 'None',
     hint: 'It goes on your public page when you next publish.',
-    dismiss: 'Don’t record this event',
+    dismiss: 'Don’t record this',
     saved: 'Action recorded',
   },
   monthly: {

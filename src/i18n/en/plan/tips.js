@@ -40,7 +40,7 @@ export const tips = {
     'Ask people one by one for a particular slot.',
   ],
   call_supporters: [
-    'Check the rules on calls, and ring in the early evening.',
+    'Check the rules on calls, and call in the early evening.',
     'Have polling places and hours in front of you.',
   ],
   final_doors: [

@@ -3,7 +3,7 @@ import Banner from '../../design/Banner.js';
 import BottomSheet from '../../design/BottomSheet.js';
 import Button from '../../design/Button.js';
 import { strings } from '../../i18n/strings.js';
-import DisabledReason from '../common/DisabledReason.js';
+import DisabledReason from './DisabledReason.js';
 
 const text = strings.home.discard;
 
