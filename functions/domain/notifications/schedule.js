@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '../time.js';
 
 const TIP_INTERVAL_MS = 7 * DAY_MS;
 /** iOS keeps only the soonest 64 scheduled notifications. */
-export const MAX_SCHEDULED_REMINDERS = 50;
+const MAX_SCHEDULED_REMINDERS = 50;
 /** Added to `starts_at`: an hour before a timed event, and the morning of an all-day one. */
 export const REMINDER_OFFSETS_MS = { timed: -HOUR_MS, allDay: 9 * HOUR_MS };
 
