@@ -36,11 +36,13 @@ async function openComposer({ contacts = [ANN], lists = [LIST], profile } = {}) 
   return services;
 }
 
+const waitForAudience = () => screen.findByText('1 of 1 person can get this.');
+
 async function openSmsConfirmation() {
   const services = await openComposer();
+  await waitForAudience();
   await pressControl('Text message', 'tab');
   await fillField('Message', 'Town hall tonight');
-  await screen.findByText('1 of 1 person can get this.');
   await pressControl('Send');
   return services;
 }
@@ -82,6 +84,7 @@ test("the name fallback is in the profile's language", async () => {
 
 test('a placeholder disables Send and is named', async () => {
   await openComposer();
+  await waitForAudience();
   await fillField('Message', 'Town hall on [date]');
   expect(await screen.findByText('Fill in or remove [date].')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();

@@ -18,6 +18,7 @@ test('Consent filter', async () => {
     ],
   });
   await pressControl('New campaign');
+  await screen.findByText('2 of 3 people can get this.');
   await fillField('Subject', 'Keep the night bus');
   await fillField('Message', 'Hi {first_name}, see you Thursday.');
   await fillField('Your postal address', 'PO Box 312, Riverton');
