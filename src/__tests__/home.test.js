@@ -244,6 +244,21 @@ describe('life events', () => {
     expect(await screen.findByDisplayValue(/Thank you to everyone/)).toBeVisible();
   });
 
+  test('losing a primary sends its date to the server, which updates the live page', async () => {
+    const plan = { id: 'round-1', round: 1, start_date: '2027-03-01', primary_date: '2027-03-26' };
+    const { backend } = await renderHome({
+      records: [{ collection: PLANS, records: [plan] }, buildPage({ status: 'published' })],
+    });
+    await pressControl(/^I didn’t win/);
+    await pressControl('Write my thank-you');
+    await waitFor(() =>
+      expect(backend.calls).toContainEqual({
+        name: 'updateRole',
+        input: { role: 'candidate', election_date: '2027-03-26' },
+      }),
+    );
+  });
+
   test('losing can take the page down', async () => {
     const unpublishPage = jest.fn(() => ({}));
     await renderHome({

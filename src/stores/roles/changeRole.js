@@ -9,12 +9,19 @@ export async function changeRole(workspace, values) {
   workspace.getStore(PROFILE).receiveRecords([profile]);
 }
 
+/** Whether the live page counts down to a later day than `electionDate`, as after a lost primary. */
+function endsPublishedRaceEarly(workspace, electionDate) {
+  const page = workspace.getStore(PUBLIC_PAGE).getRecord(SINGLETON_ID);
+  return page?.status === 'published' && electionDate < workspace.getProfile().election_date;
+}
+
 /**
  * Applies the result of buildLifeEventChanges. The server call comes first, so a failure changes
  * nothing on the device. Every write is idempotent, so a retry is safe.
  */
 export async function applyLifeEvent(workspace, { role, profile, page, plans }) {
-  if (role === workspace.getProfile().role) {
+  const keepsRole = role === workspace.getProfile().role;
+  if (keepsRole && !endsPublishedRaceEarly(workspace, profile.election_date)) {
     workspace.getStore(PROFILE).updateRecord(workspace.profileId, profile);
   } else {
     await changeRole(workspace, { role, ...profile });
