@@ -1,11 +1,11 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Image, PixelRatio, StyleSheet } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { createFakeFiles } from '../../test/fakes/device/files.js';
 import { openDesignEditor } from '../../test/jest/designs.js';
-import { pressControl } from '../../test/jest/interactions.js';
+import { fillField, pressControl } from '../../test/jest/interactions.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
 import { photos } from '../services/device/photos.js';
 import { viewCapture } from '../services/device/viewCapture.js';
@@ -125,6 +125,19 @@ test('copies alt text made from the design’s words', async () => {
   const { log } = await openExportSheet();
   await pressControl('Copy alt text');
   expect(log.copiedTexts[0]).toMatch(/^Meet Dana for City Council, Ward 3\. Paid for by /);
+});
+
+test('an outdated countdown can be updated before it is shared', async () => {
+  await renderLocalApp();
+  await pressControl('New design');
+  await pressControl('Countdown template');
+  fireEvent(await screen.findByLabelText(/^Edit text: \d+$/), 'accessibilityAction');
+  await fillField('Words', '999');
+  await pressControl('Done');
+  await pressControl('Done');
+  await pressControl('Share or save');
+  await pressControl('Update it');
+  expect(await screen.findByText(/^\d{1,2} days until election day/)).toBeOnTheScreen();
 });
 
 test('a warning about a prompt opens that text', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { Buffer } from 'node:buffer';
-import { after, before, describe, test } from 'node:test';
+import { after, afterEach, before, describe, test } from 'node:test';
 import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
 import { DEFAULT_BRAND_COLORS } from '../../functions/domain/brand/collections.js';
@@ -65,21 +65,31 @@ async function createGeotaggedJpeg() {
 
 describe('gestures', () => {
   const getHeadline = () => preview.findControl('Edit text: Meet Dana');
+  const measureHeadlineOffset = () =>
+    getHeadline().evaluate(
+      (element) =>
+        element.getBoundingClientRect().y -
+        element.closest('[data-testid=editor-canvas]').getBoundingClientRect().y,
+    );
 
   async function dragBy(locator, translation) {
     await startDrag(preview.page, locator, translation);
     await preview.page.mouse.up();
     await preview.findControl('Done').waitFor();
   }
-  after(() => preview.pressControl('Done'));
+  afterEach(() => preview.pressControl('Done'));
 
   test('dragging moves text', async () => {
-    const { y } = await getHeadline().boundingBox();
+    const initialOffset = await measureHeadlineOffset();
     await dragBy(getHeadline(), { x: 0, y: -200 });
-    assert.ok((await getHeadline().boundingBox()).y < y - 150);
+    await waitUntil(
+      async () => (await measureHeadlineOffset()) < initialOffset - 150,
+      'higher text',
+    );
   });
 
   test('dragging the corner handle resizes text', async () => {
+    await dragBy(getHeadline(), { x: 0, y: 40 });
     const { width } = await getHeadline().boundingBox();
     await dragBy(preview.page.getByTestId('resize-handle'), { x: -80, y: 0 });
     await waitUntil(

@@ -18,9 +18,10 @@ export async function shareImage({ page, pressControl }) {
 
 /** Presses the centre of `locator` and moves by `x` and `y`, without releasing. */
 export async function startDrag(page, locator, { x, y, stepCount = 20 }) {
+  // hover() waits until the element has stopped moving, as it does when a panel resizes the canvas.
+  await locator.hover();
   const box = await locator.boundingBox();
   const [startX, startY] = [box.x + box.width / 2, box.y + box.height / 2];
-  await page.mouse.move(startX, startY);
   await page.mouse.down();
   await page.mouse.move(startX + x, startY + y, { steps: stepCount });
 }

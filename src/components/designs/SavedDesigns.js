@@ -48,7 +48,10 @@ function SavedDesignCell({ design, width, onOpen, onOpenMenu }) {
 
 function SavedDesignGrid() {
   const records = useRecords(DESIGNS);
-  const designs = useMemo(() => orderBy(records, ['updated_at'], ['desc']), [records]);
+  const designs = useMemo(
+    () => orderBy(records, ['updated_at', 'title'], ['desc', 'asc']),
+    [records],
+  );
   const { openDesign, openGallery } = useDesignNavigation();
   const [menuDesign, setMenuDesign] = useState(null);
   const [renamedId, setRenamedId] = useState(null);

@@ -126,6 +126,8 @@ export const designs = {
     disclaimerIncomplete: 'The disclaimer is missing details, such as an address.',
     editDisclaimer: 'Edit it',
     promptLeft: (words) => `It still says “${words}”.`,
+    countdownOutdated: 'The countdown doesn’t match the days left until your election.',
+    updateCountdown: 'Update it',
     editPrompt: 'Change it',
   },
   errors: { export_failed: 'The image couldn’t be made. Try again.' },

@@ -42,7 +42,7 @@ export default function TemplateGalleryScreen({ navigation, route }) {
     >
       <Column gap="xs">
         <DesignThumbnail design={design} width={width} />
-        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <AppText variant="label" numberOfLines={1}>
           {text.templateNames[design.template_id]}
         </AppText>
       </Column>

@@ -51,6 +51,20 @@ test('the QR code’s caption follows the locale', () => {
   assert.equal(caption.text, 'Escanea y visita mi página');
 });
 
+test('a Spanish day and month stay on one line', () => {
+  const cases = buildTemplateCases({
+    format: 'card',
+    brandKit: BRAND_KITS.dark,
+    personId: 'spanish',
+  });
+  const { design, resources } = cases.find(({ design }) => design.template_id === 'event');
+  const { lines } = buildScene(design, resources).elements.find(({ id }) => id === 'date');
+  assert.ok(
+    lines.some((line) => line.includes('25 de marzo')),
+    lines.join('|'),
+  );
+});
+
 const SPANISH_LAST_NAMES = {
   'Marisol Ibáñez Peña': 'Ibáñez Peña',
   'María José Pérez': 'Pérez',

@@ -61,10 +61,11 @@ function layoutColumns(columns, context) {
 /** Returns null when the text column is too narrow for the caption and the disclaimer. */
 function layoutInSpan({ span, align }, context) {
   const columns = listColumns({ span, align }, context);
-  if (columns[1].width < MIN_TEXT_WIDTH * context.unit) return null;
+  const [, textColumn] = columns;
   const footer = layoutColumns(columns, context);
   const lineCount = footer.elements.flatMap(({ lines }) => lines ?? []).length;
-  return lineCount > MAX_LINE_COUNT_IN_SPAN ? null : footer;
+  const isTooNarrow = lineCount > 0 && textColumn.width < MIN_TEXT_WIDTH * context.unit;
+  return isTooNarrow || lineCount > MAX_LINE_COUNT_IN_SPAN ? null : footer;
 }
 
 /**

@@ -128,7 +128,12 @@ export const office_hours = {
       footerAlign: 'center',
       nodes: [
         { type: 'stack', area: [8, 5, 84, 39], align: 'center', scale: 1.25, items: HOURS_HOST },
-        { type: 'stack', area: [8, 47, 84, 22], align: 'center', items: HOURS_TITLE },
+        {
+          type: 'stack',
+          area: [8, 47, 84, 22],
+          align: 'center',
+          items: [{ ...HOURS_TITLE[0], lines: 1.2 }, HOURS_TITLE[1]],
+        },
         { type: 'box', area: [7, 72, 86, 26], radius: 4, color: 'primary' },
         { type: 'stack', area: [12, 75, 76, 20], items: EVENT_ROWS },
       ],

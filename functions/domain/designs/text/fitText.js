@@ -12,9 +12,15 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 
-// "Ward 3", "Mar 25", "6:30 PM" and the postcode "RV1 2AB" stay on one line.
-const UNBREAKABLE_SPACE_PATTERN =
-  /(?<=\p{L}) (?=\d{1,2}[,.]?(?: |$))|(?<=\d) (?=[AaPp]\.?[Mm]\b)|(?<=\d[A-Z]?) (?=\d[A-Z]{2}\b)/gu;
+const UNBREAKABLE_SPACE_PATTERN = new RegExp(
+  [
+    String.raw`(?<=\p{L}) (?=\d{1,2}[,.]?(?: |$))`, // Ward 3, March 25
+    String.raw`(?<=\b\d{1,2}) (?=de )|(?<=\b\d{1,2} de) `, // 25 de marzo
+    String.raw`(?<=\d) (?=[AaPp]\.?[Mm]\b)`, // 6:30 PM
+    String.raw`(?<=\d[A-Z]?) (?=\d[A-Z]{2}\b)`, // The postcode RV1 2AB
+  ].join('|'),
+  'gu',
+);
 const NO_BREAK_SPACE = '\u00a0';
 
 function splitTokens(paragraph) {

@@ -25,7 +25,7 @@ export default function EditorHint({ design, resources, scene }) {
       {warning ? (
         <Banner message={warning} />
       ) : (
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
           {design.format === 'story' ? text.storyHint : text.hint}
         </AppText>
       )}

@@ -71,7 +71,7 @@ export default function ExportSheet({ scene, editor, exportPng, onSelect, onClos
         {describeFormat(editor.design.format, profile.country).join('\n')}
       </AppText>
       <ExportWarnings
-        design={editor.design}
+        editor={editor}
         scene={scene}
         onSelect={(selection) => !isExporting && onSelect(selection)}
       />
