@@ -23,6 +23,7 @@ const REQUESTS_BY_TYPE = {
     'I am seeking another term and would value your support.',
     'Look for my name on the ballot.',
     'Vota por mí el 4 de mayo.',
+    'Ayúdame a reelegirme.',
     'Te pido tu apoyo en las urnas.',
     'Con tu voto seguiremos avanzando.',
   ],

@@ -19,7 +19,7 @@ export const SPANISH = {
     `${ASKING} ${YOUR} (?:(?:apoyo|confianza) y ${YOUR} )?voto`,
     `con ${YOUR} voto,? (?:vamos|voy|podemos|[a-z]{2,12}(?:remos|ré))|${YOUR} voto (?:me|nos) (?:ayuda|permit|da)[a-zá]*`,
     '(?:marca|marque|busca|busque|tacha|junto a) mi nombre',
-    `ayúd[ae]n?(?:me|nos) a (?:ganar (?:esta|la|las) (?:elecci(?:ón|ones)|alcaldía)|llegar al? (?:la alcaldía|con[cs]ejo|congreso|cabildo))`,
+    `ayúd[ae]n?(?:me|nos) a (?:reelegirme|ganar (?:esta|la|las) (?:elecci(?:ón|ones)|alcaldía)|llegar al? (?:la alcaldía|con[cs]ejo|congreso|cabildo))`,
     `d[ae]n?me ${TERM}`,
     `(?:únete a|únase a|súmate a|apoy[ae]n?|respald[ae]n?|voluntari[oa] (?:de|en)) ${OUR_CAMPAIGN}`,
   ],
