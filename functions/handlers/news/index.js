@@ -59,5 +59,7 @@ export const indexes = [
 
 export const fieldOverrides = [
   { collectionGroup: ARTICLES.name, fieldPath: 'text', indexes: [] },
+  // An index on a rising value would limit the collection to 500 writes a second.
+  { collectionGroup: 'feed_cache', fieldPath: 'requested_at', indexes: [] },
   { collectionGroup: 'feed_items', fieldPath: 'items_gzip', indexes: [] },
 ];
