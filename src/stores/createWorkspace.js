@@ -5,6 +5,7 @@ import { COLLECTIONS } from '../../functions/domain/collections.js';
 import { AppError } from '../../functions/domain/errors.js';
 import { PROFILE } from '../../functions/domain/profile/collections.js';
 import { createCollectionStorage } from '../services/storage/createCollectionStorage.js';
+import { createFileWriter } from '../services/storage/createFileWriter.js';
 import { createSyncEngine } from '../services/sync/createSyncEngine.js';
 import { SYNC_STRATEGIES } from '../services/sync/strategies/index.js';
 import { createCollectionStore } from './createCollectionStore.js';
@@ -17,6 +18,8 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
   const modules = new Map();
   const workspaceStatus = createWorkspaceStatus();
   const { status } = workspaceStatus;
+  const fileWriter = createFileWriter(services.files, profileId);
+  let isClosed = false;
 
   function handleSyncFailureChange(syncError) {
     if (syncError && !(syncError instanceof AppError))
@@ -37,6 +40,8 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
     });
 
   async function openStore(store) {
+    // A request that outlives the workspace must not write to a profile that was erased.
+    if (isClosed) await store.close();
     await store.load();
     if (store.state.getState().status !== 'ready') return;
     if (store.strategy === SYNC_STRATEGIES.none) store.state.setState({ isPulled: true });
@@ -94,6 +99,7 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
     loadStore,
     persistChanges,
     flushOutbox,
+    writeFile: fileWriter.writeFile,
     getProfile: () => getStore(PROFILE).getRecord(profileId),
 
     /** Returns this workspace's one instance of `createModule(workspace)`, which may have `close`. */
@@ -146,10 +152,12 @@ export function createWorkspace({ services, profileId, email, deviceId, isSandbo
 
     /** Stops syncing and saves what it can. A failed save has already been shown in `status`. */
     async close() {
+      isClosed = true;
       workspace.setOnline(false);
       modules.forEach((module) => module.close?.());
       await Promise.allSettled(Array.from(stores.values(), (store) => store.persistChanges()));
       await Promise.all(Array.from(stores.values(), (store) => store.close()));
+      await fileWriter.close();
     },
   };
   return workspace;

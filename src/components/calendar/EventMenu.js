@@ -20,14 +20,9 @@ export default function EventMenu({ event, onDraftLinked }) {
   const [isOpen, setIsOpen] = useState(false);
 
   const { runAction: shareEvent } = useAsyncAction(async () => {
-    const { files, sharing, clock } = workspace.services;
+    const { sharing, clock } = workspace.services;
     const content = buildIcsFile([event], clock.now());
-    const uri = await files.writeFile({
-      profileId: workspace.profileId,
-      name: 'event.ics',
-      isTemporary: true,
-      content,
-    });
+    const uri = await workspace.writeFile({ name: 'event.ics', isTemporary: true, content });
     await sharing.shareFile({ uri, mimeType: 'text/calendar' });
   });
 

@@ -12,18 +12,16 @@ async function readRemainingRecords(workspace, input) {
 
 /** Reads every page of every collection from the server, and opens the share sheet with the file. */
 export async function exportAccount(workspace) {
-  const { profileId, services } = workspace;
   const { next_pages, ...exported } = await workspace.callFunction('exportAccount', {});
   async function completeCollection(input) {
     const records = await readRemainingRecords(workspace, input);
     exported[input.collection_path] = exported[input.collection_path].concat(records);
   }
   await mapAsync(next_pages, completeCollection, { concurrency: EXPORT_CONCURRENCY });
-  const uri = await services.files.writeFile({
-    profileId,
+  const uri = await workspace.writeFile({
     name: 'rostrum-export.json',
     isTemporary: true,
     content: JSON.stringify(exported, null, 1),
   });
-  await services.sharing.shareFile({ uri, mimeType: 'application/json' });
+  await workspace.services.sharing.shareFile({ uri, mimeType: 'application/json' });
 }

@@ -14,12 +14,8 @@ function getFileLocation({ profileId }, { id, mime_type }) {
 }
 
 function writeAssetFile(workspace, record) {
-  const location = getFileLocation(workspace, record);
-  return workspace.services.files.writeFile({
-    ...location,
-    content: record.data,
-    encoding: 'base64',
-  });
+  const { name } = getFileLocation(workspace, record);
+  return workspace.writeFile({ name, content: record.data, encoding: 'base64' });
 }
 
 const describeAsset = (record, uri) => ({ ...pick(record, ['mime_type', 'width', 'height']), uri });

@@ -98,10 +98,9 @@ export function createContactActions(workspace) {
     },
 
     async exportContacts(records) {
-      const { files, sharing } = workspace.services;
-      const location = { profileId: workspace.profileId, name: 'contacts.csv', isTemporary: true };
-      const uri = await files.writeFile({ ...location, content: formatContactsCsv(records) });
-      await sharing.shareFile({ uri, mimeType: 'text/csv' });
+      const content = formatContactsCsv(records);
+      const uri = await workspace.writeFile({ name: 'contacts.csv', isTemporary: true, content });
+      await workspace.services.sharing.shareFile({ uri, mimeType: 'text/csv' });
     },
   };
 }

@@ -41,6 +41,27 @@ test('a downloaded image is available offline after a restart', async (testConte
   assert.equal(await readAssetDataUri(offlineWorkspace, 'logo'), DATA_URI);
 });
 
+test('a download that ends after the workspace closes writes no file', async (testContext) => {
+  const services = createServicesWithRemoteImage();
+  const workspace = await openWorkspace(testContext, services, { isOnline: true });
+  testContext.mock.method(workspace.remote, 'readRecord', async () => {
+    await workspace.close();
+    return { id: 'logo', ...IMAGE };
+  });
+  await assert.rejects(loadAsset(workspace, 'logo'), { code: 'unauthenticated' });
+  assert.equal(services.files.contents.size, 0);
+});
+
+test('a store that opens after the workspace closes persists nothing', async (testContext) => {
+  const services = createServices();
+  const workspace = await openWorkspace(testContext, services, { isOnline: false });
+  await workspace.close();
+  const expectedKeys = [...services.storage.values.keys()];
+  (await workspace.loadStore(ASSETS)).createRecord(IMAGE);
+  await workspace.persistChanges();
+  assert.deepEqual([...services.storage.values.keys()], expectedKeys);
+});
+
 test('a load that failed offline succeeds online', async (testContext) => {
   const workspace = await openWorkspace(testContext, createServicesWithRemoteImage(), {
     isOnline: false,
