@@ -8,7 +8,7 @@ const createProject = (platform) => ({
   transform: { '\\.mjs$': 'babel-jest' },
   // Many dependencies ship only ES modules, so only the large CommonJS ones are left untransformed.
   transformIgnorePatterns: [
-    '/node_modules/(@babel|@firebase|@grpc|@protobufjs|firebase|protobufjs|core-js|react|react-test-renderer|undici)/',
+    '/node_modules/(@babel|@firebase/webchannel-wrapper|core-js|react|react-test-renderer|undici)/',
     '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],

@@ -3,6 +3,7 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup.js';
 import { Headers, request, Response } from 'undici';
+import { LOOPBACK_HOST } from '../../dev/addresses.js';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -20,6 +21,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Expo's fetch needs its native module, and undici's stalls on a large body under Expo's
 // ReadableStream. `reset` closes the connection, so no socket outlives a test.
 async function fetchWithoutStreaming(url, { method, headers, body } = {}) {
+  // After a transport error the Firestore SDK probes a Google host.
+  if (new URL(url).hostname !== LOOPBACK_HOST) throw new Error(`url ${url} is not on loopback`);
   const response = await request(url, { method, headers, body, reset: true });
   return new Response((await response.body.text()) || null, { status: response.statusCode });
 }

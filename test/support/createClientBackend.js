@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore } from 'firebase/firestore';
 import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import { LOOPBACK_HOST } from '../../dev/addresses.js';
@@ -14,7 +14,8 @@ export function createClientBackend() {
   const app = initializeApp(config.firebase, randomUUID());
   const firebase = {
     auth: initializeAuth(app, { persistence: inMemoryPersistence }),
-    firestore: getFirestore(app),
+    // The XMLHttpRequest that Jest uses cannot read a response before it ends.
+    firestore: initializeFirestore(app, { experimentalForceLongPolling: true }),
     firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app),
   };

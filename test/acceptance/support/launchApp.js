@@ -7,10 +7,12 @@ import { fillField, pressControl } from '../../jest/interactions.js';
 import { createClientBackend } from '../../support/createClientBackend.js';
 import { createUniqueEmail, takeSignInCode } from '../../support/inbox.js';
 import { runServerAction } from '../../support/runServerAction.js';
+import { installFirestoreGlobals } from './installFirestoreGlobals.js';
 
-// The Firestore emulator occasionally ends a listen stream with RESOURCE_EXHAUSTED, after which
-// the SDK waits up to 90 s before it reconnects.
-configure({ asyncUtilTimeout: 120_000 });
+installFirestoreGlobals();
+
+// A wait can include the cold starts of several emulated functions.
+configure({ asyncUtilTimeout: 90_000 });
 
 const launchedApps = [];
 
