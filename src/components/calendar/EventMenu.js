@@ -5,8 +5,8 @@ import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import IconButton from '../../design/IconButton.js';
 import MenuSheet from '../../design/MenuSheet.js';
 import { useDesignNavigation } from '../../hooks/designs/useDesignNavigation.js';
+import { useDraftNavigation } from '../../hooks/drafts/useDraftNavigation.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useDraftNavigation } from '../../hooks/useDraftNavigation.js';
 import { describeEvent } from '../../i18n/formatEventTime.js';
 import { strings } from '../../i18n/strings.js';
 

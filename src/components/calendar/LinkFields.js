@@ -8,7 +8,7 @@ import IconButton from '../../design/IconButton.js';
 import SectionLabel from '../../design/SectionLabel.js';
 import SelectField from '../../design/SelectField.js';
 import { useCampaignNavigation } from '../../hooks/campaigns/useCampaignNavigation.js';
-import { useDraftNavigation } from '../../hooks/useDraftNavigation.js';
+import { useDraftNavigation } from '../../hooks/drafts/useDraftNavigation.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { strings } from '../../i18n/strings.js';
 

@@ -2,7 +2,7 @@ import { DRAFT_KINDS } from '../../../functions/domain/drafts/collections.js';
 import { KIND_ICONS } from '../../data/draftIcons.js';
 import MenuSheet from '../../design/MenuSheet.js';
 import { useDesignNavigation } from '../../hooks/designs/useDesignNavigation.js';
-import { useDraftNavigation } from '../../hooks/useDraftNavigation.js';
+import { useDraftNavigation } from '../../hooks/drafts/useDraftNavigation.js';
 import { strings } from '../../i18n/strings.js';
 
 const { newTitles, kindHints, list } = strings.drafts;

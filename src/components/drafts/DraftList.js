@@ -3,7 +3,7 @@ import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
 import { groupDrafts, searchDrafts } from '../../../functions/domain/drafts/groupDrafts.js';
 import GroupedList from '../../design/GroupedList.js';
 import StatusView from '../../design/StatusView.js';
-import { useDraftNavigation } from '../../hooks/useDraftNavigation.js';
+import { useDraftNavigation } from '../../hooks/drafts/useDraftNavigation.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { strings } from '../../i18n/strings.js';

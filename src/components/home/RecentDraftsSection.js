@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
 import { sortByRecency } from '../../../functions/domain/drafts/groupDrafts.js';
 import ListSection from '../../design/ListSection.js';
-import { useDraftNavigation } from '../../hooks/useDraftNavigation.js';
+import { useDraftNavigation } from '../../hooks/drafts/useDraftNavigation.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { strings } from '../../i18n/strings.js';

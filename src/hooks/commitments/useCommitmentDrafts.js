@@ -4,7 +4,7 @@ import { MAX_BODY_LENGTH, MAX_IDEA_LENGTH } from '../../../functions/domain/draf
 import { getPrefilledTexts } from '../../../functions/domain/roles/prefilledTexts.js';
 import { isBlank, truncateText } from '../../../functions/domain/text.js';
 import { strings } from '../../i18n/strings.js';
-import { useDraftNavigation } from '../useDraftNavigation.js';
+import { useDraftNavigation } from '../drafts/useDraftNavigation.js';
 import { useProfile } from '../useProfile.js';
 
 const text = strings.home.commitments;

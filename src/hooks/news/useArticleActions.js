@@ -5,7 +5,7 @@ import { SCOPE_TABLE } from '../../../functions/domain/roles/roleTable.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useSnackbar } from '../../design/SnackbarProvider.js';
 import { strings } from '../../i18n/strings.js';
-import { useDraftNavigation } from '../useDraftNavigation.js';
+import { useDraftNavigation } from '../drafts/useDraftNavigation.js';
 import { useCollectionStore } from '../useRecords.js';
 import { useScope } from '../useScope.js';
 

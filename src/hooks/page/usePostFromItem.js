@@ -1,5 +1,5 @@
 import { formatCalendarDate } from '../../i18n/format.js';
-import { useDraftNavigation } from '../useDraftNavigation.js';
+import { useDraftNavigation } from '../drafts/useDraftNavigation.js';
 import { usePageMode } from './usePageMode.js';
 
 /** Returns `startPost(item)`, which opens a new post with a position or an action as its idea. */

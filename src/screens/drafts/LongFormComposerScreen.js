@@ -5,8 +5,8 @@ import Composer from '../../components/drafts/Composer.js';
 import PublishStep from '../../components/drafts/PublishStep.js';
 import BriefStep from '../../components/drafts/longForm/BriefStep.js';
 import LongTextStep from '../../components/drafts/longForm/LongTextStep.js';
-import { useDraftDetails } from '../../hooks/useDraftDetails.js';
-import { useDraftEditor } from '../../hooks/useDraftEditor.js';
+import { useDraftDetails } from '../../hooks/drafts/useDraftDetails.js';
+import { useDraftEditor } from '../../hooks/drafts/useDraftEditor.js';
 import { strings } from '../../i18n/strings.js';
 
 const STEP_COMPONENTS = { idea: BriefStep, text: LongTextStep, publish: PublishStep };

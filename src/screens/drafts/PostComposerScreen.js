@@ -5,8 +5,8 @@ import Composer from '../../components/drafts/Composer.js';
 import IdeaStep from '../../components/drafts/IdeaStep.js';
 import PublishStep from '../../components/drafts/PublishStep.js';
 import TextStep from '../../components/drafts/TextStep.js';
-import { useDraftEditor } from '../../hooks/useDraftEditor.js';
-import { useVariantEditor } from '../../hooks/useVariantEditor.js';
+import { useDraftEditor } from '../../hooks/drafts/useDraftEditor.js';
+import { useVariantEditor } from '../../hooks/drafts/useVariantEditor.js';
 import { strings } from '../../i18n/strings.js';
 
 const STEP_COMPONENTS = { idea: IdeaStep, text: TextStep, adapt: AdaptStep, publish: PublishStep };

@@ -3,10 +3,10 @@ import {
   hashBody,
   removeVariant,
   upsertVariant,
-} from '../../functions/domain/drafts/variants.js';
-import { useSnackbar } from '../design/SnackbarProvider.js';
-import { strings } from '../i18n/strings.js';
-import { useDeviceValue } from './useDeviceValue.js';
+} from '../../../functions/domain/drafts/variants.js';
+import { useSnackbar } from '../../design/SnackbarProvider.js';
+import { strings } from '../../i18n/strings.js';
+import { useDeviceValue } from '../useDeviceValue.js';
 
 const DEFAULT_CHANNELS = ['x', 'facebook'];
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { DRAFTS } from '../../functions/domain/drafts/collections.js';
-import { fitBriefTexts } from '../../functions/domain/drafts/fitBriefTexts.js';
-import { useServices } from '../contexts/ServicesContext.js';
-import { useCollectionStore } from './useRecords.js';
-import { useScope } from './useScope.js';
+import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
+import { fitBriefTexts } from '../../../functions/domain/drafts/fitBriefTexts.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { useCollectionStore } from '../useRecords.js';
+import { useScope } from '../useScope.js';
 
 /** The one way into the composers. */
 export function useDraftNavigation() {

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
-import { DRAFTS } from '../../functions/domain/drafts/collections.js';
-import { DEFAULT_DETAILS } from '../../functions/domain/drafts/longForm.js';
+import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
+import { DEFAULT_DETAILS } from '../../../functions/domain/drafts/longForm.js';
 import {
   buildReleaseDefaults,
   findLastRelease,
-} from '../../functions/domain/drafts/releaseDefaults.js';
-import { PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
-import { useToday } from './home/useToday.js';
-import { useProfile } from './useProfile.js';
-import { useCollectionStore, useSingleton } from './useRecords.js';
+} from '../../../functions/domain/drafts/releaseDefaults.js';
+import { PUBLIC_PAGE } from '../../../functions/domain/page/collections.js';
+import { useToday } from '../home/useToday.js';
+import { useProfile } from '../useProfile.js';
+import { useCollectionStore, useSingleton } from '../useRecords.js';
 
 /** Returns a long-form draft's `details`, with defaults for those not stored yet. */
 export function useDraftDetails({ id, kind, scope, details }) {

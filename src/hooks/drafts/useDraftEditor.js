@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
-import { DRAFTS } from '../../functions/domain/drafts/collections.js';
-import { useCollectionStore, useRecord } from './useRecords.js';
-import { useScope } from './useScope.js';
+import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
+import { useCollectionStore, useRecord } from '../useRecords.js';
+import { useScope } from '../useScope.js';
 
 /**
  * Returns `[draft, updateDraft]`. `updateDraft` takes changes, or a function from the current draft
