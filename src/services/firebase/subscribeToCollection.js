@@ -9,7 +9,7 @@ import { withTimeout } from '../../utils/withTimeout.js';
 import { isServerState, LISTENER_OPTIONS, parseDocument } from './snapshots.js';
 
 export const LISTENER_PAGE_SIZE = 200;
-export const BACKLOG_PAGE_SIZE = 2000;
+export const BACKLOG_PAGE_SIZE = 5000;
 const BACKLOG_PAGE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 function getLastCursor(docs, previousCursor) {
