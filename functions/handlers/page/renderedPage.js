@@ -1,8 +1,7 @@
 // A published document stores its compressed HTML in `rendered`, under a key of everything that the
 // HTML depends on. A request renders the page only when that key is out of date.
 
-import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { once } from 'es-toolkit/function';
 import { createPageView } from '../../domain/page/html/createPageView.js';
 import { isUpcomingEvent } from '../../domain/page/publication.js';
@@ -10,24 +9,13 @@ import { renderPageView } from '../../domain/page/renderPublicPage.js';
 import { getSnapshotMode } from '../../domain/page/visibleContent.js';
 import { getCalendarDate } from '../../domain/time.js';
 import { encodeHtmlDocument } from '../../server/htmlResponse.js';
+import { computeRendererHash } from './computeRendererHash.js';
 
 /** What Firestore's document size limit leaves beside a snapshot of MAX_PAGE_BYTES. */
 const MAX_STORED_GZIP_BYTES = 100_000;
-const RENDERER_DIRECTORIES = ['../../domain/page/', '../../domain/brand/'].map(
-  (path) => new URL(path, import.meta.url),
-);
+const FUNCTIONS_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
 
-/** Changes with the renderer's source, so a deployment replaces the stored HTML. */
-const getRendererHash = once(() => {
-  const hash = createHash('sha256');
-  for (const directory of RENDERER_DIRECTORIES) {
-    const paths = readdirSync(directory, { recursive: true }).filter((path) =>
-      path.endsWith('.js'),
-    );
-    for (const path of paths.sort()) hash.update(readFileSync(new URL(path, directory)));
-  }
-  return hash.digest('base64');
-});
+const getRendererHash = once(() => computeRendererHash(FUNCTIONS_DIRECTORY));
 
 /** The HTML depends on `now` only through the mode, the year and the events that have not ended. */
 export function buildRenderKey({ pageUrl, publication, snapshot, now }) {

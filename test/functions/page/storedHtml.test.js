@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { after, test } from 'node:test';
+import { DocumentReference } from 'firebase-admin/firestore';
+import { MAX_PAGE_BYTES } from '../../../functions/domain/page/publication.js';
 import { getPublishedPageReference } from '../../../functions/handlers/page/publishedPages.js';
+import { isStorable } from '../../../functions/handlers/page/renderedPage.js';
+import { setPageTakedown } from '../../../functions/handlers/page/unpublishPage.js';
 import {
   createPageServer,
   createPublishedPage,
@@ -44,3 +48,30 @@ test('serves a page whose HTML is too large to store beside its snapshot', async
   const { url } = await createPublishedPage(server, { page: { actions } });
   assert.match(await fetchText(url), /Action 169/);
 });
+
+test('stores no HTML that would leave under 20 KB of a document beside the largest snapshot', () => {
+  const maxDocumentBytes = 2 ** 20;
+  const gzipBytes = Buffer.alloc(maxDocumentBytes - MAX_PAGE_BYTES - 20_000);
+  assert.equal(isStorable({ gzip_bytes: gzipBytes }), false);
+});
+
+const REMOVALS = {
+  unpublishing: (owner) => owner.callFunction('unpublishPage'),
+  'a takedown': ({ slug }) => setPageTakedown(server.context, { slug, isTakenDown: true }),
+  'a slug change': (owner) => owner.callFunction('changePageSlug', { slug: createUniqueSlug() }),
+  'the document’s deletion': ({ slug }) => getReference(slug).delete(),
+};
+
+for (const [removalName, removePage] of Object.entries(REMOVALS)) {
+  test(`a request that races with ${removalName} stores no HTML`, async ({ mock }) => {
+    const owner = await createPublishedPage(server);
+    await getReference(owner.slug).update({ rendered: null });
+    const updateMock = mock.method(DocumentReference.prototype, 'update', async function (...args) {
+      updateMock.mock.restore();
+      await removePage(owner);
+      return this.update(...args);
+    });
+    await fetchText(owner.url);
+    assert.equal((await getReference(owner.slug).get()).get('rendered'), undefined);
+  });
+}
