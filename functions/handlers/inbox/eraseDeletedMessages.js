@@ -6,17 +6,22 @@ const MAX_BATCH_SIZE = 200;
 /** Replaces each message whose `erase_at` has passed with a tombstone. */
 export async function eraseDeletedMessages({ firestore, clock }) {
   const now = clock.now();
-  const { docs } = await firestore
+  const { docs: dueMessages } = await firestore
     .collectionGroup(INBOX_MESSAGES.name)
     .where('erase_at', '<=', now.toISOString())
-    .select()
+    .select('erase_at')
     .limit(MAX_BATCH_SIZE)
     .get();
-  if (docs.length === 0) return;
+  if (dueMessages.length === 0) return;
 
-  const batch = firestore.batch();
-  for (const { id, ref } of docs) {
-    batch.set(ref, buildTombstoneData({ id, profileId: ref.parent.parent.id, now }));
-  }
-  await batch.commit();
+  const references = dueMessages.map(({ ref }) => ref);
+  await firestore.runTransaction(async (transaction) => {
+    const messages = await transaction.getAll(...references, { fieldMask: ['erase_at'] });
+    // Since the query, the owner may have restored a message or deleted the account.
+    const isStillDue = (message, index) =>
+      message.get('erase_at') === dueMessages[index].get('erase_at');
+    for (const { id, ref } of messages.filter(isStillDue)) {
+      transaction.set(ref, buildTombstoneData({ id, profileId: ref.parent.parent.id, now }));
+    }
+  });
 }
