@@ -73,14 +73,25 @@ describe('an entry over MAX_VALUE_BYTES', () => {
 });
 
 describe('a corrupt device store', () => {
-  /** Restarts a device that has a synced and an unsynced draft, with `value` at `suffixes`. */
-  async function restartCorrupted(testContext, suffixes, value = CORRUPT_VALUES['cut off']) {
+  /** Returns a device that has a synced and an unsynced draft, with `value` at `suffixes`. */
+  async function corruptDevice(testContext, suffixes, value = CORRUPT_VALUES['cut off']) {
     const { device } = await setUpSyncedDraft(testContext);
     device.workspace.setOnline(false);
     device.store.createRecord({ id: 'unsynced', body: 'unsynced' });
     await device.store.persistChanges();
     suffixes.forEach((suffix) => device.storage.values.set(getDraftsKey(suffix), value));
+    return device;
+  }
+
+  async function restartCorrupted(testContext, suffixes, value) {
+    const device = await corruptDevice(testContext, suffixes, value);
     await device.restart();
+    return device;
+  }
+
+  async function restartCorruptedAndFull(testContext, suffixes) {
+    const device = await corruptDevice(testContext, suffixes);
+    await device.restart({ storageFailure: DISK_FULL_ERROR });
     return device;
   }
 
@@ -94,6 +105,22 @@ describe('a corrupt device store', () => {
       });
     }
   }
+
+  for (const suffixes of [['records/draft'], INDEX_SUFFIXES]) {
+    test(`opens on a full device when ${suffixes[0]} is damaged`, async (testContext) => {
+      const { store } = await restartCorruptedAndFull(testContext, suffixes);
+      assert.equal(store.getRecord('unsynced').body, 'unsynced');
+    });
+  }
+
+  test("stores the server's copy of a damaged record once there is space", async (testContext) => {
+    const device = await restartCorruptedAndFull(testContext, ['records/draft']);
+    device.pull();
+    device.storage.failure = null;
+    await device.store.persistChanges();
+    await device.restart();
+    assert.equal(device.store.getRecord('draft').body, 'synced');
+  });
 
   test('reports a damaged record', async (testContext) => {
     const device = await restartCorrupted(testContext, ['records/unsynced']);

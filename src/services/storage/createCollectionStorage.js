@@ -2,6 +2,7 @@
 // listing every other collection's keys; it is sharded to stay below Android's 2 MB row limit.
 
 import { chunk, partition, uniq } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
 import { isPlainObject } from 'es-toolkit/predicate';
 import { AppError } from '../../../functions/domain/errors.js';
@@ -29,6 +30,8 @@ export function createCollectionStorage({ storage, profileId, collectionName }) 
   const cursorKey = getKey('cursor');
   const outboxKey = getKey('has_pending');
   let indexedIds = new Set();
+  let isIndexCorrupt = false;
+  let corruptRecordPairs = [];
 
   /** Resolves to the parsed `values` that pass `isValid`, and the others as `[key, json]`. */
   async function readValues(keys, isValid) {
@@ -57,15 +60,16 @@ export function createCollectionStorage({ storage, profileId, collectionName }) 
 
   const writeIndex = (ids, changedIds) => writeShards(ids, uniq(changedIds.map(getShardIndex)));
 
-  /** A corrupt shard stays until it is overwritten, so an interrupted rebuild runs again. */
-  async function loadIndex() {
-    const { values: shards, corruptPairs } = await readValues(indexKeys, Array.isArray);
-    indexedIds = new Set(shards.flat());
-    if (corruptPairs.length === 0) return;
+  async function listRecordIds() {
     const prefix = getRecordKey('');
     const keys = await storage.getAllKeys();
-    const ids = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-    await writeShards(new Set(ids), range(INDEX_SHARD_COUNT));
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
+  async function loadIndex() {
+    const { values: shards, corruptPairs } = await readValues(indexKeys, Array.isArray);
+    isIndexCorrupt = corruptPairs.length > 0;
+    indexedIds = new Set(isIndexCorrupt ? await listRecordIds() : shards.flat());
   }
 
   /** Moves corrupt records aside. Without a cursor, the next pull restores the server's copies. */
@@ -75,6 +79,14 @@ export function createCollectionStorage({ storage, profileId, collectionName }) 
       corruptPairs.map(([key, json]) => [key.replace(getRecordKey(''), getKey('corrupt/')), json]),
     );
     await storage.multiRemove(corruptPairs.map(([key]) => key));
+  }
+
+  /** A corrupt value stays until this replaces it, so an interrupted repair runs again. */
+  async function repairCorruptValues() {
+    if (isIndexCorrupt) await writeShards(indexedIds, range(INDEX_SHARD_COUNT));
+    isIndexCorrupt = false;
+    if (corruptRecordPairs.length > 0) await quarantineRecords(corruptRecordPairs);
+    corruptRecordPairs = [];
   }
 
   /** An entry over MAX_VALUE_BYTES keeps its stored value, and fails after the others are written. */
@@ -93,9 +105,12 @@ export function createCollectionStorage({ storage, profileId, collectionName }) 
       await loadIndex();
       const recordKeys = [...indexedIds].map(getRecordKey);
       const { values: entries, corruptPairs } = await readValues(recordKeys, isEntry);
-      if (corruptPairs.length > 0) await quarantineRecords(corruptPairs);
       const { values: cursors } = await readValues([cursorKey], isPlainObject);
-      return { entries, cursor: cursors[0] ?? null, corruptCount: corruptPairs.length };
+      const cursor = corruptPairs.length > 0 ? null : (cursors[0] ?? null);
+      corruptRecordPairs = corruptPairs;
+      // A full device must not hide the intact records. saveEntries retries, and reports a failure.
+      await repairCorruptValues().catch(noop);
+      return { entries, cursor, corruptCount: corruptPairs.length };
     },
 
     /**
@@ -103,6 +118,7 @@ export function createCollectionStorage({ storage, profileId, collectionName }) 
      * precede their records, and the cursor follows them.
      */
     async saveEntries({ entries, removedIds, cursor, hasPending }) {
+      await repairCorruptValues();
       if (hasPending) await storage.setItem(outboxKey, 'true');
       const addedIds = entries.map(({ record }) => record.id).filter((id) => !indexedIds.has(id));
       if (addedIds.length > 0) await writeIndex(new Set([...indexedIds, ...addedIds]), addedIds);

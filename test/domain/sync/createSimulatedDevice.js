@@ -90,8 +90,9 @@ export async function createSimulatedDevice({
     },
 
     /** Kills the app, which keeps only what is on disk, and starts it again. */
-    async restart() {
+    async restart({ storageFailure = null } = {}) {
       device.storage = createMemoryStorage(device.storage.values);
+      device.storage.failure = storageFailure;
       await device.workspace.close();
       await openWorkspace();
     },
