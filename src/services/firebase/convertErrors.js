@@ -16,9 +16,10 @@ const FIRESTORE_ERROR_CODES = {
   'resource-exhausted': 'server_unreachable',
 };
 
+/** A Firestore Lite request or a transaction also rejects with the Auth error of a token refresh. */
 export function convertFirestoreError(error) {
   const code = FIRESTORE_ERROR_CODES[error.code];
-  return code ? new AppError(code, error.message) : error;
+  return code ? new AppError(code, error.message) : convertAuthError(error);
 }
 
 /** 'server_unreachable' means that the outcome is unknown: the function may have run. */
