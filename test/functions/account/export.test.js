@@ -15,8 +15,8 @@ async function runExport(server, account) {
       result.callCount += 1;
       return server.call(name, input, account);
     },
+    writeFile: ({ content }) => (result.exported = JSON.parse(content)),
     services: {
-      files: { writeFile: ({ content }) => (result.exported = JSON.parse(content)) },
       sharing: { shareFile: () => undefined },
     },
   });
