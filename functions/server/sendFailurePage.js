@@ -2,9 +2,8 @@ import { PAGE_LOCALES } from '../domain/page/collections.js';
 import { PAGE_STRINGS } from '../domain/page/strings/index.js';
 import { sendNoticePage } from './htmlResponse.js';
 
-/** Logs `error`, and answers with a notice in the browser's language that names no cause. */
-export function sendFailurePage({ logger }, { request, response, error }) {
-  logger.error('HTTP function failed', error);
+/** Answers with a notice in the browser's language that names no cause. */
+export function sendFailurePage(request, response) {
   if (response.headersSent) {
     response.destroy();
     return;

@@ -37,3 +37,11 @@ test('the cause is logged for the operator', async () => {
   await fetch(pageUrl);
   assert.equal(server.logEntries.at(-1).details, OUTAGE_ERROR);
 });
+
+test('a visitor gets the notice when a read never returns', async (testContext) => {
+  const stalledServer = await createTestServer();
+  testContext.after(stalledServer.close);
+  mock.method(stalledServer.context.firestore, 'getAll', () => new Promise(() => undefined));
+  const response = await fetch(`${stalledServer.baseUrl}/p/dana-reyes`);
+  assert.equal(response.status, 503);
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { withTimeout } from '../../../functions/domain/withTimeout.js';
 import { useSession } from '../../contexts/SessionContext.js';
 import { useWorkspace } from '../../contexts/WorkspaceContext.js';
 import ConfirmSheet from '../../design/ConfirmSheet.js';
@@ -7,7 +8,6 @@ import ListGroup from '../../design/ListGroup.js';
 import ListItem from '../../design/ListItem.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { strings } from '../../i18n/strings.js';
-import { withTimeout } from '../../utils/withTimeout.js';
 import ExportItem from './ExportItem.js';
 
 const text = strings.account;

@@ -5,7 +5,7 @@
 import * as fullSdk from 'firebase/firestore';
 import * as liteSdk from 'firebase/firestore/lite';
 import { MINUTE_MS } from '../../../functions/domain/time.js';
-import { withTimeout } from '../../utils/withTimeout.js';
+import { withTimeout } from '../../../functions/domain/withTimeout.js';
 import { isServerState, LISTENER_OPTIONS, parseDocument } from './snapshots.js';
 
 export const LISTENER_PAGE_SIZE = 200;

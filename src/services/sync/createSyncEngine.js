@@ -3,7 +3,7 @@
 import { chunk } from 'es-toolkit/array';
 import { AppError } from '../../../functions/domain/errors.js';
 import { SECOND_MS } from '../../../functions/domain/time.js';
-import { withTimeout } from '../../utils/withTimeout.js';
+import { withTimeout } from '../../../functions/domain/withTimeout.js';
 
 // Firestore sustains about one write a second to one document.
 const PUSH_DELAY_MS = 1500;

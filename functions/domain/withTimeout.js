@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import { AppError } from '../../functions/domain/errors.js';
+import { AppError } from './errors.js';
 
 /** Rejects with 'server_unreachable' when `promise` has not settled after `timeoutMs`. */
 export function withTimeout(promise, timeoutMs) {
