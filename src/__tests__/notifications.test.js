@@ -7,6 +7,7 @@ import { createFakeNotifications } from '../../test/fakes/device/notifications.j
 import { fillField, pressControl } from '../../test/jest/interactions.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
 import { showPendingNotifications, watchNotifications } from '../services/notificationFeed.js';
+import { getCollectionKey } from '../services/storage/storageKeys.js';
 
 const EVENT = {
   id: 'event-1',
@@ -21,6 +22,7 @@ const buildNotification = (id) => ({
   title: `Story ${id}`,
   link: { name: 'settings' },
 });
+const getStorageKey = (suffix) => getCollectionKey(FAKE_USER.uid, NOTIFICATIONS.name, suffix);
 const listShownTitles = ({ notifications }) =>
   notifications.shownNotifications.map(({ title }) => title);
 const listReminderTimes = ({ notifications }) =>
@@ -66,6 +68,39 @@ test('a burst becomes one notification', async () => {
   services.backend.writeRecords(NOTIFICATIONS, ['a', 'b', 'c', 'd'].map(buildNotification));
   await showPendingNotifications(services);
   expect(listShownTitles(services)).toEqual(['4 updates in Rostrum']);
+});
+
+test.each(['{"trunc', '7'])('the corrupt cursor %s repeats no old notification', async (json) => {
+  const services = await createBackgroundServices();
+  await services.storage.setItem(getStorageKey('shown_cursor'), json);
+  await showPendingNotifications(services);
+  expect(listShownTitles(services)).toEqual([]);
+});
+
+test('a corrupt list of shown ids hides no new notification', async () => {
+  const services = await createBackgroundServices();
+  await services.storage.setItem(getStorageKey('shown_ids'), '7');
+  services.backend.writeRecords(NOTIFICATIONS, [buildNotification('new')]);
+  await showPendingNotifications(services);
+  expect(listShownTitles(services)).toEqual(['Story new']);
+});
+
+test('a first pull that is interrupted between pages shows no old notification later', async () => {
+  const backend = createFakeBackend({
+    records: [{ collection: NOTIFICATIONS, records: [buildNotification('old')] }],
+  });
+  const services = { ...createFakeDevice(), backend };
+  await services.notifications.register();
+  jest.spyOn(backend, 'createRemoteStore').mockReturnValueOnce({
+    subscribe(collection, cursor, { onRecords, onError }) {
+      onRecords([], cursor, false);
+      setTimeout(() => onError(new Error('Connection lost')));
+      return jest.fn();
+    },
+  });
+  await expect(showPendingNotifications(services)).rejects.toThrow('Connection lost');
+  await showPendingNotifications(services);
+  expect(listShownTitles(services)).toEqual([]);
 });
 
 test('a tap that starts the app opens its screen', async () => {

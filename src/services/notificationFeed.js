@@ -1,10 +1,11 @@
 // Shows the notifications that the server has stored. It keeps its own cursor and no records, so
 // the background task can run without opening a workspace.
 
+import { isPlainObject } from 'es-toolkit/predicate';
 import { NOTIFICATIONS } from '../../functions/domain/notifications/collections.js';
 import { SECOND_MS } from '../../functions/domain/time.js';
+import { withTimeout } from '../../functions/domain/withTimeout.js';
 import { strings } from '../i18n/strings.js';
-import { withTimeout } from '../utils/withTimeout.js';
 import { parseStoredJson, readJsonValue } from './storage/readJsonValue.js';
 import { getCollectionKey } from './storage/storageKeys.js';
 
@@ -34,7 +35,8 @@ function combineBurst(records) {
 /** Resolves to the records that no watcher has claimed before. */
 async function claimRecords(storage, profileId, records) {
   const key = getCollectionKey(profileId, NOTIFICATIONS.name, 'shown_ids');
-  const shownIds = (await readJsonValue(storage, key)) ?? [];
+  const storedIds = await readJsonValue(storage, key);
+  const shownIds = Array.isArray(storedIds) ? storedIds : [];
   const newRecords = records.filter(({ id, is_deleted }) => !is_deleted && !shownIds.includes(id));
   if (newRecords.length > 0) {
     const ids = [...shownIds, ...newRecords.map(({ id }) => id)];
@@ -43,19 +45,28 @@ async function claimRecords(storage, profileId, records) {
   return newRecords;
 }
 
+/** A pull that found nothing stores a null cursor. A corrupt cursor counts as a first pull. */
+async function readPullState(storage, cursorKey) {
+  const json = await storage.getItem(cursorKey);
+  const cursor = parseStoredJson(json);
+  const isValid = json === 'null' || isPlainObject(cursor);
+  return { initialCursor: isValid ? cursor : null, hasPulled: isValid };
+}
+
 /** Resolves to a stop function. A device's first pull shows nothing, since those are old. */
 export async function watchNotifications(services, profileId, { onCaughtUp, onError }) {
   const { backend, notifications, storage } = services;
   const cursorKey = getCollectionKey(profileId, NOTIFICATIONS.name, 'shown_cursor');
-  const storedCursor = await storage.getItem(cursorKey);
-  let isFirstPull = storedCursor === null;
+  const { initialCursor, hasPulled } = await readPullState(storage, cursorKey);
+  let isFirstPull = !hasPulled;
   let isStopped = false;
 
   async function showRecords(records, cursor, isComplete) {
     if (isStopped) return;
     const newRecords = isFirstPull ? [] : await claimRecords(storage, profileId, records);
     isFirstPull &&= !isComplete;
-    await storage.setItem(cursorKey, JSON.stringify(cursor));
+    // The cursor of an interrupted first pull would make its remaining pages look new.
+    if (!isFirstPull) await storage.setItem(cursorKey, JSON.stringify(cursor));
     if ((await notifications.getPermissionStatus()) === 'granted') {
       for (const record of combineBurst(newRecords)) await notifications.showNotification(record);
     }
@@ -63,7 +74,7 @@ export async function watchNotifications(services, profileId, { onCaughtUp, onEr
   }
 
   const remote = backend.createRemoteStore(profileId);
-  const unsubscribe = remote.subscribe(NOTIFICATIONS, parseStoredJson(storedCursor), {
+  const unsubscribe = remote.subscribe(NOTIFICATIONS, initialCursor, {
     onRecords(...pull) {
       pullQueue = pullQueue.then(() => showRecords(...pull)).catch(onError);
     },
