@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { EVENTS } from '../../functions/domain/calendar/collections.js';
 import { DRAFTS } from '../../functions/domain/drafts/collections.js';
 import { HEALTH_SNAPSHOTS } from '../../functions/domain/health/collections.js';
@@ -259,6 +259,21 @@ describe('life events', () => {
     );
   });
 
+  test('losing on election day tells the server, whose published date may differ', async () => {
+    const { backend } = await renderHome({
+      profile: PAST_ELECTION,
+      records: [buildPage({ status: 'published' })],
+    });
+    await pressControl(/^I didn’t win/);
+    await pressControl('Write my thank-you');
+    await waitFor(() =>
+      expect(backend.calls).toContainEqual({
+        name: 'updateRole',
+        input: { role: 'candidate', ...PAST_ELECTION },
+      }),
+    );
+  });
+
   test('losing can take the page down', async () => {
     const unpublishPage = jest.fn(() => ({}));
     await renderHome({
@@ -302,6 +317,22 @@ describe('health', () => {
     await expectServerRecords(backend, HEALTH_SNAPSHOTS, [
       { id: '2027-03-27', total: 17, scores: { presence: 100 } },
     ]);
+  });
+
+  test('a covered Home does not overwrite a newer snapshot from its stale records', async () => {
+    const { appLifecycle, backend } = await renderHome();
+    await expectServerRecords(backend, HEALTH_SNAPSHOTS, [{ total: 0 }]);
+    await pressControl('Settings');
+    await screen.findByRole('button', { name: /^Sign out/ });
+    const snapshot = { id: '2027-03-27', total: 17, scores: { presence: 100 } };
+    await act(async () => {
+      backend.writeRecords(PUBLIC_PAGE, [{ id: 'main', status: 'published' }]);
+      backend.writeRecords(HEALTH_SNAPSHOTS, [snapshot]);
+    });
+    // Returning to the front recomputes the scores, and leaving it pushes any change.
+    await act(async () => appLifecycle.emit(true));
+    await act(async () => appLifecycle.emit(false));
+    expect(backend.server.listRecords(HEALTH_SNAPSHOTS)).toMatchObject([snapshot]);
   });
 
   test('a suggestion opens the screen that raises the score offline', async () => {

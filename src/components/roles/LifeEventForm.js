@@ -25,7 +25,7 @@ export default function LifeEventForm({ type }) {
   const { heading, message, confirm } = text.lifeEvents[type];
   const { office, ...dates } = defaultValues;
   const pastNames = type === 'leave_office' ? ['term_end_date'] : [];
-  const ConfirmButton = changesRole || shouldUnpublish ? GuardedButton : Button;
+  const ConfirmButton = changesRole || hasPageChoice ? GuardedButton : Button;
 
   const footer = (
     <>

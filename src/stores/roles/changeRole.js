@@ -9,10 +9,10 @@ export async function changeRole(workspace, values) {
   workspace.getStore(PROFILE).receiveRecords([profile]);
 }
 
-/** Whether the live page counts down to a later day than `electionDate`, as after a lost primary. */
-function endsPublishedRaceEarly(workspace, electionDate) {
+/** Only the server knows the published election date, which may be later than the profile's, or null. */
+function mayEndPublishedRace(workspace, plans) {
   const page = workspace.getStore(PUBLIC_PAGE).getRecord(SINGLETON_ID);
-  return page?.status === 'published' && electionDate < workspace.getProfile().election_date;
+  return page?.status === 'published' && plans.some(({ result }) => result === 'lost');
 }
 
 /**
@@ -21,7 +21,7 @@ function endsPublishedRaceEarly(workspace, electionDate) {
  */
 export async function applyLifeEvent(workspace, { role, profile, page, plans }) {
   const keepsRole = role === workspace.getProfile().role;
-  if (keepsRole && !endsPublishedRaceEarly(workspace, profile.election_date)) {
+  if (keepsRole && !mayEndPublishedRace(workspace, plans)) {
     workspace.getStore(PROFILE).updateRecord(workspace.profileId, profile);
   } else {
     await changeRole(workspace, { role, ...profile });

@@ -39,6 +39,12 @@ test('a lost primary stops the requests without another publication', async () =
   assert.doesNotMatch(await fetchText(owner.url), /Vote |Join the campaign|example\.org\/give/);
 });
 
+test('a loss stops the requests of a page that was published without an election date', async () => {
+  const owner = await createPublishedPage(server, { profile: { election_date: null } });
+  await setElectionDate(owner, PRIMARY_DATE);
+  assert.doesNotMatch(await fetchText(owner.url), /Join the campaign/);
+});
+
 test('a lost primary leaves other edits private', async () => {
   const owner = await publishCampaignPage();
   await owner.editPage({ bio: 'Unpublished bio' });
