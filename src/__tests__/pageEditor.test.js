@@ -209,3 +209,13 @@ test('one press adds the sign-in address as a contact method', async () => {
 
   await waitForStoredPage({ contacts: [{ type: 'email', value: expect.stringContaining('@') }] });
 });
+
+test('a Spanish page is offered no suggested English topic as a position', async () => {
+  await openPageTab({
+    profile: { language: 'en', topics: ['Housing', 'Vivienda'] },
+    page: { locale: 'es', positions: [buses] },
+  });
+  await pressControl('Positions');
+  await screen.findByLabelText('Add a position on Vivienda');
+  expect(screen.queryByLabelText('Add a position on Housing')).toBeNull();
+});

@@ -1,5 +1,5 @@
 import { formatCount } from '../format.js';
-import { getLocalExamples, listSuggestedTopics } from './onboarding/examples.js';
+import { getLocalExamples, isForeignTopic, listSuggestedTopics } from './onboarding/examples.js';
 
 export const onboarding = {
   getLocalExamples,
@@ -48,6 +48,7 @@ export const onboarding = {
     subtitle: 'Your topics pick your news and give you ideas for posts and your page.',
     counter: (count, maxCount) => `${count} of ${maxCount} chosen`,
     listSuggestedTopics,
+    isForeignTopic,
     customLabel: 'Add your own',
     customPlaceholder: 'Night buses',
     addTopic: 'Add topic',

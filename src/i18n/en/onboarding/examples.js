@@ -85,3 +85,12 @@ export function listSuggestedTopics({ office = '', ...locale }) {
   const { topics, schoolTopics } = getLocalExamples(locale);
   return SCHOOL_OFFICE_PATTERN.test(office) ? [...new Set([...schoolTopics, ...topics])] : topics;
 }
+
+/** Whether `topic` is a suggested topic in another language than the page locale `locale`. */
+export function isForeignTopic(topic, locale) {
+  const foreignExamples =
+    locale === 'es' ? [AMERICAN_EXAMPLES, BRITISH_EXAMPLES] : [SPANISH_EXAMPLES];
+  return foreignExamples.some(({ topics, schoolTopics }) =>
+    [...topics, ...schoolTopics].includes(topic),
+  );
+}
