@@ -81,6 +81,10 @@ export function locateProfile(profile, { feeds, townsByName }) {
     namedRegion ??
     findRegionByFeeds(profile, feeds);
   const matchedTowns = listTownNames(profile)
+    // In "Buffalo, New York, USA" the second name is the state, not the city.
+    .filter(
+      (name, index) => index === 0 || normalizePhrase(name) !== normalizePhrase(namedRegion ?? ''),
+    )
     .flatMap((name) => matchTowns(name, townsByName))
     .map((town) => ({ ...town, region: getRegion(town) }))
     .filter(({ region }) => !namedRegion || region === namedRegion);

@@ -3,7 +3,9 @@ import { normalizePhrase } from './words.js';
 
 const NUMBERED_DISTRICT =
   /\b(?:(?:ward|district|precinct) \d+|\d\w* (?:ward|district|precinct))\b/gi;
-const MUNICIPAL_PREFIX = /^(?:city|town|village|borough) of /i;
+const MUNICIPAL_PREFIX = /^(?:city|town|village|(?:royal )?borough) of /i;
+// From the gazetteer's name to the normalized name that people type.
+const TOWN_ALIASES = { 'New York City': 'new york', 'Washington, D.C.': 'washington' };
 
 /** Returns the comma-separated names in a profile's `region`, without districts and a final state. */
 export function listTownNames({ country, region: text }) {
@@ -26,7 +28,11 @@ export function getTownName(profile) {
 }
 
 export function normalizeTownName(name) {
-  return normalizePhrase(name).replace(' saint ', ' st ').trim();
+  return normalizePhrase(name)
+    .replace(' saint ', ' st ')
+    .replace(' fort ', ' ft ')
+    .replace(' mount ', ' mt ')
+    .trim();
 }
 
 /** Returns a Map from a normalized name to its towns. "Newcastle upon Tyne" is also "Newcastle". */
@@ -34,7 +40,8 @@ export function indexTowns(towns) {
   const townsByName = new Map();
   for (const town of towns) {
     const fullName = normalizeTownName(town.name);
-    for (const name of new Set([fullName, fullName.replace(/ (?:upon|on|under) .*/, '')])) {
+    const alias = TOWN_ALIASES[town.name] ?? fullName.replace(/ (?:upon|on|under) .*/, '');
+    for (const name of new Set([fullName, alias])) {
       townsByName.set(name, [...(townsByName.get(name) ?? []), town]);
     }
   }

@@ -17,6 +17,12 @@ async function selectSourcesFor(values, excludedUrls) {
   return selectSources({ rankedFeeds, profile, excludedUrls });
 }
 
+async function findLocation(country, region) {
+  const feeds = catalog.filter((feed) => feed.country === country);
+  const townsByName = await gazetteer.loadTowns(country);
+  return locateProfile({ country, region }, { feeds, townsByName });
+}
+
 const REGION_CASES = [
   ['US', 'Dayton, OH', 'Ohio'],
   ['US', 'ohio', 'Ohio'],
@@ -52,9 +58,22 @@ const REGION_CASES = [
 ];
 for (const [country, region, expected] of REGION_CASES) {
   test(`finds ${expected} for "${region}"`, async () => {
-    const feeds = catalog.filter((feed) => feed.country === country);
-    const townsByName = await gazetteer.loadTowns(country);
-    assert.equal(locateProfile({ country, region }, { feeds, townsByName }).region, expected);
+    assert.equal((await findLocation(country, region)).region, expected);
+  });
+}
+
+const TOWN_CASES = [
+  ['US', 'New York, NY', 'New York City'],
+  ['US', 'Buffalo, New York, USA', 'Buffalo'],
+  ['US', 'Washington, DC', 'Washington, D.C.'],
+  ['US', 'Washington, PA', 'Washington'],
+  ['US', 'Ft. Worth', 'Fort Worth'],
+  ['US', 'Mt. Vernon, NY', 'Mount Vernon'],
+  ['GB', 'Royal Borough of Kingston upon Thames', 'Kingston upon Thames'],
+];
+for (const [country, region, expected] of TOWN_CASES) {
+  test(`finds the town ${expected} for "${region}"`, async () => {
+    assert.equal((await findLocation(country, region)).town.name, expected);
   });
 }
 
