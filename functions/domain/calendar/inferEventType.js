@@ -2,7 +2,8 @@ import { normalizeForSearch } from '../text.js';
 
 // English and Spanish, without accents. The first match wins: a "committee meeting" is a committee.
 const TITLE_PATTERNS = {
-  town_hall: /\b(?:town hall|cabildo abierto|asamblea)/,
+  // After "at", a town hall is the venue.
+  town_hall: /\b(?:(?<!\bat (?:\w+ )?)town hall|cabildo abierto|asamblea)/,
   phone_bank: /\b(?:phone ?bank|llamadas)/,
   canvass: /\b(?:canvass|doors?\b|doorstep|leaflet|puerta)/,
   meet_and_greet: /\b(?:meet[ -](?:and|&)[ -]greet|coffee with|house party|cafe con|encuentro)/,

@@ -29,6 +29,8 @@ for (const [clockTime, defaultDate, expected] of DEFAULT_SCHEDULE_CASES) {
 
 const EVENT_TYPE_CASES = [
   ['official', 'Ward surgery', 'office_hours'],
+  ['official', 'Town hall at the library', 'town_hall'],
+  ['official', 'Planning committee at Morley Town Hall', 'committee'],
   ['official', 'Comisión de obras', 'committee'],
   ['campaign', 'Volunteer phone bank', 'phone_bank'],
   ['campaign', 'Outdoor movie', 'other'],
