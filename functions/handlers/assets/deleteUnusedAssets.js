@@ -1,6 +1,6 @@
 // Mark and sweep: one run notes when it found an asset unused, and a later run deletes the asset.
 
-import { difference, partition, union } from 'es-toolkit/array';
+import { difference, union } from 'es-toolkit/array';
 import { listUsedAssetIds, UNUSED_ASSET_LIFETIME_MS } from '../../domain/brand/assetUsage.js';
 import { ASSETS, BRAND_KIT } from '../../domain/brand/collections.js';
 import { DESIGNS } from '../../domain/designs/collections.js';
@@ -12,6 +12,9 @@ import { PAGE_VERSIONS } from '../page/versions.js';
 
 /** Its one document has `marks`, a list of `{ asset_id, unused_since }`. */
 const UNUSED_ASSETS = 'unused_assets';
+
+/** Deleted documents, of up to 1 MiB each, count toward a Firestore transaction's 10 MiB. */
+export const DELETE_BATCH_SIZE = 8;
 
 function listPublishedAssetIds(publication) {
   const snapshot = parseSnapshot(publication);
@@ -38,8 +41,8 @@ async function readUsedAssetIds(firestore, transaction, profileId) {
   );
 }
 
-/** Resolves to the `stored_ids` of the remaining assets, and the `used_ids` that records refer to. */
-export function deleteUnusedAssets({ firestore, clock }, { uid }) {
+/** Updates the marks and deletes up to DELETE_BATCH_SIZE assets whose mark has expired. */
+function deleteExpiredBatch({ firestore, clock }, uid) {
   const assets = getCollectionReference(firestore, uid, ASSETS);
   const marksReference = getProfileReference(firestore, uid)
     .collection(UNUSED_ASSETS)
@@ -54,16 +57,29 @@ export function deleteUnusedAssets({ firestore, clock }, { uid }) {
     const now = clock.now();
     const storedIds = assetDocuments.map(({ id }) => id);
     const earlierMarks = new Map(marksDocument.get('marks')?.map((mark) => [mark.asset_id, mark]));
-    const [expiredMarks, marks] = partition(
-      difference(storedIds, usedIds).map(
-        (id) => earlierMarks.get(id) ?? { asset_id: id, unused_since: now.toISOString() },
-      ),
-      ({ unused_since }) => now - Date.parse(unused_since) >= UNUSED_ASSET_LIFETIME_MS,
+    const marks = difference(storedIds, usedIds).map(
+      (id) => earlierMarks.get(id) ?? { asset_id: id, unused_since: now.toISOString() },
     );
+    const expiredMarks = marks
+      .filter(({ unused_since }) => now - Date.parse(unused_since) >= UNUSED_ASSET_LIFETIME_MS)
+      .slice(0, DELETE_BATCH_SIZE);
     const expiredIds = expiredMarks.map(({ asset_id }) => asset_id);
 
     expiredIds.forEach((id) => transaction.delete(assets.doc(id)));
-    transaction.set(marksReference, { marks });
-    return { stored_ids: difference(storedIds, expiredIds), used_ids: usedIds };
+    transaction.set(marksReference, { marks: difference(marks, expiredMarks) });
+    return {
+      deletedCount: expiredIds.length,
+      storedIds: difference(storedIds, expiredIds),
+      usedIds,
+    };
   });
+}
+
+/** Resolves to the `stored_ids` of the remaining assets, and the `used_ids` that records refer to. */
+export async function deleteUnusedAssets(context, { uid }) {
+  let result;
+  do {
+    result = await deleteExpiredBatch(context, uid);
+  } while (result.deletedCount === DELETE_BATCH_SIZE);
+  return { stored_ids: result.storedIds, used_ids: result.usedIds };
 }

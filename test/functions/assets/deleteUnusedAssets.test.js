@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { UNUSED_ASSET_LIFETIME_MS } from '../../../functions/domain/brand/assetUsage.js';
 import { ASSETS } from '../../../functions/domain/brand/collections.js';
 import { DESIGNS } from '../../../functions/domain/designs/collections.js';
+import { DELETE_BATCH_SIZE } from '../../../functions/handlers/assets/deleteUnusedAssets.js';
 import { createPageOwner, createPublishedPage } from '../../support/createPageServer.js';
 import { createTestServer } from '../../support/createTestServer.js';
 
@@ -27,6 +28,13 @@ async function listIdsAfterCleanups(owner, intervalMs = UNUSED_ASSET_LIFETIME_MS
 
 test('deletes an asset that has been unused for UNUSED_ASSET_LIFETIME_MS', async () => {
   assert.deepEqual(await listIdsAfterCleanups(await createPageOwner(server, { assets })), []);
+});
+
+test('one cleanup deletes more than DELETE_BATCH_SIZE assets', async () => {
+  const owner = await createPageOwner(server, {
+    assets: Array.from({ length: DELETE_BATCH_SIZE + 1 }, (_, index) => ({ id: `image-${index}` })),
+  });
+  assert.deepEqual(await listIdsAfterCleanups(owner), []);
 });
 
 test('keeps an asset that has been unused for less than UNUSED_ASSET_LIFETIME_MS', async () => {
