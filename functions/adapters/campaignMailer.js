@@ -4,15 +4,19 @@ import { SMTP_TIMEOUTS } from './mailer.js';
 export const SMTP_CONNECTION_COUNT = 14;
 
 // The enhanced status codes (RFC 3463, 7505) and the usual wording for a mailbox that does not exist.
+// "Mailbox unavailable", 5.1.2 and 5.2.1 are absent: policy, DNS faults and rate limits cause them too.
 const UNKNOWN_ADDRESS_PATTERN =
-  /\b5\.(1\.(1|2|3|6|10)|2\.1)\b|no such (user|mailbox|recipient)|unknown (user|recipient)|(user|mailbox|recipient) (unknown|unavailable|not found|does not exist)/i;
+  /[ #-]5\.1\.(1|6|10)(?![.\d])|no such (user|mailbox|recipient)|unknown (user|recipient)|(user|mailbox|recipient) (unknown|not found|does not exist)/i;
 // Servers also refuse a sender, or a relay, only at RCPT TO. That says nothing about the recipient.
-const POLICY_PATTERN = /\b5\.7\.\d|sender (address|verif)/i;
+const POLICY_PATTERN =
+  /\b(5\.7\.\d|sender|relay(ing| access| not)|policy|spam|blocked|bl[ao]cklist|authenticat)/i;
+const QUOTED_ADDRESS_PATTERN = /\S+@\S+/g;
 
 function getRejectionReason({ command, response }) {
   if (command === 'DATA') return 'message_rejected';
-  if (command !== 'RCPT TO' || POLICY_PATTERN.test(response)) return 'sender_rejected';
-  return UNKNOWN_ADDRESS_PATTERN.test(response) ? 'address_unknown' : 'address_rejected';
+  const reply = response.replace(QUOTED_ADDRESS_PATTERN, '');
+  if (command !== 'RCPT TO' || POLICY_PATTERN.test(reply)) return 'sender_rejected';
+  return UNKNOWN_ADDRESS_PATTERN.test(reply) ? 'address_unknown' : 'address_rejected';
 }
 
 /** Maps a nodemailer error to `{ outcome, reason }`. SMTP 4xx is transient and 5xx permanent. */

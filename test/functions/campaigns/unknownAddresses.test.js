@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { hasUndeliverableEmail } from '../../../functions/domain/contacts/channels.js';
 import { CONTACTS } from '../../../functions/domain/contacts/collections.js';
 import { buildContact } from '../../support/buildContacts.js';
 import { createSmtpError, startReachServer } from '../../support/createReachServer.js';
@@ -30,10 +31,34 @@ for (const [responseText, expected] of [
   ['5.7.1 Relaying denied', null],
   ['5.1.0 Sender address rejected: User unknown', null],
   ['5.2.2 Mailbox full', null],
+  ['5.1.1 <policy@example.org>: User unknown in relay recipient table', UNKNOWN_EMAIL],
+  ['Requested action not taken: mailbox unavailable', null],
+  ['5.2.1 The user is receiving mail at too high a rate', null],
+  ['5.1.2 Host lookup failed', null],
+  ['5.1.1 Sender rejected', null],
+  ['5.1.1 Relay not permitted', null],
+  ['Connections from 5.1.1.20 are refused', null],
 ]) {
   test(`"550 ${responseText}" sets undeliverable_email to ${expected}`, async (testContext) => {
     const { storedContact } = await sendWithRefusal(testContext, responseText);
     assert.equal(storedContact.undeliverable_email, expected);
+  });
+}
+
+for (const { contactCount, unknownCount, expectedCount } of [
+  { contactCount: 2, unknownCount: 2, expectedCount: 0 },
+  { contactCount: 30, unknownCount: 7, expectedCount: 0 },
+  { contactCount: 30, unknownCount: 6, expectedCount: 6 },
+]) {
+  test(`${unknownCount} unknown addresses of ${contactCount} flag ${expectedCount}`, async (testContext) => {
+    const contacts = Array.from({ length: contactCount }, (_, index) => buildContact(index));
+    const unknownEmails = contacts.slice(0, unknownCount).map(({ email }) => email);
+    const onRcptTo = ({ address }, session, callback) =>
+      callback(unknownEmails.includes(address) ? createSmtpError(550, 'User unknown') : null);
+    const server = await startReachServer(testContext, { smtpOptions: { onRcptTo } });
+    const account = await server.sendCampaign({ contacts });
+    const storedContacts = await account.listRecords(CONTACTS);
+    assert.equal(storedContacts.filter(hasUndeliverableEmail).length, expectedCount);
   });
 }
 

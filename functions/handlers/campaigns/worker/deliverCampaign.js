@@ -50,7 +50,6 @@ async function runJob(context, lease, profile) {
     reason: 'interrupted',
   });
   await sendDueDeliveries(context, lease, profile);
-  await flagUnknownAddresses(context, lease);
 
   const isStopped = await lease.runTransaction((transaction, { job }) => job.is_stopped);
   if (isStopped)
@@ -61,6 +60,7 @@ async function runJob(context, lease, profile) {
     });
   const [dueTime, counts] = await Promise.all([findNextDueTime(lease), countDeliveries(lease)]);
   if (dueTime !== null) return suspendJob(context, lease, { dueTime, counts });
+  await flagUnknownAddresses(context, lease, counts.sent_count);
   const finishedAt = context.clock.now().toISOString();
   return endJob(context, lease, {
     ...counts,

@@ -5,11 +5,25 @@ import { buildUpdateData, parseRecord } from '../../../server/records.js';
 import { getContactsReference } from '../../contacts/contactQueries.js';
 import { getDeliveryId, WRITE_BATCH_SIZE } from './deliveries.js';
 
-/** Sets `undeliverable_email` on each contact whose address the mail server reported as unknown. */
-export async function flagUnknownAddresses(context, lease) {
+const MAX_UNKNOWN_SHARE = 0.2;
+/** Up to this count, unknown addresses may exceed MAX_UNKNOWN_SHARE, as they do in a short list. */
+const MAX_UNCHECKED_UNKNOWN_COUNT = 5;
+
+/** A server whose user directory is down reports valid addresses as unknown. */
+function isServerFault({ unknownCount, sentCount }) {
+  const maxCount = MAX_UNKNOWN_SHARE * (unknownCount + sentCount);
+  return sentCount === 0 || unknownCount > Math.max(MAX_UNCHECKED_UNKNOWN_COUNT, maxCount);
+}
+
+/**
+ * Sets `undeliverable_email` on each contact whose address the mail server reported as unknown,
+ * unless they are too many for the campaign's `sentCount`.
+ */
+export async function flagUnknownAddresses(context, lease, sentCount) {
   const { campaign, references } = lease;
   const contactsReference = getContactsReference(context, campaign.profile_id);
   const { docs } = await references.deliveries.where('reason', '==', 'address_unknown').get();
+  if (isServerFault({ unknownCount: docs.length, sentCount })) return;
   const deliveryIds = new Set(docs.map(({ id }) => id));
   const contactReferences = docs.map((delivery) =>
     contactsReference.doc(delivery.get('contact_id')),
