@@ -1,3 +1,5 @@
+import { CHANNEL_FIELDS } from './channels.js';
+
 /** What a column of an imported file can hold, in the order that the user is offered. */
 export const SELECTABLE_COLUMN_ROLES = [
   'ignored',
@@ -34,6 +36,18 @@ export const COLUMN_ROLES = [
 
 export const MAX_COLUMN_COUNT = 1000;
 
+/** Returns the role that decides consent for `channel`, or undefined. Its own overrules the general one. */
+export function findConsentRole(columns, channel) {
+  return [`${channel}_consent`, 'all_consent'].find((role) =>
+    columns.some((column) => column.role === role),
+  );
+}
+
 export function hasConsentColumn(columns, channel) {
-  return columns.some(({ role }) => role === `${channel}_consent` || role === 'all_consent');
+  return findConsentRole(columns, channel) !== undefined;
+}
+
+/** Where `columns` has a consent column, the user's statement covers only a `row` that says yes. */
+export function isCoveredByStatement(row, columns, channel) {
+  return row[CHANNEL_FIELDS[channel].consent] || !hasConsentColumn(columns, channel);
 }

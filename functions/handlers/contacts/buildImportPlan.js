@@ -1,6 +1,6 @@
-import { CHANNEL_FIELDS, listAddresses } from '../../domain/contacts/channels.js';
+import { listAddresses } from '../../domain/contacts/channels.js';
 import { MAX_CONTACT_COUNT } from '../../domain/contacts/collections.js';
-import { hasConsentColumn } from '../../domain/contacts/columnRoles.js';
+import { isCoveredByStatement } from '../../domain/contacts/columnRoles.js';
 import { hasAnyConsent } from '../../domain/contacts/consent.js';
 import { planImport } from '../../domain/contacts/planImport.js';
 import { CONSENT_FILTERS } from '../../domain/contacts/searchContacts.js';
@@ -32,10 +32,8 @@ export async function buildImportPlan(context, { input, profile }) {
     scope: resolveScope(profile.role, input.scope),
     now: context.clock.now(),
     consentWording,
-    // Where the file has a consent column, the user's statement covers only the rows that say yes.
     hasStatedConsent: (row, channel) =>
-      consentChannels.includes(channel) &&
-      (row[CHANNEL_FIELDS[channel].consent] || !hasConsentColumn(file.columns, channel)),
+      consentChannels.includes(channel) && isCoveredByStatement(row, file.columns, channel),
     isOptedOut: (address) => Boolean(getSuppression(address)?.opt_out_source),
     isOfficeOnly: (address) => Boolean(getSuppression(address)?.is_office_only),
   });

@@ -1,8 +1,17 @@
 import { CHANNEL_FIELDS, SEND_CHANNELS } from '../../domain/contacts/channels.js';
+import { findConsentRole } from '../../domain/contacts/columnRoles.js';
 import { normalizeName, parseTags } from '../../domain/contacts/contactText.js';
 import { SCOPES } from '../../domain/records/fields.js';
 import { truncateText } from '../../domain/text.js';
-import { extractEmail, extractPhone, isMissing, isNo, isYes } from './cellValues.js';
+import {
+  extractEmail,
+  extractPhone,
+  isAcceptance,
+  isMissing,
+  isNo,
+  isRefusal,
+  isYes,
+} from './cellValues.js';
 import { createRowReader } from './createRowReader.js';
 
 const MAX_CONSENT_TEXT_LENGTH = 1000;
@@ -28,16 +37,17 @@ function readName(readRole) {
   return normalizeName(readPart('name') || joinedName.trim() || nameBeforeAddress);
 }
 
-function readChannelValues(readRole, channel) {
+function readChannelValues(readRole, { channel, consentRole }) {
   const { consent, consentRecord, optOut } = CHANNEL_FIELDS[channel];
+  const consentCells = readRole(consentRole);
   // An opt-out column holds a flag or a time, so anything but "no" counts.
   const optOutCells = [...readRole(`${channel}_opt_out`), ...readRole('all_opt_out')];
   const values = {
-    [consent]: [...readRole(`${channel}_consent`), ...readRole('all_consent')].some(isYes),
+    [consent]: consentCells.some(isAcceptance) && !consentCells.some(isRefusal),
     [optOut]:
       optOutCells.some((cell) => !isNo(cell) && !isMissing(cell)) ||
       readRole(`${channel}_status`).some(
-        (cell) => isNo(cell) || OPTED_OUT_STATUS_PATTERN.test(cell),
+        (cell) => isRefusal(cell) || OPTED_OUT_STATUS_PATTERN.test(cell),
       ),
   };
   const [instant, source, wording] = ['time', 'source', 'wording'].map((part) =>
@@ -55,6 +65,10 @@ function readChannelValues(readRole, channel) {
  */
 export function createContactBuilder(columns, country) {
   const { readCells, readPhoneCells } = createRowReader(columns);
+  const channelRoles = SEND_CHANNELS.map((channel) => ({
+    channel,
+    consentRole: findConsentRole(columns, channel),
+  }));
 
   return function buildContact(cells) {
     const readRole = (role) => readCells(cells, role);
@@ -75,7 +89,7 @@ export function createContactBuilder(columns, country) {
     // Google marks its own groups, such as "* myContacts", with an asterisk.
     const tags = parseTags(readRole('tags').join(',')).filter((tag) => !tag.startsWith('* '));
     const scopes = SCOPES.filter((scope) => readRole('scopes')[0]?.toLowerCase().includes(scope));
-    const channelValues = SEND_CHANNELS.map((channel) => readChannelValues(readRole, channel));
+    const channelValues = channelRoles.map((roles) => readChannelValues(readRole, roles));
     const contact = Object.assign(
       { name, email, phone, tags },
       scopes.length > 0 && { scopes },

@@ -8,6 +8,17 @@ export const isYes = (cell) =>
   /^(y|yes|t|true|1([.,]0+)?|x|✓|on|checked|s[ií]|ja|oui|wahr|vrai|verdadero)$/i.test(cell);
 export const isNo = (cell) =>
   /^(n|no|f|false|0([.,]0+)?|off|nein|non|falsch|faux|falso)$/i.test(cell);
+
+/** Like isYes and isNo, but also for a form's answers, such as "Yes, please" and "No thanks". */
+export const isAcceptance = (cell) =>
+  isYes(cell) ||
+  /^(yes|sí|ok|i (agree|consent)|agreed?|consented|granted|opt(ed)?[ _-]?in|acepto)([ ,.!]|$)/i.test(
+    cell,
+  );
+export const isRefusal = (cell) =>
+  isNo(cell) ||
+  /^(no([,.!]| thank| gracias| acepto)|i (do not|don['’]t) (agree|consent))/i.test(cell);
+
 export const isMissing = (cell) => /^(|[-–—]+|#?n\/a|na|nan|null|none|\\n)$/i.test(cell);
 
 /** Returns the first valid address in a cell such as "a@x.org ::: b@x.org" or "Ann <a@x.org>", or null. */

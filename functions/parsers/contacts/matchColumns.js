@@ -4,7 +4,7 @@
 import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { normalizePhone } from '../../domain/contacts/phone.js';
-import { extractEmail, isNo, isYes } from './cellValues.js';
+import { extractEmail, isAcceptance, isNo, isRefusal, isYes } from './cellValues.js';
 import { matchConsentHeader, matchHeader, matchHeaderKeyword } from './matchHeader.js';
 
 const MAX_HEADER_ROW_INDEX = 30;
@@ -61,15 +61,13 @@ function assignByKeyword(columns, country) {
   }
 }
 
-/** A consent column for one channel overrules a general one. */
+/** An empty column counts too: it is a checkbox that nobody selected. */
 function assignConsentRoles(columns) {
-  const flagColumns = columns.filter(
-    (column) => column.role === 'ignored' && isMostly(column, (cell) => isYes(cell) || isNo(cell)),
+  const isAnswer = (cell) => isAcceptance(cell) || isRefusal(cell);
+  const answerColumns = columns.filter(
+    ({ role, cells }) => role === 'ignored' && (cells.length === 0 || cells.some(isAnswer)),
   );
-  flagColumns.forEach((column) => (column.role = matchConsentHeader(column.header)));
-  const generalColumn = findColumn(columns, 'all_consent');
-  if (generalColumn && hasAnyRole(columns, ['email_consent', 'sms_consent']))
-    generalColumn.role = 'ignored';
+  answerColumns.forEach((column) => (column.role = matchConsentHeader(column.header)));
 }
 
 function assignByContent(columns, { hasHeader, country }) {

@@ -4,8 +4,10 @@ const QUALIFIER =
   '(preferred|primary|personal|home|work|business|other|main|day|evening|car|company|contact|your|best|supporter|donor|voter|volunteer|member|attendee)';
 const EMAIL = '(e?mail|correo( electronico)?|courriel)';
 const SMS = '(sms|texts?|text messages?|mobile|cell|phone)';
+const BOTH_CHANNELS = '((email|correo)s? (.* )?(sms|texts?)|(sms|texts?) (.* )?(email|correo)s?)';
 const OPT_OUT = '(unsub(scribed?)?|opt(ed)? ?out|bl[ao]cklisted)';
 const DO_NOT = '(do ?not|don ?t|no)';
+const DO_NOT_SEND = '(do ?not|don ?t)( (agree|consent|want|wish|send|contact)\\b.*)?';
 const PHONE = '(phone|telephone|tel|telefonos?|telefon|landline|ph|tfno|tlf)';
 const MOBILE = '(mobile|mob|cell?|cellphone|cellular|sms|celular|movil|portable|handy|whatsapp)';
 const NUMBER_PREFIX = `((${QUALIFIER} ?)*|(numero|num|no|nº|n)( de)? )`;
@@ -67,8 +69,9 @@ const KEYWORD_PATTERNS = [
     'ignored',
     'reason|campaign|link|url|id|ip|source|type|label|bad|fax|pager|phonetic|middle|nick|assistant|spouse|emergency|org(anization)?|company|employer|street|event|list|form|file|display|empresa|calle|evento|segundo|ayudante',
   ],
-  ['sms_opt_out', `${SMS} .*${OPT_OUT}|${OPT_OUT}.* ${SMS}`],
-  ['email_opt_out', OPT_OUT],
+  ['all_opt_out', `(${OPT_OUT}.*|${DO_NOT_SEND}) ${BOTH_CHANNELS}`],
+  ['sms_opt_out', `${SMS} .*${OPT_OUT}|${OPT_OUT}.* ${SMS}|${DO_NOT_SEND} (sms|texts?)`],
+  ['email_opt_out', `${OPT_OUT}|${DO_NOT_SEND} emails?`],
   ['sms_status', `${SMS} .*status`],
   ['email_status', 'subscription status'],
   ['first_name', 'first name'],
@@ -88,13 +91,24 @@ const CONSENT =
 /** For a column of yes and no under a header such as "Can we text you?" or "Acepta correos". */
 const CONSENT_PATTERNS = [
   ['ignored', `\\b${DO_NOT}\\b`],
-  ['sms_consent', `\\b${CONSENT}\\b.* (sms|texts?)\\b`],
-  ['email_consent', `\\b${CONSENT}\\b.* (emails?|correos?)\\b|^(mailing|newsletter) consent$`],
+  ['all_consent', `\\b${CONSENT}\\b.* ${BOTH_CHANNELS}\\b|^${BOTH_CHANNELS} ${CONSENT}$`],
+  ['sms_consent', `\\b${CONSENT}\\b.* (sms|texts?)\\b|^(sms|texts?)\\b.* ${CONSENT}$`],
+  [
+    'email_consent',
+    `\\b${CONSENT}\\b.* (emails?|correos?)\\b|^(emails?|mailing|newsletter)\\b.* ${CONSENT}$`,
+  ],
+  ['all_consent', `\\b${CONSENT} (contact you|to be contacted)\\b`],
   [
     'all_consent',
     '^(gdpr|(gdpr |marketing )?consent(ed|imiento| given)?|(ok|permission|consent) to contact)$',
   ],
 ].map(([role, source]) => [role, new RegExp(source)]);
+
+/** Parts of a form's question that would reverse its meaning: "(yes/no)" and the opt-out notice. */
+const QUESTION_HINT_PATTERN = new RegExp(
+  `\\b((yes|si)( or| o)? no|(can|may|stop to) ${OPT_OUT}|${OPT_OUT} (at )?any ?time)\\b`,
+  'g',
+);
 
 const CAMEL_CASE_BOUNDARY_PATTERN = /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2})/gu;
 
@@ -104,6 +118,7 @@ function normalizeHeader(header) {
     .replace(/^can2_(user_)?|\((optional|required)\)/, '')
     .replace(/\P{L}+/gu, ' ')
     .replace(/\be mail/g, 'email')
+    .replace(QUESTION_HINT_PATTERN, '')
     .trim();
 }
 

@@ -5,14 +5,14 @@ import Papa from 'papaparse';
 import { unescapeFormula } from '../../domain/contacts/contactsCsv.js';
 import { AppError } from '../../domain/errors.js';
 import { extractEmail } from './cellValues.js';
+import { getLegacyCodePage } from './getLegacyCodePage.js';
 import { matchColumns } from './matchColumns.js';
 import { readVcards } from './readVcards.js';
 import { readWorkbook } from './readWorkbook.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20000;
-// Further code pages would compete with Windows-1252: a few names are too little text to tell them apart.
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'cp1252'];
+const UNICODE_ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32'];
 // Papa leaves the quotation marks of a cell that follows a delimiter and a space.
 const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
@@ -66,8 +66,11 @@ export async function readSheets(bytes, country) {
       rows: convertToRows(table),
     }));
   }
+  // A few names are too little text to tell legacy code pages apart, so `country` selects one.
+  const codePage = getLegacyCodePage(country);
   const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
+    includeEncodings: [...UNICODE_ENCODINGS, codePage],
+    noMatchEncoding: codePage,
     maxBytes: bytes.length,
   });
   if (encoding === null) throw new SyntaxError('The file is binary');

@@ -108,7 +108,7 @@ for (const [header, expectedRole] of [
   ['GDPR Consent', 'all_consent'],
   ['Photo consent', 'ignored'],
   ['Email verified', 'ignored'],
-  ['I do not agree to emails', 'ignored'],
+  ['I do not agree to emails', 'email_opt_out'],
 ]) {
   test(`yes and no under "${header}" are ${expectedRole}`, async () => {
     const { columns } = await parseText(`Email,${header}\n${EMAIL},Sí\nbo@example.org,N`);
