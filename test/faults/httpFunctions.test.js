@@ -2,14 +2,15 @@
 
 import assert from 'node:assert/strict';
 import { after, mock, test } from 'node:test';
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus, Query } from 'firebase-admin/firestore';
 import { buildUnsubscribeUrl } from '../../functions/handlers/campaigns/unsubscribeToken.js';
 import { postForm } from '../support/createPageServer.js';
+import { WEBHOOK_SECRET } from '../support/createReachServer.js';
 import { createTestServer } from '../support/createTestServer.js';
 
 const OUTAGE_ERROR = Object.assign(new Error('No connection'), { code: GrpcStatus.UNAVAILABLE });
 
-const server = await createTestServer();
+const server = await createTestServer({ settings: { SMS_WEBHOOK_SECRET: WEBHOOK_SECRET } });
 const pageUrl = `${server.baseUrl}/p/dana-reyes`;
 mock.method(server.context.firestore, 'getAll', () => Promise.reject(OUTAGE_ERROR));
 after(server.close);
@@ -31,6 +32,13 @@ test('an unsubscribe that could not be stored is not confirmed', async () => {
     'List-Unsubscribe': 'One-Click',
   });
   assert.equal(response.status, 503);
+});
+
+test('a STOP that could not be stored gets an empty 503', async (testContext) => {
+  testContext.mock.method(Query.prototype, 'get', () => Promise.reject(OUTAGE_ERROR));
+  const reply = { secret: WEBHOOK_SECRET, from: '+13125550110', to: '+13125550100', text: 'STOP' };
+  const response = await fetch(`${server.baseUrl}/smsWebhook?${new URLSearchParams(reply)}`);
+  assert.deepEqual([response.status, await response.text()], [503, '']);
 });
 
 test('the cause is logged for the operator', async () => {

@@ -4,7 +4,7 @@ import { FINAL_STATUSES, RESENDABLE_STATUSES } from '../../domain/campaigns/deli
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { defineCallable, idSchema } from '../../server/callable.js';
 import { createLazyHandler } from '../../server/createLazyHandler.js';
-import { defineHttpFunction, defineTaskFunction } from '../../server/triggers.js';
+import { defineHttpFunction, defineTaskFunction, defineWebhook } from '../../server/triggers.js';
 import { enqueueDueCampaigns } from './enqueueDueCampaigns.js';
 import { CAMPAIGN_JOBS } from './references.js';
 import { SMS_ROUTES } from './smsRoutes.js';
@@ -69,7 +69,7 @@ export const functions = {
   unsubscribe: defineHttpFunction({
     handler: createLazyHandler(() => import('./handleUnsubscribe.js'), 'handleUnsubscribe'),
   }),
-  smsWebhook: defineHttpFunction({
+  smsWebhook: defineWebhook({
     handler: createLazyHandler(() => import('./handleSmsWebhook.js'), 'handleSmsWebhook'),
   }),
 };
