@@ -81,6 +81,15 @@ describe('editor', () => {
     );
   });
 
+  test('Choose is busy while a photo is being encoded', async () => {
+    const { photos } = await openDesignEditor();
+    photos.stubPickedPhoto('photo');
+    photos.encodeImage = () => new Promise(() => undefined);
+    await pressControl('Photo');
+    await pressControl('Choose');
+    expect(await screen.findByRole('button', { name: 'Choose', busy: true })).toBeOnTheScreen();
+  });
+
   test('a picked photo is uploaded as an asset', async () => {
     const services = await openDesignEditor();
     services.photos.stubPickedPhoto('photo');

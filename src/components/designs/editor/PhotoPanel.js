@@ -70,7 +70,7 @@ export default function PhotoPanel({ scene, editor, onSelect }) {
         <ToolButton
           icon="images-outline"
           label={photoId ? text.replace : text.choose}
-          isDisabled={isPicking}
+          isLoading={isPicking}
           onPress={choosePhoto}
         />
         {pagePhotoId !== null && pagePhotoId !== photoId && (
