@@ -1,5 +1,8 @@
 // Jest runs the tests that render the app, once under each platform's preset.
 
+// The app formats dates in the device's locale, which Jest's workers take from this variable.
+process.env.LC_ALL = 'en_US.UTF-8';
+
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
