@@ -196,8 +196,9 @@ service cloud.firestore {
 
     match /profiles/{uid}/contact_summary/{id} {
       function isValid(before, after) {
-        return isWriteOf(before, after, ['consented_count', 'created_at', 'updated_at', 'is_deleted'])
+        return isWriteOf(before, after, ['consented_count', 'seen_sign_up_count', 'created_at', 'updated_at', 'is_deleted'])
           && isInteger(after.get('consented_count', 0), 0, 9007199254740991)
+          && isInteger(after.get('seen_sign_up_count', 0), 0, 9007199254740991)
           && (after.get('created_at', null) == null || isText(after.get('created_at', ''), 24))
           && (after.get('updated_at', null) == null || isText(after.get('updated_at', ''), 24))
           && after.get('is_deleted', false) is bool;

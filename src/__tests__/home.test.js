@@ -1,15 +1,19 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { EVENTS } from '../../functions/domain/calendar/collections.js';
+import { CONTACT_SUMMARY } from '../../functions/domain/contacts/collections.js';
 import { DRAFTS } from '../../functions/domain/drafts/collections.js';
 import { HEALTH_SNAPSHOTS } from '../../functions/domain/health/collections.js';
 import { INBOX_MESSAGES } from '../../functions/domain/inbox/collections.js';
 import { PUBLIC_PAGE } from '../../functions/domain/page/collections.js';
 import { PLAN_STEPS, PLANS } from '../../functions/domain/plan/collections.js';
+import { FAKE_USER } from '../../test/fakes/createFakeBackend.js';
 import { createFakeClock } from '../../test/fakes/createFakeClock.js';
+import { createMemoryStorage } from '../../test/fakes/createMemoryStorage.js';
 import { fillField, pressControl } from '../../test/jest/interactions.js';
 import { pickDate } from '../../test/jest/pickDate.js';
 import { renderLocalApp } from '../../test/jest/renderLocalApp.js';
 import { strings } from '../i18n/strings.js';
+import { getCollectionKey } from '../services/storage/storageKeys.js';
 
 const NOW = '2027-03-27T16:00:00Z';
 const BIO_STEP = 'Write down why you’re running';
@@ -29,6 +33,44 @@ const expectServerRecords = (backend, collection, expected) =>
 test('greets a user by first name, not by title', async () => {
   await renderHome({ profile: { display_name: 'Cllr Siân Whitfield' } });
   expect(await screen.findByText(/^Good \w+, Siân$/)).toBeVisible();
+});
+
+describe('unreadable drafts', () => {
+  function renderFailedHome() {
+    const storage = createMemoryStorage();
+    storage.unreadableKeys.add(getCollectionKey(FAKE_USER.uid, DRAFTS.name, 'index/0'));
+    return renderHome({ services: { clock: createFakeClock(NOW), storage } });
+  }
+
+  test('are reported once', async () => {
+    await renderFailedHome();
+    expect(await screen.findAllByText(strings.common.loadFailedTitle)).toHaveLength(1);
+  });
+
+  test('load on "Try again"', async () => {
+    const { storage } = await renderFailedHome();
+    await screen.findByText(strings.common.loadFailedTitle);
+    storage.unreadableKeys.clear();
+    const [retryButton] = screen.getAllByRole('button', { name: 'Try again' });
+    fireEvent.press(retryButton);
+    expect(await screen.findByRole('button', { name: /days to election day/ })).toBeVisible();
+  });
+});
+
+describe('sign-ups from the page', () => {
+  const summary = { id: 'main', sign_up_count: 5, seen_sign_up_count: 3 };
+  const records = [{ collection: CONTACT_SUMMARY, records: [summary] }];
+
+  test('are announced when unseen', async () => {
+    await renderHome({ records });
+    expect(await screen.findByText('2 people signed up on your page')).toBeVisible();
+  });
+
+  test('are stored as seen once opened', async () => {
+    const { backend } = await renderHome({ records });
+    await pressControl(/signed up on your page/);
+    await expectServerRecords(backend, CONTACT_SUMMARY, [{ seen_sign_up_count: 5 }]);
+  });
 });
 
 describe('plan', () => {

@@ -74,9 +74,17 @@ export const SUPPRESSION_REQUESTS = defineCollection({
 /** One record a profile, with SINGLETON_ID. It lets Home show the count without any contact row. */
 export const CONTACT_SUMMARY = defineCollection({
   name: 'contact_summary',
-  fields: { consented_count: field.integer(0, Number.MAX_SAFE_INTEGER) },
-  /** `{ import_id, written_count, total_count }` of the latest import. */
-  serverFields: { import_progress: null },
+  fields: {
+    consented_count: field.integer(0, Number.MAX_SAFE_INTEGER),
+    /** `sign_up_count` when the owner last opened Home's announcement. */
+    seen_sign_up_count: field.integer(0, Number.MAX_SAFE_INTEGER),
+  },
+  serverFields: {
+    /** `{ import_id, written_count, total_count }` of the latest import. */
+    import_progress: null,
+    /** How many contacts the public page has created. */
+    sign_up_count: 0,
+  },
 });
 
 export const collections = [CONTACTS, CONTACT_LISTS, SUPPRESSION_REQUESTS, CONTACT_SUMMARY];

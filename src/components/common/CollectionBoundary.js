@@ -7,11 +7,13 @@ import LoadErrorView from './LoadErrorView.js';
 /**
  * Renders `children` once every one of `collections` is ready, and `loadingView` or an error until
  * then. With `screenTitle` those states get their own Screen, for use around a whole screen.
+ * Set `isErrorHidden` when another boundary on the screen shows the same error.
  */
 export default function CollectionBoundary({
   collections,
   screenTitle,
   loadingView = <LoadingView />,
+  isErrorHidden = false,
   children,
 }) {
   const [collection, ...otherCollections] = collections;
@@ -20,6 +22,7 @@ export default function CollectionBoundary({
   // Opening the others now lets them load in parallel.
   otherCollections.forEach(workspace.getStore);
 
+  if (status === 'error' && isErrorHidden) return null;
   if (status !== 'ready') {
     const view =
       status === 'error' ? <LoadErrorView onRetry={workspace.retryFailures} /> : loadingView;
@@ -31,6 +34,7 @@ export default function CollectionBoundary({
       collections={otherCollections}
       screenTitle={screenTitle}
       loadingView={loadingView}
+      isErrorHidden={isErrorHidden}
     >
       {children}
     </CollectionBoundary>

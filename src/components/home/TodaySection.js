@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { EVENTS } from '../../../functions/domain/calendar/collections.js';
+import { CONTACT_SUMMARY } from '../../../functions/domain/contacts/collections.js';
 import { DRAFTS } from '../../../functions/domain/drafts/collections.js';
 import { INBOX_MESSAGES } from '../../../functions/domain/inbox/collections.js';
 import ListItem from '../../design/ListItem.js';
@@ -8,7 +9,7 @@ import { useCommitmentDrafts } from '../../hooks/commitments/useCommitmentDrafts
 import { useRoleState } from '../../hooks/roles/useRoleState.js';
 import { useDeviceValue } from '../../hooks/useDeviceValue.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords, useSingleton } from '../../hooks/useRecords.js';
 import { useScope } from '../../hooks/useScope.js';
 import { strings } from '../../i18n/strings.js';
 import RecordActionSheet from '../commitments/RecordActionSheet.js';
@@ -23,12 +24,15 @@ export default function TodaySection() {
   const openLink = useOpenLink();
   const [actionOffer, setActionOffer] = useState(null);
   const [dismissedIds, setDismissedIds] = useDeviceValue('dismissed_event_ids', []);
+  const [contactSummary, saveContactSummary] = useSingleton(CONTACT_SUMMARY);
   const items = listTodayItems({
     ...state,
     scope: useScope().scope,
     messages: useRecords(INBOX_MESSAGES),
     events: useRecords(EVENTS),
     drafts: useRecords(DRAFTS),
+    contactSummary,
+    saveContactSummary,
     dismissedIds,
     openLink,
     openActionOffer: setActionOffer,

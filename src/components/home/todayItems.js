@@ -52,6 +52,23 @@ function listInboxItems({ messages, now, profile, scope, openLink }) {
   ].filter(Boolean);
 }
 
+function listSignUpItems({ contactSummary, saveContactSummary, openLink }) {
+  const unseenCount = contactSummary.sign_up_count - contactSummary.seen_sign_up_count;
+  if (unseenCount <= 0) return [];
+  return [
+    {
+      id: 'sign_ups',
+      icon: 'person-add-outline',
+      title: text.signUps(unseenCount),
+      subtitle: text.signUpsHint,
+      onPress: () => {
+        saveContactSummary({ seen_sign_up_count: contactSummary.sign_up_count });
+        openLink({ name: 'contacts' });
+      },
+    },
+  ];
+}
+
 function describeEventTime(event, { now, today, profile }) {
   if (!event.is_all_day && event.starts_at <= now.toISOString()) return text.underWay;
   const time = event.is_all_day
@@ -128,6 +145,7 @@ function listRoleItems(context) {
 export function listTodayItems(context) {
   const builders = [
     listInboxItems,
+    listSignUpItems,
     listEventItems,
     listKeyDateItems,
     listReminderItems,

@@ -38,6 +38,8 @@ export const home = {
       `Oldest message: ${dayCount < 1 ? 'under a day' : formatCount(dayCount, 'day')}`,
     followUp: (sender) => `Follow up with ${sender}`,
     moreFollowUps: (count) => `${formatCount(count, 'more follow-up')} due`,
+    signUps: (count) => `${formatCount(count, 'person', 'people')} signed up on your page`,
+    signUpsHint: 'See your contacts',
     allDay: 'All day',
     underWay: 'Under way',
     tomorrow: (time) => `Tomorrow · ${time}`,

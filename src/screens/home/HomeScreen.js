@@ -67,6 +67,7 @@ export default function HomeScreen() {
       <ScopeSwitch />
       <ElectionResultPrompt />
       <CollectionBoundary
+        isErrorHidden
         collections={collections}
         loadingView={<PlaceholderCard height={SUMMARY_CARD_HEIGHT} />}
       >

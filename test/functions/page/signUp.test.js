@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { CONTACT_LISTS, CONTACTS } from '../../../functions/domain/contacts/collections.js';
+import {
+  CONTACT_LISTS,
+  CONTACT_SUMMARY,
+  CONTACTS,
+} from '../../../functions/domain/contacts/collections.js';
 import { INBOX_MESSAGES } from '../../../functions/domain/inbox/collections.js';
 import {
   CONFIRMATION_LIFETIME_HOURS,
@@ -43,6 +47,16 @@ test('confirming stores the time, source and wording of the consent', async () =
     source: 'page',
     wording: 'By signing up, I agree to get emails from Dana Reyes. I can unsubscribe at any time.',
   });
+});
+
+test('sign_up_count counts each new address once', async () => {
+  const owner = await createPublishedPage(server);
+  const { email } = await completeSignUp(owner);
+  await completeSignUp(owner);
+  await postForm(`${owner.url}/join`, { name: 'Sam Lee', email });
+  await postForm(/http\S+/.exec(server.smtp.findMessages(email).at(-1).text)[0]);
+  const [summary] = await owner.readRecords(CONTACT_SUMMARY);
+  assert.equal(summary.sign_up_count, 2);
 });
 
 test('a phone number alone is not consent to text messages', async () => {

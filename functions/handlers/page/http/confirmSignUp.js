@@ -1,5 +1,8 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { CONTACT_SUMMARY } from '../../../domain/contacts/collections.js';
 import { formatPhone } from '../../../domain/contacts/phone.js';
 import { addConfirmedSupporter } from '../../contacts/addConfirmedSupporter.js';
+import { mergeSingleton } from '../../contacts/mergeSingleton.js';
 import { receiveMessage } from '../../inbox/receiveMessage.js';
 import { getPendingSignUpReference } from '../pendingSignUps.js';
 import { sendPageNotice } from './notices.js';
@@ -40,7 +43,7 @@ export async function sendConfirmationForm(context, visit, { token }) {
   });
 }
 
-/** Both writes are idempotent, so a confirmation that failed halfway can be repeated. */
+/** It is idempotent, so a confirmation that failed halfway can be repeated. */
 async function storeSupporter(context, { now, getView }, signUpId, signUp) {
   const { profile_id: profileId, scope, name, email, phone } = signUp;
   const { signUp: strings } = getView().strings;
@@ -49,13 +52,18 @@ async function storeSupporter(context, { now, getView }, signUpId, signUp) {
     wording && { at: now.toISOString(), source: 'page', wording };
   const person = { profileId, scope, name, email, phone };
 
-  await addConfirmedSupporter(context, {
+  const { isNew } = await addConfirmedSupporter(context, {
     ...person,
     emailConsentRecord: buildConsentRecord(signUp.email_wording),
     smsConsentRecord: buildConsentRecord(signUp.sms_wording),
     isVolunteer: signUp.is_volunteer,
     tags: helpLabels,
   });
+  if (isNew) {
+    await mergeSingleton(context, profileId, CONTACT_SUMMARY, {
+      sign_up_count: FieldValue.increment(1),
+    });
+  }
   if (!signUp.is_volunteer) return;
   const text = [strings.volunteerMessage, ...helpLabels.map((label) => `• ${label}`)].join('\n');
   await receiveMessage(context, { ...person, messageId: signUpId, source: 'volunteer', text });
