@@ -65,8 +65,10 @@ function selectReasons(reasons, level) {
 }
 
 /**
- * Returns `{ level, reasons, sampleCount }`, or null when `text` or the samples are too few to
- * judge. `level` is 'low', 'medium' or 'high'; a reason is a trait or a length, with `isMatch`.
+ * Returns `{ method, level, reasons, sampleCount }`, or null when `text` or the samples are too few
+ * to judge. `level` is 'low', 'medium' or 'high'; a reason is a trait or a length, with `isMatch`.
+ * `method` is 'authorship' when the level comes from the score, and 'habits' when it only counts
+ * the matching reasons, which does not identify an author.
  */
 export function judgeStyleMatch(text, voice, sampleKind) {
   const styleProfile = voice.styleProfiles[sampleKind];
@@ -76,8 +78,13 @@ export function judgeStyleMatch(text, voice, sampleKind) {
   const traitReasons = listTraitReasons(listActiveTraits(voice, sampleKind), measurement);
   const reasons = [...traitReasons, ...listLengthReasons(styleProfile, measurement, traitReasons)];
   // The score's background is English: in another language every text scores high.
-  const level = styleProfile.isEnglish
-    ? getMatchLevel(styleProfile, text)
-    : getReasonLevel(reasons, traitReasons);
-  return { level, reasons: selectReasons(reasons, level), sampleCount: styleProfile.sampleCount };
+  const { method, level } = styleProfile.isEnglish
+    ? { method: 'authorship', level: getMatchLevel(styleProfile, text) }
+    : { method: 'habits', level: getReasonLevel(reasons, traitReasons) };
+  return {
+    method,
+    level,
+    reasons: selectReasons(reasons, level),
+    sampleCount: styleProfile.sampleCount,
+  };
 }

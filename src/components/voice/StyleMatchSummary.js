@@ -65,7 +65,7 @@ function StyleMatchSummary({ match }) {
         <LevelMeter level={match.level} />
         <Column gap="none" flex={1}>
           <AppText variant="heading" aria-live="polite">
-            {text.levels[match.level]}
+            {text.levels[match.method][match.level]}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {text.basis(match.sampleCount)}

@@ -53,7 +53,14 @@ export const voice = {
     overruled: 'One of your rules says otherwise, and rules come first.',
   },
   match: {
-    levels: { high: 'Sounds like you', medium: 'Partly like you', low: 'Not like you yet' },
+    levels: {
+      authorship: { high: 'Sounds like you', medium: 'Partly like you', low: 'Not like you yet' },
+      habits: {
+        high: 'Keeps most of your habits',
+        medium: 'Keeps some of your habits',
+        low: 'Differs from your habits',
+      },
+    },
     basis: (count) => `Compared with ${formatNumber(count)} of your texts`,
     fix: 'Fix',
     needsSamples: (count) =>

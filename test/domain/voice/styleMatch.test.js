@@ -27,7 +27,16 @@ test('rates a text in another style as low', () => {
   assert.equal(judgeStyleMatch(DIFFERENT_TEXT, voice, 'post').level, 'low');
 });
 
-test('tells two Spanish styles apart', () => {
+test('judges authorship when the samples are English', () => {
+  assert.equal(judgeStyleMatch(SIMILAR_TEXT, voice, 'post').method, 'authorship');
+});
+
+test('judges only habits when the samples are not English', () => {
+  const spanishVoice = buildVoice({ samples: buildSamples(SPANISH_POSTS) });
+  assert.equal(judgeStyleMatch(SPANISH_POSTS.join(' '), spanishVoice, 'post').method, 'habits');
+});
+
+test('rates Spanish texts by the habits that they keep', () => {
   const spanishVoice = buildVoice({ samples: buildSamples(SPANISH_POSTS) });
   const levels = [
     'Vecinos, estamos con la escuela del barrio esta noche. Es nuestra escuela. Vamos a defenderla.',
