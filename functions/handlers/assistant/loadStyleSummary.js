@@ -12,18 +12,21 @@ export async function loadStyleSummary(firestore, profileId) {
   const summaryReference = getProfileReference(firestore, profileId)
     .collection('style_summaries')
     .doc(SINGLETON_ID);
-  // Every write sets synced_at, a deletion's tombstone included.
-  const [lastWrites, storedSummary] = await Promise.all([
+  // Tombstones have no created_at, so the ordering excludes them.
+  const samplesQuery = samplesReference.orderBy('created_at', 'desc').limit(MAX_SAMPLE_COUNT);
+  // Every write sets synced_at, a deletion's tombstone included. Concurrent writes can commit out
+  // of synced_at order, so the sample count is part of the key too.
+  const [lastWrites, countSnapshot, storedSummary] = await Promise.all([
     samplesReference.orderBy('synced_at', 'desc').limit(1).select().get(),
+    samplesQuery.count().get(),
     summaryReference.get(),
   ]);
   if (lastWrites.empty) return summarizeSamples([]);
 
-  const cacheKey = `${STYLE_SUMMARY_VERSION}/${lastWrites.docs[0].updateTime.valueOf()}`;
+  const lastWriteTime = lastWrites.docs[0].updateTime.valueOf();
+  const cacheKey = `${STYLE_SUMMARY_VERSION}/${lastWriteTime}/${countSnapshot.data().count}`;
   if (storedSummary.get('cache_key') === cacheKey) return storedSummary.get('summary');
 
-  // Tombstones have no created_at, so the ordering excludes them.
-  const samplesQuery = samplesReference.orderBy('created_at', 'desc').limit(MAX_SAMPLE_COUNT);
   const summary = summarizeSamples(await queryRecords(STYLE_SAMPLES, samplesQuery));
   await summaryReference.set({ cache_key: cacheKey, summary });
   return summary;

@@ -31,10 +31,17 @@ async function createSummarizedAccount(sampleCount) {
   return account;
 }
 
-// The last write, the summary, the rules and the settings, plus 3 or 40 samples.
+function deleteSample({ uid }, id, overrides) {
+  const tombstone = buildTombstoneData({ id, profileId: uid, now: clock.now() });
+  return getCollectionReference(firestore, uid, STYLE_SAMPLES)
+    .doc(id)
+    .set({ ...tombstone, ...overrides });
+}
+
+// The last write, the count, the summary, the rules and the settings, plus 3 or 40 samples.
 for (const [isScoring, expectedReadCount] of [
-  [false, 7],
-  [true, 44],
+  [false, 8],
+  [true, 45],
 ]) {
   test(`MAX_SAMPLE_COUNT samples cost ${expectedReadCount} reads when isScoring is ${isScoring}`, async () => {
     const account = await createSummarizedAccount(MAX_SAMPLE_COUNT);
@@ -57,14 +64,13 @@ test('an added sample is in the next profile', async () => {
 
 test('a trait that loses its evidence is gone from the next profile', async () => {
   const account = await createSummarizedAccount(3);
-  const tombstone = buildTombstoneData({
-    id: 'sample-0',
-    profileId: account.uid,
-    now: clock.now(),
-  });
-  await getCollectionReference(firestore, account.uid, STYLE_SAMPLES)
-    .doc('sample-0')
-    .set(tombstone);
+  await deleteSample(account, 'sample-0');
+  assert.deepEqual((await loadPostVoice(account)).styleProfiles.post.traits, []);
+});
+
+test('a deletion with an earlier synced_at than the last write invalidates the summary', async () => {
+  const account = await createSummarizedAccount(3);
+  await deleteSample(account, 'sample-0', { synced_at: new Date(0) });
   assert.deepEqual((await loadPostVoice(account)).styleProfiles.post.traits, []);
 });
 
