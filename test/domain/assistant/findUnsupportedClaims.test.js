@@ -30,6 +30,8 @@ const MARKED_CLAIMS = [
   ['Nearly half of us rent.', 'half', 'figure'],
   ['Ayudamos a miles de familias.', 'miles', 'figure'],
   ['Abrimos dos escuelas en la colonia.', 'dos', 'figure'],
+  ['Son once niños.', 'once', 'figure'],
+  ['Give Alma half of it.', 'half', 'figure'],
   ['Abre en marzo.', 'marzo', 'date'],
   ['She wrote “we will\nnot stop” here.', '“we will\nnot stop”', 'quotation'],
   ['She wrote "we will\nnot stop" here.', '"we will\nnot stop"', 'quotation'],
@@ -191,6 +193,12 @@ const TEXTS_WITHOUT_CLAIMS = [
   'We walked for miles in the first half of the year.',
   'Mil gracias a cada uno de ustedes por un gran día.',
   'Es la casa de Julio.',
+  'They doubled down on the cuts.',
+  'The gym doubled as a shelter.',
+  'The north half of the park is closed.',
+  'I once met Mayor Peña.',
+  'Falta un cuarto de baño.',
+  "'Tis the season for the kids' choir.",
   'An "unclosed mark.\nThe "fix" failed.',
   'A voz dos moradores.',
   'We may march, and you may join in.',
@@ -241,3 +249,13 @@ test('marks ascend, do not overlap and stay within the text', () => {
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+for (const [sourceText, text] of [
+  ['half the town rents', 'Half of the town rents.'],
+  ['fares will double', 'Fares will have doubled.'],
+  ['we are tripling the fund', 'We tripled the fund.'],
+]) {
+  test(`"${sourceText}" supports its rewording "${text}"`, () => {
+    assert.deepEqual(listMarkedTexts(text, [sourceText]), []);
+  });
+}

@@ -16,23 +16,30 @@ const AMOUNT_WORD = `(?:${[...EXPONENTS.keys()].join('|')})\\b`;
 const FIRST_AMOUNT_WORD = `(?!miles\\b(?! de )|tens\\b(?! of ))${AMOUNT_WORD}`;
 
 const RATIO_SOURCES = [
-  [2, 'doubled|twice as|el doble|duplic(?:ó|amos|aron|ad[oa]s?)'],
+  [2, 'doubled(?! (?:down|as an?|back)\\b)|twice as|el doble|duplic(?:ó|amos|aron|ad[oa]s?)'],
   [3, 'tripled|trebled|el triple|triplic(?:ó|amos|aron|ad[oa]s?)'],
   [4, 'quadrupled|cuadruplic(?:ó|amos|aron|ad[oa]s?)'],
 ];
 const HALF_SOURCE = [
   'halved',
-  'half(?<!(?:first|second|other|latter|a) half)(?= of )',
+  'half(?<!\\b(?:first|second|other|latter|a|(?:north|south|east|west)(?:ern)?) half)(?= of )',
   'half(?<=\\b(?:in|by|nearly|almost|about|over|than) half)(?![ -]an?\\b)',
   'la mitad',
 ].join('|');
+
+// Too often idioms to be claims ("half the battle", "double check"), but they support one.
+const SUPPORTING_SOURCES = [
+  ['figure:50%', 'half(?![ -](?:an?|past)\\b)|halves?|halving'],
+  ['ratio:2', 'doubles?|doubling|duplicar'],
+  ['ratio:3', 'triples?|tripling|triplicar'],
+];
 
 const DENOMINATORS = { third: 3, tercio: 3, quarter: 4, fourth: 4, cuarto: 4, fifth: 5 };
 // "a third", "un cuarto" and "1/3" need "of", because alone they are an ordinal, a room and a date.
 const FRACTION_SOURCE = [
   '(?:one|two|three|four)-(?:third|quarter|fourth|fifth)s?',
   '(?:un|dos) tercios?',
-  '(?:(?:a|one|two|three|four) (?:third|quarter|fifth)s?|(?:un|tres) cuartos?|[1-9]/[2-9])(?= of (?!a )| del? (?!hora))',
+  '(?:(?:a|one|two|three|four) (?:third|quarter|fifth)s?|(?:un|tres) cuartos?|[1-9]/[2-9])(?= of (?!a )| del? (?!hora|baño))',
 ].join('|');
 
 const buildClaim = (keys) => ({ type: 'figure', acceptedKeys: keys, providedKeys: keys });
@@ -75,5 +82,8 @@ export const APPROXIMATION_MATCHERS = [
   createMatcher(`${FIRST_AMOUNT_WORD}(?: (?:of|de) ${AMOUNT_WORD}){0,2}`, parseVagueAmount),
   ...RATIO_SOURCES.map(([ratio, source]) =>
     createMatcher(source, () => buildClaim([`ratio:${ratio}`])),
+  ),
+  ...SUPPORTING_SOURCES.map(([key, source]) =>
+    createMatcher(source, () => ({ type: 'figure', acceptedKeys: [], providedKeys: [key] })),
   ),
 ];

@@ -42,7 +42,8 @@ const RANGE_END_PATTERN = new RegExp(
 );
 const RANGE_END_LENGTH = 24;
 
-const SPANISH_CONTEXT_PATTERN = /[ñ¿¡]| (?:el|la|los|las|del|y|en|con|hay|hace|una) /;
+// "ñ" counts only in a lower-case word, since English text has names such as Peña.
+const SPANISH_CONTEXT_PATTERN = /[¿¡]| [a-z]+ñ| (?:el|la|los|las|del|y|en|con|hay|hace|una) /;
 const CONTEXT_LENGTH = 60;
 
 /** "dos" is also a Portuguese preposition, and "once" an English adverb. */

@@ -9,8 +9,8 @@ const SOURCES = [
   `«${buildContentSource('[^«»]', '[«»]')}»`,
   '»[^«»\\n]{1,2000}«',
   '「[^「」]{1,2000}」',
-  // Between letters a single quotation mark is an apostrophe.
-  "(?<![^\\s(])['‘](?=\\p{L})(?:[^'‘’\\n]|(?<=\\S)['’](?=\\p{L})){1,2000}['’](?![\\p{L}\\d])",
+  // Between letters, and in "'tis" or "'em", a single quotation mark is an apostrophe.
+  "(?<![^\\s(])['‘](?=\\p{L})(?!(?:[Tt](?:is|was|il)|em) )(?:[^'‘’\\n]|(?<=\\S)['’](?=\\p{L})){1,2000}['’](?![\\p{L}\\d])",
 ];
 
 export const QUOTATION_PATTERN = new RegExp(SOURCES.join('|'), 'gu');
