@@ -25,5 +25,5 @@ export const functions = {
   }),
 };
 
-export const expiringCollections = ['paid_results', OUTPUT_REPORTS];
+export const expiringCollections = ['paid_results', 'style_summaries', OUTPUT_REPORTS];
 export const profileOwnedCollections = [OUTPUT_REPORTS];

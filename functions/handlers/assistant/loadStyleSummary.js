@@ -2,9 +2,13 @@
 // changes reads them all. The collection is undeclared, which denies every client.
 
 import { SINGLETON_ID } from '../../domain/records/defineCollection.js';
+import { DAY_MS } from '../../domain/time.js';
 import { MAX_SAMPLE_COUNT, STYLE_SAMPLES } from '../../domain/voice/collections.js';
 import { STYLE_SUMMARY_VERSION, summarizeSamples } from '../../domain/voice/summarizeSamples.js';
 import { getCollectionReference, getProfileReference, queryRecords } from '../../server/records.js';
+
+// Bounds how long a deleted sample's phrases are stored when no further request arrives.
+const SUMMARY_TTL_MS = 7 * DAY_MS;
 
 /** Resolves to the result of summarizeSamples for the current samples of `profileId`. */
 export async function loadStyleSummary(firestore, profileId) {
@@ -28,6 +32,7 @@ export async function loadStyleSummary(firestore, profileId) {
   if (storedSummary.get('cache_key') === cacheKey) return storedSummary.get('summary');
 
   const summary = summarizeSamples(await queryRecords(STYLE_SAMPLES, samplesQuery));
-  await summaryReference.set({ cache_key: cacheKey, summary });
+  const expiresAt = new Date(storedSummary.readTime.toMillis() + SUMMARY_TTL_MS);
+  await summaryReference.set({ cache_key: cacheKey, summary, expires_at: expiresAt });
   return summary;
 }

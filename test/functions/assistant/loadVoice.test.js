@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { range } from 'es-toolkit/math';
+import { DAY_MS } from '../../../functions/domain/time.js';
 import { buildStyleProfiles } from '../../../functions/domain/voice/buildVoice.js';
 import { MAX_SAMPLE_COUNT, STYLE_SAMPLES } from '../../../functions/domain/voice/collections.js';
 import { loadStyleSummary } from '../../../functions/handlers/assistant/loadStyleSummary.js';
@@ -77,4 +78,11 @@ test('a deletion with an earlier synced_at than the last write invalidates the s
 test('the summary holds no sample text', async () => {
   const account = await createSummarizedAccount(3);
   assert.doesNotMatch(JSON.stringify(await loadStyleSummary(firestore, account.uid)), /street \d/);
+});
+
+test('the stored summary expires after 7 days', async () => {
+  const { uid } = await createSummarizedAccount(3);
+  const summary = await firestore.doc(`profiles/${uid}/style_summaries/main`).get();
+  const ttlMs = summary.get('expires_at').toMillis() - summary.updateTime.toMillis();
+  assert.equal(Math.round(ttlMs / DAY_MS), 7);
 });
