@@ -46,7 +46,7 @@ const IANA_NAMES = {
   PT: 'America/Los_Angeles',
 };
 const NUMERIC_DATE = /^\D*(\d{1,2})[./-](\d{1,2})[./-](\d{4}|\d\d?)\b/;
-// Date.parse reads a text without a year, such as "Issue 5", as a date in 2001.
+// Date.parse reads a text without a year, such as "Volume 5", as a date in 2001.
 const YEAR = /(?<![+\d-])\d{4}|\d[ -][a-z]{3,}[ -]\d\d(?!:)/i;
 
 /** Rewrites the forms that Date.parse rejects or misreads. */

@@ -195,7 +195,7 @@ const EXPECTED_DATES = {
   '15.06.2027 10:00': '2027-06-15T10:00:00.000Z',
   'Tue, 16 Feb 23:16:00 +0000': null,
   '01/06/2027': null,
-  'Issue 5': null,
+  'Volume 5': null,
 };
 for (const [date, expected] of Object.entries(EXPECTED_DATES)) {
   test(`reads the date "${date}" as ${expected}`, () => {

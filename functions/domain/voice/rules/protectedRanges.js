@@ -12,7 +12,8 @@ const WORD_END_PATTERN = new RegExp(`(?![\\ufe0f\\u20e3])${WORD_CHARACTER}[-_]?$
 const CONTRACTION_SUFFIX_PATTERN = /^['’](?:t|re|ve|ll|d|m)\b/;
 // "Dear Citizens," capitalises a word that is not a name.
 const GREETING_END_PATTERN = /\b(?:dear|fellow|hello|hi|hey|hola|querid[oa]s|estimad[oa]s),? $/i;
-const PLACE_PATTERN = /^ (?:of(?: the)?|del?(?: l[ao]s?)?)(?: \p{Lu}[\p{L}'’-]*)+(?: \d+)?/u;
+const LOCATION_SUFFIX_PATTERN =
+  /^ (?:of(?: the)?|del?(?: l[ao]s?)?)(?: \p{Lu}[\p{L}'’-]*)+(?: \d+)?/u;
 const MAX_NAME_LENGTH = 80;
 
 export const getTextBefore = (text, index) =>
@@ -54,12 +55,14 @@ export function classifyCapitalization(text, { start, end }) {
   if (/^ (?:for )?\p{Lu}\p{Ll}/u.test(after)) return 'name';
   if (GREETING_END_PATTERN.test(before)) return 'word';
   if (/(?:[\p{L}\p{N},;&]|\b(?:Mrs?|Ms|Dra?|Sra?|St|hon)\.) \(?$/u.test(before)) return 'name';
-  const place = after.match(PLACE_PATTERN)?.[0];
-  if (!place) return 'word';
+  const locationSuffix = after.match(LOCATION_SUFFIX_PATTERN)?.[0];
+  if (!locationSuffix) return 'word';
   // A plural before a comma addresses the audience: "Citizens of Riverton, thank you".
   const isSalutation =
     word.endsWith('s') &&
-    /^(?:[:!]|,(?! \p{Lu}\p{Ll}| (?:an?|the|which|una?) ))/u.test(after.slice(place.length));
+    /^(?:[:!]|,(?! \p{Lu}\p{Ll}| (?:an?|the|which|una?) ))/u.test(
+      after.slice(locationSuffix.length),
+    );
   return isSalutation ? 'word' : 'ambiguous';
 }
 
