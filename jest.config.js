@@ -1,5 +1,8 @@
 // Jest runs the tests that render the app, once under each platform's preset.
 
+import { availableParallelism } from 'node:os';
+import { clamp } from 'es-toolkit/math';
+
 // The app formats dates in the device's locale, which Jest's workers take from this variable.
 process.env.LC_ALL = 'en_US.UTF-8';
 
@@ -17,4 +20,10 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
 });
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 360_000 };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 360_000,
+  maxWorkers: clamp(availableParallelism(), 2, 4),
+  // Each test file leaves about 130 MB in its worker, and a large worker misses Jest's exit timeout.
+  workerIdleMemoryLimit: '600MB',
+};
